@@ -1,0 +1,105 @@
+/**
+ * How a write meets the stored record. The server stores the outcome, and the phone lays it over
+ * its cache while the write waits, so the two always agree.
+ *
+ * A write is `{ id, updatedAt, ...fields }` or `{ id, updatedAt, deleted: true }`. Times are ISO
+ * strings in UTC with milliseconds, so they compare as text.
+ */
+import { v5 as uuidV5 } from 'uuid';
+import { LIMITS } from './limits.js';
+import { assignmentStatus, loadOf } from './load.js';
+import { readinessOf } from './readiness.js';
+import { invalidField, notFound, Refusal } from './refusal.js';
+
+export const dailyCheckInId = (userId, date) => uuidV5(date, userId);
+
+export const restDayId = (userId, date) => uuidV5(`rest ${date}`, userId);
+
+const NOT_ON_THE_WATCH = {
+    hoursSlept: null,
+    notes: null,
+    ill: null,
+    painArea: null,
+    painSide: null,
+};
+
+const fillFromLoser = (stored, write) => {
+    if (stored.kind !== 'daily' || stored.source !== 'watch') return stored;
+    const filled = Object.keys(NOT_ON_THE_WATCH)
+        .filter((field) => stored[field] === null && write[field] != null)
+        .map((field) => [field, write[field]]);
+    return filled.length ? { ...stored, ...Object.fromEntries(filled) } : stored;
+};
+
+const keepDateAndKind = (stored, write) => {
+    const moved = ['date', 'kind'].find((field) => stored[field] !== write[field]);
+    if (moved) throw invalidField(moved, `A check-in's ${moved} can't be changed.`);
+};
+
+const RULES = {
+    'check-ins': {
+        idOf: (userId, { kind, date }) => (kind === 'daily' ? dailyCheckInId(userId, date) : null),
+        blank: { ...NOT_ON_THE_WATCH, importId: null },
+        checkEdit: keepDateAndKind,
+        derive: (checkIn) => ({
+            readiness: readinessOf(checkIn),
+            source: checkIn.source ?? 'phone',
+        }),
+        lose: fillFromLoser,
+    },
+    logs: {
+        blank: { assignmentId: null, exercises: null, importId: null },
+        derive: (log) => ({ load: loadOf(log) }),
+    },
+    results: {
+        blank: { entryId: null, isPr: false },
+        derive: (_result, { value = null, status = null }) => ({ value, status }),
+    },
+    'journal-entries': {},
+    'timer-presets': {},
+    'rest-days': { idOf: (userId, { date }) => restDayId(userId, date) },
+    templates: {},
+};
+
+/** What every user writes for themselves. */
+export const OWN_COLLECTIONS = Object.keys(RULES).filter((name) => name !== 'templates');
+
+/** What a phone keeps a whole copy of. */
+export const SYNCED_COLLECTIONS = [...Object.keys(RULES), 'assignments'];
+
+/** One-a-day records have one id, whatever id they are sent under. */
+export const recordIdFor = (collection, userId, write) =>
+    (!write.deleted && RULES[collection]?.idOf?.(userId, write)) || write.id;
+
+export const tombstoneOf = ({ id, updatedAt }) => ({ id, deleted: true, updatedAt });
+
+export const isLive = (record) => Boolean(record) && !record.deleted;
+
+export const checkStamp = (updatedAt, now) => {
+    if (Date.parse(updatedAt) - now > LIMITS.clockAheadMs) {
+        throw new Refusal('clock_ahead', "This device's clock is more than 5 minutes ahead.");
+    }
+};
+
+// The coach writes an assignment. The athlete's stamp guards only the skip, so the two never compete.
+const applySkip = (stored, { status, updatedAt }) => {
+    if (!stored) throw notFound('workout');
+    const skipIsStamped = stored.updatedAt !== stored.createdAt;
+    if (stored.deleted || (skipIsStamped && updatedAt <= stored.updatedAt)) return stored;
+    const next = { ...stored, skipped: status === 'skipped', updatedAt };
+    return { ...next, status: assignmentStatus(next) };
+};
+
+/** The later stamp wins, and the stored record wins a tie. Returns `stored` itself if unchanged. */
+export const applyWrite = (collection, stored, write) => {
+    if (collection === 'assignments') return applySkip(stored, write);
+    const { blank, checkEdit, derive, lose } = RULES[collection];
+    const isEdit = isLive(stored) && isLive(write);
+    if (isEdit) checkEdit?.(stored, write);
+    if (stored && write.updatedAt <= stored.updatedAt) {
+        return isEdit && lose ? lose(stored, write) : stored;
+    }
+    if (write.deleted) return tombstoneOf(write);
+    const record = { ...(isEdit ? stored : { ...blank, createdAt: write.updatedAt }), ...write };
+    return Object.assign(record, derive?.(record, write));
+};

@@ -1,0 +1,53 @@
+import { addDays, dayNumber } from './days.js';
+import { dailyLoads, loadOn, overDays } from './history.js';
+import { sum } from './statistics.js';
+
+export const ACUTE_DAYS = 7;
+export const CHRONIC_DAYS = 28;
+export const DAYS_BEFORE_ACWR = 21;
+
+/** Where each zone gives way to the next. */
+export const ZONE_EDGES = { optimal: 0.8, caution: 1.3, high_risk: 1.5 };
+
+export const zoneOf = (acwr) => {
+    if (acwr === null) return null;
+    if (acwr > ZONE_EDGES.high_risk) return 'high_risk';
+    if (acwr > ZONE_EDGES.caution) return 'caution';
+    return acwr < ZONE_EDGES.optimal ? 'undertraining' : 'optimal';
+};
+
+const daysSinceFirstLog = ({ firstLogDay }, date) =>
+    firstLogDay === null ? 0 : dayNumber(date) - firstLogDay;
+
+export const daysUntilAcwr = (history, date) =>
+    Math.max(0, DAYS_BEFORE_ACWR - daysSinceFirstLog(history, date));
+
+export const acwrOn = (history, date) => {
+    if (daysUntilAcwr(history, date) > 0) return null;
+    const loads = dailyLoads(history, date, CHRONIC_DAYS);
+    const chronic = sum(loads);
+    // One division of whole numbers: a ratio of two means can slip across a zone's edge.
+    return chronic > 0 ? (4 * sum(loads.slice(-ACUTE_DAYS))) / chronic : null;
+};
+
+/** `provisional` holds until the 28 days are full. */
+export const workloadOn = (history, date) => {
+    const acwr = acwrOn(history, date);
+    const provisional = acwr !== null && daysSinceFirstLog(history, date) < CHRONIC_DAYS - 1;
+    return { acwr, zone: zoneOf(acwr), provisional };
+};
+
+/** ACWR reads low before the day's training, so last night's is shown while its zone differs. */
+export const lastNightsWorkload = (history, date, yesterday = addDays(date, -1)) => {
+    if (loadOn(history, date) > 0) return null;
+    const { acwr, zone } = workloadOn(history, yesterday);
+    return zone !== null && zone !== zoneOf(acwrOn(history, date)) ? { acwr, zone } : null;
+};
+
+/** How far the last 7 days lie above (or below) the 4-week average. */
+export const percentFromAverage = (acwr) => Math.round((acwr - 1) * 100);
+
+/** How many of ACWR's 28 days have a log or a stated rest. */
+export const knownDays = ({ loads, restDays }, date) =>
+    overDays(date, CHRONIC_DAYS, (day) => loads.has(day) || restDays.has(day)).filter(Boolean)
+        .length;
