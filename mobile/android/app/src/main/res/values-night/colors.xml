@@ -1,0 +1,5 @@
+<?xml version="1.0" encoding="utf-8"?>
+<resources>
+    <color name="accent">#BB86FC</color>
+    <color name="page">#0F0F0F</color>
+</resources>

@@ -1,0 +1,6 @@
+<?xml version="1.0" encoding="utf-8"?>
+<resources>
+    <color name="violet">#6200EE</color>
+    <color name="accent">#6200EE</color>
+    <color name="page">#F8F8F8</color>
+</resources>
