@@ -19,6 +19,9 @@ const network = forbid('^axios$|/src/api/', 'Reach the server through a hook or 
 const react = forbid('^react(-native)?($|[-/])', 'This layer runs without React.');
 const layers = (...names) => forbid(`/(${names.join('|')})/`, 'Imports run one way.');
 
+const notOnHermes = (kind, ...names) =>
+    names.map((name) => ({ [kind]: name, message: "The phone's JavaScript engine lacks it." }));
+
 const TESTS = ['**/*.test.js'];
 
 const layer = (files, ...patterns) => ({
@@ -57,6 +60,30 @@ export default [
         files: ['mobile/**/*.js', 'dev/**/*.js'],
         plugins: { 'react-hooks': reactHooks },
         rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+    },
+
+    {
+        files: ['core/**', 'mobile/**/*.js'],
+        ignores: [...TESTS, 'core/import/**'],
+        rules: {
+            'no-restricted-globals': [
+                'error',
+                ...notOnHermes('name', 'structuredClone', 'TextDecoder'),
+            ],
+            'no-restricted-properties': [
+                'error',
+                ...notOnHermes(
+                    'property',
+                    'toSorted',
+                    'groupBy',
+                    'fromAsync',
+                    'PluralRules',
+                    'RelativeTimeFormat',
+                    'ListFormat',
+                    'Segmenter',
+                ),
+            ],
+        },
     },
 
     layer(['core/**'], react, forbid('^node:|^@plimsoll/', 'core is pure.')),

@@ -8,7 +8,9 @@ const ISO_DAY = 'YYYY-MM-DD';
 /** Days since 1970-01-01. */
 export const dayNumber = (date) => Date.parse(date) / MS_PER_DAY;
 
-export const dayInUtc = (time) => new Date(time).toISOString().slice(0, 10);
+export const isoTime = (time) => new Date(time).toISOString();
+
+export const dayInUtc = (time) => isoTime(time).slice(0, 10);
 
 export const dayFromNumber = (number) => dayInUtc(number * MS_PER_DAY);
 

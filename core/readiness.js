@@ -3,28 +3,6 @@ export const WELLNESS_ITEMS = ['sleep', 'energy', 'soreness', 'mood'];
 
 export const CHECK_IN_KINDS = ['daily', 'pre', 'post'];
 
-export const BODY_AREAS = [
-    'head',
-    'neck',
-    'shoulder',
-    'arm',
-    'hand',
-    'chest',
-    'back',
-    'hip',
-    'groin',
-    'quad',
-    'hamstring',
-    'knee',
-    'shin',
-    'calf',
-    'ankle',
-    'foot',
-    'other',
-];
-
-export const BODY_SIDES = ['left', 'right', 'both'];
-
 const GUIDANCE = { good: 'train as planned', caution: 'reduce intensity', bad: 'recovery focus' };
 
 export const readinessOf = ({ sleep, energy, soreness, mood }) =>
@@ -37,7 +15,5 @@ export const readinessBand = (readiness) => {
 };
 
 export const guidanceFor = (readiness) => GUIDANCE[readinessBand(readiness)] ?? null;
-
-export const reportsPainOrIllness = (checkIn) => Boolean(checkIn?.ill || checkIn?.painArea);
 
 export const itemsAtWorst = (checkIn) => WELLNESS_ITEMS.filter((item) => checkIn[item] === 1);

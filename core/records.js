@@ -15,19 +15,13 @@ export const dailyCheckInId = (userId, date) => uuidV5(date, userId);
 
 export const restDayId = (userId, date) => uuidV5(`rest ${date}`, userId);
 
-const NOT_ON_THE_WATCH = {
-    hoursSlept: null,
-    notes: null,
-    ill: null,
-    painArea: null,
-    painSide: null,
-};
+export const PHONE_ONLY_FIELDS = ['hoursSlept', 'notes', 'ill', 'painArea', 'painSide'];
 
 const fillFromLoser = (stored, write) => {
     if (stored.kind !== 'daily' || stored.source !== 'watch') return stored;
-    const filled = Object.keys(NOT_ON_THE_WATCH)
-        .filter((field) => stored[field] === null && write[field] != null)
-        .map((field) => [field, write[field]]);
+    const filled = PHONE_ONLY_FIELDS.filter(
+        (field) => stored[field] === null && write[field] != null,
+    ).map((field) => [field, write[field]]);
     return filled.length ? { ...stored, ...Object.fromEntries(filled) } : stored;
 };
 
@@ -39,7 +33,7 @@ const keepDateAndKind = (stored, write) => {
 const RULES = {
     'check-ins': {
         idOf: (userId, { kind, date }) => (kind === 'daily' ? dailyCheckInId(userId, date) : null),
-        blank: { ...NOT_ON_THE_WATCH, importId: null },
+        blank: Object.fromEntries([...PHONE_ONLY_FIELDS, 'importId'].map((field) => [field, null])),
         checkEdit: keepDateAndKind,
         derive: (checkIn) => ({
             readiness: readinessOf(checkIn),

@@ -1,6 +1,6 @@
 // Each input's rule and message, shared by the forms and the server.
 import * as z from 'zod';
-import { isDay } from '../days.js';
+import { isDay, isoTime } from '../days.js';
 import { LIMITS } from '../limits.js';
 import { isStorableText } from '../text.js';
 
@@ -53,8 +53,8 @@ export const dateField = z
 
 export const timeField = z.iso
     .datetime({ offset: true, error: TIME_EXAMPLE })
-    .refine((time) => Date.parse(time) >= 0, TIME_EXAMPLE)
-    .transform((time) => new Date(time).toISOString());
+    .refine((time) => Date.parse(time) >= 0 && time < '9999', TIME_EXAMPLE)
+    .transform(isoTime);
 
 export const idParams = fieldsOf({ id: idField });
 

@@ -3,7 +3,8 @@ import { dayInUtc, MS_PER_DAY } from '../days.js';
 import { LIMITS, RANGES } from '../limits.js';
 import { SESSION_TYPES } from '../load.js';
 import { NO_MARK_STATUSES } from '../personalRecords.js';
-import { BODY_AREAS, BODY_SIDES, CHECK_IN_KINDS } from '../readiness.js';
+import { BODY_AREAS, BODY_SIDES } from '../pain.js';
+import { CHECK_IN_KINDS } from '../readiness.js';
 import {
     dateField,
     decimalNumber,

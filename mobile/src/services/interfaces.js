@@ -42,6 +42,8 @@
  * @property {(message: Message) => Promise<void>} show
  * @property {(message: Message, at: number) => Promise<void>} schedule Once, at a time in
  *     milliseconds. It replaces a scheduled message with the same id.
+ * @property {() => Promise<boolean>} isPunctual False while the system may deliver one late.
+ * @property {() => Promise<void>} openAlarmSettings Where the user allows punctual delivery.
  * @property {(ids: string[]) => Promise<void>} cancel Scheduled and shown ones alike.
  * @property {() => Promise<void>} cancelAll
  * @property {(listener: (data: object) => void) => () => void} onPress Also reports the tap that

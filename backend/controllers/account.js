@@ -1,0 +1,33 @@
+import { DEFAULT_NOTIFICATIONS } from '@plimsoll/core';
+import { enqueueJobs } from '../models/jobs.js';
+import { findPlan, listCountedIds } from '../models/plans.js';
+import { eraseUser, findUser, lockUsers, updateUser } from '../models/users.js';
+import { withdrawComingSessions } from './coachings.js';
+import { signedOut } from './sessions.js';
+
+export const presentUser = (row) => {
+    // The account was deleted while this request was under way.
+    if (!row) throw signedOut();
+    const { changeNumber: _changeNumber, notifications, ...user } = row;
+    return { ...user, notifications: { ...DEFAULT_NOTIFICATIONS, ...notifications } };
+};
+
+export const getAccount = async ({ db }, { user }) => presentUser(await findUser(db, user.id));
+
+export const updateAccount = async ({ db }, { user, body }) =>
+    presentUser(await updateUser(db, user.id, body));
+
+export const deleteAccount = ({ transaction, clock }, { user }) =>
+    transaction(async (db) => {
+        const locked = await lockUsers(db, [
+            user.id,
+            ...(await listCountedIds(db, user.id, 'athletes')),
+        ]);
+        await withdrawComingSessions(db, user.id, locked, clock());
+        const plan = await findPlan(db, user.id);
+        if (plan?.receipt) {
+            const { externalCustomerId, receipt } = plan;
+            await enqueueJobs(db, 'cancelSubscription', [{ externalCustomerId, receipt }]);
+        }
+        await eraseUser(db, presentUser(await findUser(db, user.id)));
+    });

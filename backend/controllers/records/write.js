@@ -1,0 +1,79 @@
+/**
+ * The one way that a synced record changes.
+ *
+ * Most writes touch a single row, and go through as one statement. The rest run under their
+ * owner's lock, with their collection's consequences:
+ *   isAlone(change)     whether this change has none
+ *   before(db, change)  may refuse the record, or return an adjusted one
+ *   after(db, change)   changes other rows, and may return the record as it then stands
+ */
+import { applyWrite, checkStamp, isLive, isoTime, recordIdFor } from '@plimsoll/core';
+import { collections } from '../../models/records.js';
+import { lockUsers } from '../../models/users.js';
+import { checkInConsequences } from './checkIns.js';
+import { logConsequences } from './logs.js';
+import { resultConsequences } from './results.js';
+import { templateConsequences } from './templates.js';
+
+const CONSEQUENCES = {
+    'check-ins': checkInConsequences,
+    logs: logConsequences,
+    results: resultConsequences,
+    templates: templateConsequences,
+};
+
+const proposeChange = async (db, { collection, ownerId, write, now }) => {
+    const { find, ownerField } = collections[collection];
+    const id = recordIdFor(collection, ownerId, write);
+    const { stored, version } = await find(db, ownerId, id);
+    const record = applyWrite(collection, stored, { ...write, id });
+    if (isLive(record)) record[ownerField] = ownerId;
+    return { ownerId, now, stored, version, record };
+};
+
+/** For a transaction that has locked the owner. */
+export const writeUnderLock = async (db, request) => {
+    const { collection, ownerId } = request;
+    const change = await proposeChange(db, request);
+    if (change.record === change.stored) return change.stored;
+    const { before, after } = CONSEQUENCES[collection] ?? {};
+    const record = (await before?.(db, change)) ?? change.record;
+    await collections[collection].swap(db, ownerId, record, change.version);
+    return (await after?.(db, { ...change, record })) ?? record;
+};
+
+const commit = async ({ db, transaction }, request) => {
+    const { collection, ownerId } = request;
+    const change = await proposeChange(db, request);
+    const { stored, record, version } = change;
+    if (record === stored) return stored;
+    const isAlone = CONSEQUENCES[collection]?.isAlone(change) ?? true;
+    if (isAlone && (await collections[collection].swap(db, ownerId, record, version)))
+        return record;
+    return transaction(async (locked) => {
+        await lockUsers(locked, [ownerId]);
+        return writeUnderLock(locked, request);
+    });
+};
+
+const writeRecord = async (context, collection, user, write) => {
+    const now = context.clock();
+    checkStamp(write.updatedAt, now);
+    const record = await commit(context, { collection, ownerId: user.id, write, now });
+    if (collections[collection].isJudged) context.judgeSoon();
+    return record;
+};
+
+export const putRecord =
+    (collection) =>
+    (context, { user, params, body }) =>
+        writeRecord(context, collection, user, { ...body, id: params.id });
+
+export const deleteRecord =
+    (collection) =>
+    (context, { user, params, query }) =>
+        writeRecord(context, collection, user, {
+            id: params.id,
+            deleted: true,
+            updatedAt: query.updatedAt ?? isoTime(context.clock()),
+        });

@@ -1,0 +1,23 @@
+import { judgeFinishedDays, judgeWrites } from '../controllers/judging.js';
+import { sendNotice } from '../controllers/notices.js';
+import { cancelSubscription, recheckEndingPlans, recheckPlan } from '../controllers/plans.js';
+import { deleteExpired } from '../controllers/upkeep.js';
+
+/** Each is called with the context and the job's payload. One that throws is retried. */
+export const TASKS = {
+    cancelSubscription,
+    deleteExpired,
+    judgeFinishedDays,
+    judgeWrites,
+    recheckEndingPlans,
+    recheckPlan,
+    sendNotice,
+};
+
+export const CRONTAB = `
+# For writes whose process died before it could ask.
+* * * * * judgeWrites ?max=1
+5 * * * * judgeFinishedDays ?max=3
+20 * * * * recheckEndingPlans ?max=3
+40 * * * * deleteExpired ?max=1
+`;

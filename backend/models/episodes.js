@@ -1,0 +1,93 @@
+import { and, eq, exists, gt, inArray, sql } from 'drizzle-orm';
+import { isAnyOf } from '../database/prepared.js';
+import { users } from '../database/schema/accounts.js';
+import { episodes, unjudgedWrites } from '../database/schema/alerts.js';
+import { coachPlans } from '../database/schema/plans.js';
+import { coachings, memberships, teams } from '../database/schema/teams.js';
+
+/** Another process's batch is passed over, and a rollback puts this one back. */
+export const takeUnjudgedWrites = (db, limit) =>
+    db
+        .delete(unjudgedWrites)
+        .where(
+            inArray(
+                sql`ctid`,
+                db
+                    .select({ row: sql`ctid` })
+                    .from(unjudgedWrites)
+                    .limit(limit)
+                    .for('update', { skipLocked: true }),
+            ),
+        )
+        .returning();
+
+export const listCoachedAthleteIds = async (db, { after, limit }) => {
+    const rows = await db
+        .selectDistinct({ id: coachings.athleteId })
+        .from(coachings)
+        .where(after && gt(coachings.athleteId, after))
+        .orderBy(coachings.athleteId)
+        .limit(limit);
+    return rows.map(({ id }) => id);
+};
+
+/** These athletes' coachings under a plan. The lock makes two judges of one athlete take turns. */
+export const lockCoachingsWithPlans = (db, athleteIds) =>
+    db
+        .select({
+            athleteId: coachings.athleteId,
+            coachId: coachings.coachId,
+            judgedThrough: coachings.judgedThrough,
+            timeZone: users.timeZone,
+            plan: {
+                tier: coachPlans.tier,
+                status: coachPlans.status,
+                currentPeriodEnd: coachPlans.currentPeriodEnd,
+            },
+            isOut: exists(
+                db
+                    .select()
+                    .from(memberships)
+                    .innerJoin(teams, eq(teams.id, memberships.teamId))
+                    .where(
+                        and(
+                            eq(memberships.athleteId, coachings.athleteId),
+                            eq(teams.coachId, coachings.coachId),
+                            eq(memberships.status, 'active'),
+                            eq(memberships.availability, 'out'),
+                        ),
+                    ),
+            ),
+        })
+        .from(coachings)
+        .innerJoin(users, eq(users.id, coachings.athleteId))
+        .innerJoin(coachPlans, eq(coachPlans.userId, coachings.coachId))
+        .where(isAnyOf(coachings.athleteId, athleteIds))
+        .orderBy(coachings.athleteId, coachings.coachId)
+        .for('no key update', { of: coachings });
+
+export const markJudged = (db, judged) =>
+    db.execute(sql`
+        update ${coachings} set judged_through = judged.date
+        from json_to_recordset(${JSON.stringify(judged)}) judged("athleteId" uuid, "coachId" uuid, date date)
+        where ${coachings.athleteId} = judged."athleteId" and ${coachings.coachId} = judged."coachId"`);
+
+export const listEpisodes = (db, athleteIds) =>
+    db.select().from(episodes).where(isAnyOf(episodes.athleteId, athleteIds));
+
+export const saveEpisodes = (db, rows) =>
+    db
+        .insert(episodes)
+        .values(rows)
+        .onConflictDoUpdate({
+            target: [episodes.athleteId, episodes.coachId, episodes.type],
+            set: { lastHeldOn: sql`excluded.last_held_on` },
+        });
+
+export const deleteEpisodes = (db, rows) =>
+    db.delete(episodes).where(
+        inArray(
+            sql`(${episodes.athleteId}, ${episodes.coachId}, ${episodes.type})`,
+            rows.map(({ athleteId, coachId, type }) => sql`(${athleteId}, ${coachId}, ${type})`),
+        ),
+    );

@@ -1,0 +1,3 @@
+import { sql } from 'drizzle-orm';
+
+export const pingDatabase = (db) => db.execute(sql`select 1`);

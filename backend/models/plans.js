@@ -1,0 +1,51 @@
+import { and, eq, isNotNull, lt, ne, not } from 'drizzle-orm';
+import { firstRow } from '../database/prepared.js';
+import { templates } from '../database/schema/planning.js';
+import { coachPlans } from '../database/schema/plans.js';
+import { coachings, teams } from '../database/schema/teams.js';
+
+const COUNTED = {
+    teams: (db, coachId) =>
+        db
+            .select({ id: teams.id })
+            .from(teams)
+            .where(eq(teams.coachId, coachId))
+            .orderBy(teams.createdAt),
+    athletes: (db, coachId) =>
+        db
+            .select({ id: coachings.athleteId })
+            .from(coachings)
+            .where(eq(coachings.coachId, coachId))
+            .orderBy(coachings.startedAt, coachings.athleteId),
+    templates: (db, coachId) =>
+        db
+            .select({ id: templates.id })
+            .from(templates)
+            .where(and(eq(templates.ownerId, coachId), not(templates.deleted)))
+            .orderBy(templates.createdAt, templates.id),
+};
+
+/** The ids of what counts against one of a plan's limits, oldest first. */
+export const listCountedIds = async (db, coachId, limit) =>
+    (await COUNTED[limit](db, coachId)).map(({ id }) => id);
+
+export const findPlan = (db, userId) =>
+    firstRow(db.select().from(coachPlans).where(eq(coachPlans.userId, userId)));
+
+export const findPlanOfCustomer = (db, customerId) =>
+    firstRow(db.select().from(coachPlans).where(eq(coachPlans.externalCustomerId, customerId)));
+
+export const savePlan = (db, plan) =>
+    db.insert(coachPlans).values(plan).onConflictDoUpdate({ target: coachPlans.userId, set: plan });
+
+export const listBoughtPlansEndingBefore = (db, time) =>
+    db
+        .select({ userId: coachPlans.userId })
+        .from(coachPlans)
+        .where(
+            and(
+                isNotNull(coachPlans.receipt),
+                ne(coachPlans.status, 'expired'),
+                lt(coachPlans.currentPeriodEnd, time),
+            ),
+        );

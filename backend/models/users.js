@@ -1,0 +1,67 @@
+import { eq, inArray, or, sql } from 'drizzle-orm';
+import { firstRow, isAnyOf } from '../database/prepared.js';
+import { identities, signInCodes, users } from '../database/schema/accounts.js';
+
+/**
+ * The first step of a transaction: locks every user that it affects, in one order so that two
+ * can't deadlock, and moves each one's change counter on. Returns those that still exist.
+ */
+export const lockUsers = (db, ids) =>
+    db
+        .update(users)
+        .set({ changeNumber: sql`${users.changeNumber} + 1` })
+        .where(
+            inArray(
+                users.id,
+                db
+                    .select({ id: users.id })
+                    .from(users)
+                    .where(isAnyOf(users.id, ids))
+                    .orderBy(users.id)
+                    .for('no key update'),
+            ),
+        )
+        .returning({ id: users.id, timeZone: users.timeZone });
+
+export const findUser = (db, id) => firstRow(db.select().from(users).where(eq(users.id, id)));
+
+export const findUserBySubject = async (db, subject) => {
+    const [row] = await db
+        .select({ user: users })
+        .from(identities)
+        .innerJoin(users, eq(users.id, identities.userId))
+        .where(eq(identities.subject, subject));
+    return row?.user;
+};
+
+/** Before an account exists there is no row to lock. */
+export const lockSubject = (db, subject) =>
+    db.execute(sql`select pg_advisory_xact_lock(hashtext(${subject}))`);
+
+export const insertUser = (db, fields) => firstRow(db.insert(users).values(fields).returning());
+
+export const linkSubjects = (db, userId, subjects) =>
+    db
+        .insert(identities)
+        .values(subjects.map((subject) => ({ subject, userId })))
+        .onConflictDoNothing();
+
+export const updateUser = (db, id, { notifications = {}, ...fields }) =>
+    firstRow(
+        db
+            .update(users)
+            .set({
+                ...fields,
+                notifications: sql`${users.notifications} || ${JSON.stringify(notifications)}`,
+            })
+            .where(eq(users.id, id))
+            .returning(),
+    );
+
+/** Every other table follows by its foreign key. */
+export const eraseUser = async (db, { id, email, phone }) => {
+    await db
+        .delete(signInCodes)
+        .where(or(eq(signInCodes.email, email), eq(signInCodes.phone, phone)));
+    await db.delete(users).where(eq(users.id, id));
+};
