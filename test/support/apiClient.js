@@ -1,0 +1,42 @@
+import assert from 'node:assert/strict';
+
+/**
+ * Calls the API with one token. `call` answers `{ status, body, headers }` whatever the status;
+ * `get`, `put`, `post` and `delete` insist on success and answer the body.
+ */
+export const apiClient = (url, token) => {
+    const call = async (method, path, body) => {
+        const response = await fetch(`${url}/v1${path}`, {
+            method: method.toUpperCase(),
+            headers: {
+                'content-type': 'application/json',
+                ...(token && { authorization: `Bearer ${token}` }),
+            },
+            body: JSON.stringify(body),
+        });
+        const { status, headers } = response;
+        // Not `text()`, which would drop a byte-order mark.
+        const text = Buffer.from(await response.arrayBuffer()).toString();
+        return {
+            status,
+            headers,
+            body: headers.get('content-type')?.includes('json') ? JSON.parse(text) : text,
+        };
+    };
+
+    const succeeding = (method) => async (path, sent) => {
+        const { status, body } = await call(method, path, sent);
+        if (status >= 300)
+            assert.fail(`${method} ${path} answered ${status}: ${JSON.stringify(body)}`);
+        return body;
+    };
+
+    return {
+        token,
+        call,
+        get: succeeding('get'),
+        put: succeeding('put'),
+        post: succeeding('post'),
+        delete: succeeding('delete'),
+    };
+};
