@@ -1,0 +1,5 @@
+export default {
+    notificationChannel: 'Reminders, timers and alerts',
+    confirmDate: 'Done',
+    cancelDate: 'Cancel',
+};
