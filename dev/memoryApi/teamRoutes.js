@@ -86,13 +86,11 @@ export const membershipRoutes = {
 
 export const teamRoutes = {
     'GET /teams': ({ store, user }) => ({
-        items: store
-            .live('teams', user.id)
-            .map((team) => ({
-                ...team,
-                athleteCount: activeMemberships(store, 'teamId', team.id).length,
-                readOnly: false,
-            })),
+        items: store.live('teams', user.id).map((team) => ({
+            ...team,
+            athleteCount: activeMemberships(store, 'teamId', team.id).length,
+            readOnly: false,
+        })),
     }),
 
     'PUT /teams/:id': ({ store, user, params: { id }, body, now }) => {

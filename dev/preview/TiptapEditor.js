@@ -1,0 +1,3 @@
+const TiptapEditor = () => null;
+
+export default TiptapEditor;

@@ -1,0 +1,17 @@
+import { Text } from 'react-native';
+import { TYPE, usePalette } from '../src/theme/index.js';
+
+const QUIET_TONES = { detail: 'soft', caption: 'faint', label: 'faint' };
+
+/** `variant` is a key of the type scale, and `tone` one of the palette. */
+const AppText = ({ variant = 'body', tone, isCentered, style, ...props }) => {
+    const color = usePalette()[tone ?? QUIET_TONES[variant] ?? 'ink'];
+    return (
+        <Text
+            style={[TYPE[variant], { color }, isCentered && { textAlign: 'center' }, style]}
+            {...props}
+        />
+    );
+};
+
+export default AppText;

@@ -1,0 +1,49 @@
+import { StyleSheet } from 'react-native';
+import { Badge } from 'react-native-paper';
+import { FONTS, TOUCH_SIZE, usePalette } from '../src/theme/index.js';
+import Icon from './Icon.js';
+import Spinner from './states/Spinner.js';
+import Tappable from './Tappable.js';
+
+const LARGEST_COUNT = 99;
+
+/** `label` should state the count too, since a screen reader skips the badge. */
+const IconButton = ({
+    icon,
+    label,
+    tone = 'ink',
+    size = 24,
+    count,
+    countTone = 'bad',
+    isBusy,
+    style,
+    ...props
+}) => {
+    const palette = usePalette();
+    return (
+        <Tappable aria-label={label} style={[styles.button, style]} {...props}>
+            {isBusy ? <Spinner /> : <Icon name={icon} size={size} tone={tone} />}
+            {count > 0 && (
+                <Badge
+                    aria-hidden
+                    size={18}
+                    style={[styles.badge, { backgroundColor: palette[countTone] }]}
+                >
+                    {count > LARGEST_COUNT ? `${LARGEST_COUNT}+` : count}
+                </Badge>
+            )}
+        </Tappable>
+    );
+};
+
+const styles = StyleSheet.create({
+    button: {
+        width: TOUCH_SIZE,
+        height: TOUCH_SIZE,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
+    badge: { position: 'absolute', top: 3, right: 1, fontFamily: FONTS.bold, fontSize: 11 },
+});
+
+export default IconButton;

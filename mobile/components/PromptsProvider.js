@@ -1,0 +1,52 @@
+import { useCallback, useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { PromptsContext } from '../src/context/appContexts.js';
+import ConfirmSheet from './ConfirmSheet.js';
+import NoticeBar from './NoticeBar.js';
+import UpgradeSheet from './plans/UpgradeSheet.js';
+
+const PromptsProvider = ({ children }) => {
+    const [notice, setNotice] = useState(null);
+    const [question, setQuestion] = useState(null);
+    const [upgrade, setUpgrade] = useState(null);
+    const handleNoticeGone = useCallback(() => setNotice(null), []);
+
+    const prompts = useMemo(
+        () => ({
+            notify: (text, tone = 'good') =>
+                setNotice((last) => ({ text, tone, turn: (last?.turn ?? 0) + 1 })),
+            offerUpgrade: setUpgrade,
+            confirm: (wording) =>
+                new Promise((resolve) => {
+                    Keyboard.dismiss();
+                    const onAnswer = (answer) => {
+                        setQuestion(null);
+                        resolve(answer);
+                    };
+                    setQuestion({ ...wording, onAnswer });
+                }),
+        }),
+        [],
+    );
+
+    return (
+        <PromptsContext value={prompts}>
+            <Portal.Host>
+                {children}
+                {upgrade && <UpgradeSheet {...upgrade} onClose={() => setUpgrade(null)} />}
+                {question && <ConfirmSheet {...question} />}
+            </Portal.Host>
+            {notice && (
+                <NoticeBar
+                    key={notice.turn}
+                    text={notice.text}
+                    tone={notice.tone}
+                    onGone={handleNoticeGone}
+                />
+            )}
+        </PromptsContext>
+    );
+};
+
+export default PromptsProvider;

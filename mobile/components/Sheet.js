@@ -1,0 +1,99 @@
+import { useTranslation } from 'react-i18next';
+import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GAP, GUTTER, RADIUS, SMALL_GAP, usePalette, useStyles } from '../src/theme/index.js';
+import AppText from './AppText.js';
+import IconButton from './IconButton.js';
+import Row from './Row.js';
+
+const SLIDE_MS = 200;
+
+/**
+ * A bottom sheet, open for as long as it is rendered. It draws in a portal, where sheets can stack,
+ * which iOS's own modals can't.
+ */
+const Sheet = ({ title, onClose, footer, children }) => {
+    const { t } = useTranslation();
+    const { scrim } = usePalette();
+    const styles = useStyles(stylesFor);
+    const { top, bottom } = useSafeAreaInsets();
+    const handleClose = () => {
+        Keyboard.dismiss();
+        onClose();
+    };
+
+    return (
+        <Portal>
+            <Modal
+                isVisible
+                coverScreen={false}
+                backdropColor={scrim}
+                backdropOpacity={0.5}
+                animationInTiming={SLIDE_MS}
+                backdropTransitionInTiming={SLIDE_MS}
+                onBackdropPress={handleClose}
+                onBackButtonPress={handleClose}
+                style={styles.modal}
+            >
+                <KeyboardAvoidingView
+                    behavior="padding"
+                    style={[styles.room, { paddingTop: top + GUTTER }]}
+                >
+                    <View
+                        role="dialog"
+                        aria-modal
+                        aria-label={title}
+                        style={[styles.sheet, { paddingBottom: bottom + GUTTER }]}
+                    >
+                        <View style={styles.handle} />
+                        <Row style={styles.header}>
+                            <AppText variant="section" role="heading" style={styles.title}>
+                                {title}
+                            </AppText>
+                            <IconButton
+                                icon="close"
+                                tone="soft"
+                                label={t('common.close')}
+                                onPress={handleClose}
+                            />
+                        </Row>
+                        <ScrollView
+                            keyboardShouldPersistTaps="handled"
+                            contentContainerStyle={styles.content}
+                        >
+                            {children}
+                        </ScrollView>
+                        {footer && <View style={styles.footer}>{footer}</View>}
+                    </View>
+                </KeyboardAvoidingView>
+            </Modal>
+        </Portal>
+    );
+};
+
+const stylesFor = (palette) => ({
+    modal: { margin: 0 },
+    room: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+    sheet: {
+        flexShrink: 1,
+        backgroundColor: palette.card,
+        borderTopLeftRadius: RADIUS.sheet,
+        borderTopRightRadius: RADIUS.sheet,
+    },
+    handle: {
+        alignSelf: 'center',
+        width: 36,
+        height: 4,
+        borderRadius: 2,
+        marginTop: SMALL_GAP,
+        backgroundColor: palette.track,
+    },
+    header: { paddingLeft: GUTTER, paddingRight: 6, paddingVertical: 4 },
+    title: { flex: 1 },
+    content: { paddingHorizontal: GUTTER, gap: GAP },
+    footer: { paddingHorizontal: GUTTER, paddingTop: GUTTER, gap: SMALL_GAP },
+});
+
+export default Sheet;

@@ -1,0 +1,3 @@
+const AlertsBell = () => null;
+
+export default AlertsBell;

@@ -1,0 +1,47 @@
+import { checkInOn, guidanceFor } from '@plimsoll/core';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { GAP, GUTTER, readinessTone } from '../../src/theme/index.js';
+import AppText from '../AppText.js';
+import Button from '../Button.js';
+import Card from '../Card.js';
+import Column from '../Column.js';
+import LinkButton from '../LinkButton.js';
+import PendingBadge from '../PendingBadge.js';
+import ReadinessRing from '../ReadinessRing.js';
+import Row from '../Row.js';
+
+const ReadinessCard = ({ history, today }) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const checkIn = checkInOn(history, today);
+    const handleOpen = () => navigation.navigate('CheckIn');
+
+    return (
+        <Card style={{ gap: GAP }}>
+            <Row gap={GUTTER}>
+                <ReadinessRing readiness={checkIn?.readiness ?? null} />
+                <Column isFilling gap={4} align="flex-start">
+                    <AppText variant="label">{t('terms.readiness')}</AppText>
+                    {checkIn ? (
+                        <>
+                            <AppText variant="section" tone={readinessTone(checkIn.readiness)}>
+                                {t(`terms.guidance.${guidanceFor(checkIn.readiness)}`)}
+                            </AppText>
+                            <PendingBadge record={checkIn} />
+                            <LinkButton label={t('home.readiness.edit')} onPress={handleOpen} />
+                        </>
+                    ) : (
+                        <>
+                            <AppText variant="section">{t('home.readiness.prompt')}</AppText>
+                            <AppText variant="detail">{t('home.readiness.promptHint')}</AppText>
+                        </>
+                    )}
+                </Column>
+            </Row>
+            {!checkIn && <Button label={t('home.readiness.checkIn')} onPress={handleOpen} />}
+        </Card>
+    );
+};
+
+export default ReadinessCard;

@@ -1,0 +1,44 @@
+import { useMe, useServices } from '../src/context/appContexts.js';
+import { useAlertNotifications } from '../src/hooks/useAlertNotifications.js';
+import { useBillingUpdates } from '../src/hooks/useBillingUpdates.js';
+import { useDailyReminders } from '../src/hooks/useDailyReminders.js';
+import { useForgetDeparted } from '../src/hooks/useForgetDeparted.js';
+import { useKeepInSync } from '../src/hooks/useKeepInSync.js';
+import { useNotificationRouting } from '../src/hooks/useNotificationRouting.js';
+import { useRestTimerCues } from '../src/hooks/useRestTimerCues.js';
+import { useWatchLink } from '../src/hooks/useWatchLink.js';
+
+const AthleteWork = () => {
+    useDailyReminders();
+    useRestTimerCues();
+    return null;
+};
+
+const WatchWork = () => {
+    useWatchLink();
+    return null;
+};
+
+const CoachWork = () => {
+    useAlertNotifications();
+    useBillingUpdates();
+    useForgetDeparted();
+    return null;
+};
+
+/** What goes on for a signed-in user whichever screen, and whichever of their roles, is showing. */
+const BackgroundWork = () => {
+    const { roles } = useMe();
+    const { watchLink } = useServices();
+    useKeepInSync();
+    useNotificationRouting();
+    return (
+        <>
+            {roles.includes('athlete') && <AthleteWork />}
+            {roles.includes('athlete') && watchLink && <WatchWork />}
+            {roles.includes('coach') && <CoachWork />}
+        </>
+    );
+};
+
+export default BackgroundWork;

@@ -1,0 +1,3 @@
+export const fetchPlan = (api) => api.get('/plan');
+
+export const sendReceipt = (api, receipt) => api.post('/plan/purchases', { receipt });

@@ -1,0 +1,25 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePrompts } from '../context/appContexts.js';
+
+/** Asks before a screen with unsaved changes is left. Call what it returns once they are saved. */
+export const useLeaveGuard = (hasChanges) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { confirm } = usePrompts();
+    const isReleased = useRef(false);
+
+    usePreventRemove(hasChanges, async ({ data }) => {
+        if (
+            isReleased.current ||
+            (await confirm(t('common.discardChanges', { returnObjects: true })))
+        ) {
+            navigation.dispatch(data.action);
+        }
+    });
+
+    return () => {
+        isReleased.current = true;
+    };
+};

@@ -1,0 +1,16 @@
+import { hasFeature } from '@plimsoll/core';
+import { fetchPlan } from '../api/plans.js';
+import { useSnapshot } from './useSnapshot.js';
+
+/** The coach's plan as last heard. The server has the final word on every limit. */
+export const usePlan = () => {
+    const snapshot = useSnapshot('plan', fetchPlan);
+    const plan = snapshot.data;
+    return {
+        snapshot,
+        plan,
+        has: (feature) => Boolean(plan) && hasFeature(plan.tier, feature),
+        isAtLimit: (limit) =>
+            Boolean(plan) && plan.usage[limit] >= (plan.limits[limit] ?? Infinity),
+    };
+};

@@ -1,0 +1,57 @@
+import { recordSchema } from '@plimsoll/core';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as newId } from 'uuid';
+import { usePrompts, useStores, useWorkspace } from '../context/appContexts.js';
+import { useAction } from './useAction.js';
+import { useLeaveGuard } from './useLeaveGuard.js';
+import { useSchemaForm } from './useSchemaForm.js';
+
+/** An id made once per form, so that saving twice can't make two records. */
+export const useFormId = (existing) => useState(() => existing ?? newId())[0];
+
+/**
+ * A screen's form for one queued record. It starts from `blank`, then the `record` being edited,
+ * then the route's `values` param; the route's `refused` param is a queue entry to put right.
+ * `handleSave` and `handleDelete(question)` go back once the write is on disk.
+ */
+export const useRecordForm = (collection, { blank, record, schema, onSaved }) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { values, refused } = useRoute().params ?? {};
+    const { clock } = useStores();
+    const { writer, queue } = useWorkspace();
+    const { confirm, notify } = usePrompts();
+
+    const start = { ...blank, ...record, ...values, ...refused?.write };
+    const id = useFormId(start.id);
+    const form = useSchemaForm(
+        schema ?? recordSchema(collection, clock.now()),
+        Object.fromEntries(Object.keys(blank).map((name) => [name, start[name]])),
+    );
+    const release = useLeaveGuard(form.formState.isDirty);
+
+    const leave = () => {
+        release();
+        if (navigation.isFocused()) navigation.goBack();
+    };
+
+    const save = useAction(async (fields) => {
+        const saved = await writer.save(collection, { ...fields, id });
+        leave();
+        onSaved?.(saved);
+        if (refused) await queue.remove(refused);
+    });
+    const remove = useAction(() => writer.remove(collection, id), { onDone: leave });
+
+    return {
+        form,
+        handleSave: form.handleSubmit(
+            (fields) => save.run(fields),
+            () => notify(t('common.checkFields'), 'bad'),
+        ),
+        handleDelete: async (question) =>
+            (await confirm({ action: t('common.delete'), ...question })) && remove.run(),
+    };
+};

@@ -1,0 +1,22 @@
+export default {
+    title: 'Log session',
+    editTitle: 'Edit session',
+    type: 'Type',
+    minutes: 'Minutes',
+    effort: 'How hard was it? (RPE)',
+    effortChoice: 'RPE {{rpe}}, {{word}}',
+    effortMissing: 'Choose how hard it was.',
+    load: 'Session load',
+    loadSum: 'RPE {{rpe}} × {{minutes}} min',
+    loadHint: 'RPE × minutes',
+    save: 'Save session',
+    saved: 'Session saved. Load {{load}}.',
+    delete: 'Delete session',
+    deleteQuestion: {
+        title: 'Delete this session?',
+        message: 'Its load leaves your history and your workload ratio.',
+    },
+    today: "Today's training",
+    log: 'Log a session',
+    nothingToday: 'Nothing logged yet today.',
+};

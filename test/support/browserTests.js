@@ -1,0 +1,37 @@
+import assert from 'node:assert/strict';
+import { after, afterEach } from 'node:test';
+import { launchChromium } from './chromium.js';
+import { openPhone } from './phone.js';
+import { startTestServer } from './testServer.js';
+
+/**
+ * The real server and Chromium for one test file. After each test its phones are closed and the
+ * clock is put back; an uncaught error in a page fails the test.
+ */
+export const appForTests = async (parts) => {
+    const [server, browser] = await Promise.all([startTestServer(parts), launchChromium()]);
+    const phones = [];
+
+    afterEach(async () => {
+        const used = phones.splice(0);
+        await Promise.all(used.map((phone) => phone.close()));
+        server.clock.set();
+        assert.deepEqual(
+            used.flatMap(({ crashes }) => crashes),
+            [],
+        );
+    });
+    after(async () => {
+        await browser.close();
+        await server.stop();
+    });
+
+    return {
+        server,
+        open: async (person, options) => {
+            const phone = await openPhone(browser, server, person, options);
+            phones.push(phone);
+            return phone;
+        },
+    };
+};
