@@ -1,4 +1,4 @@
-import { lastDays } from './days.js';
+import { addDays, daysBetween, lastDays } from './days.js';
 import { presentValues } from './history.js';
 import { RECENT_DAYS } from './risk.js';
 import { sum } from './statistics.js';
@@ -48,3 +48,11 @@ export const episodeIsOver = ({ type, lastHeldOn }, history, date) =>
     lastDays(date, QUIET_DAYS).every(
         (day) => day > lastHeldOn && alertValueOn(type, history, day) === null,
     );
+
+/**
+ * Whether a condition that holds on `date` is still this episode. One can outlast its end when
+ * nights go unjudged, as they do while the coach is on Free or the server is down.
+ */
+export const episodeReaches = (episode, history, date) =>
+    daysBetween(episode.lastHeldOn, date) <= CHRONIC_DAYS &&
+    !episodeIsOver(episode, history, addDays(date, -1));

@@ -6,6 +6,7 @@
  * strings in UTC with milliseconds, so they compare as text.
  */
 import { v5 as uuidV5 } from 'uuid';
+import { isoTime } from './days.js';
 import { LIMITS } from './limits.js';
 import { assignmentStatus, loadOf } from './load.js';
 import { readinessOf } from './readiness.js';
@@ -19,9 +20,11 @@ export const PHONE_ONLY_FIELDS = ['hoursSlept', 'notes', 'ill', 'painArea', 'pai
 
 const fillFromLoser = (stored, write) => {
     if (stored.kind !== 'daily' || stored.source !== 'watch') return stored;
+    const isAnotherPain = stored.painArea && stored.painArea !== write.painArea;
+    const offered = isAnotherPain ? { ...write, painSide: null } : write;
     const filled = PHONE_ONLY_FIELDS.filter(
-        (field) => stored[field] === null && write[field] != null,
-    ).map((field) => [field, write[field]]);
+        (field) => stored[field] === null && offered[field] != null,
+    ).map((field) => [field, offered[field]]);
     return filled.length ? { ...stored, ...Object.fromEntries(filled) } : stored;
 };
 
@@ -68,6 +71,10 @@ export const recordIdFor = (collection, userId, write) =>
 export const tombstoneOf = ({ id, updatedAt }) => ({ id, deleted: true, updatedAt });
 
 export const isLive = (record) => Boolean(record) && !record.deleted;
+
+/** A stamp that wins over this version, even if a faster clock wrote it. */
+export const stampAfter = (version, now) =>
+    isoTime(version ? Math.max(now, Date.parse(version.updatedAt) + 1) : now);
 
 export const checkStamp = (updatedAt, now) => {
     if (Date.parse(updatedAt) - now > LIMITS.clockAheadMs) {

@@ -39,10 +39,13 @@ export const emailField = z
     .max(254, EMAIL_EXAMPLE)
     .pipe(z.email(EMAIL_EXAMPLE));
 
+// A number copied from a contact card brings its own hyphens, and unseen direction marks.
 export const phoneField = z
     .string(PHONE_EXAMPLE)
     .max(40, PHONE_EXAMPLE)
-    .transform((typed) => typed.replace(/\(0\)|[\s().-]/g, '').replace(/^00/, '+'))
+    .transform((typed) =>
+        typed.replace(/\(0\)|[\s().\u2010-\u2015\u202a-\u202e-]/g, '').replace(/^00/, '+'),
+    )
     .pipe(z.e164(PHONE_EXAMPLE));
 
 export const codeRequestSchema = fieldsOf({
