@@ -17,8 +17,9 @@ import { startWorker, WORKER_CONNECTIONS } from './jobs/worker.js';
  * @param {{ send({ tokens, title, body, data }): Promise<{ deadTokens }> }} [parts.pushSender]
  * @param {{ verify(receipt), cancel({ externalCustomerId, receipt }) }} [parts.purchaseVerifier]
  * @param {() => number} [parts.clock]
+ * @param {boolean} [parts.keepsSchedule] False leaves it to the caller to start the hourly jobs.
  */
-export const startService = async ({ clock = Date.now, ...parts }) => {
+export const startService = async ({ clock = Date.now, keepsSchedule = true, ...parts }) => {
     const { settings, log } = parts;
     const { databaseUrl, databaseConnections } = settings;
     const { pool, db, transaction } = connectDatabase(databaseUrl, {
@@ -36,7 +37,7 @@ export const startService = async ({ clock = Date.now, ...parts }) => {
     const verifyIdToken = createIdTokenVerifier(settings.issuers);
     const context = { ...parts, clock, db, transaction, judgeSoon, verifyIdToken };
     const workerPool = createPool(databaseUrl, { max: WORKER_CONNECTIONS, log });
-    const stopWorker = startWorker(context, workerPool);
+    const stopWorker = startWorker(context, workerPool, { keepsSchedule });
 
     return {
         context,

@@ -1,5 +1,11 @@
-import { checkStamp, isoTime, notFound } from '@plimsoll/core';
+import { checkStamp, notFound, stampAfter } from '@plimsoll/core';
 import { findAlert, listUnresolvedAlerts, setAlertState } from '../models/alerts.js';
+
+const requireAlert = async (db, coach, id) => {
+    const alert = await findAlert(db, coach.id, id);
+    if (!alert) throw notFound('alert');
+    return alert;
+};
 
 export const listAlerts = async ({ db }, { user }) => {
     const alerts = await listUnresolvedAlerts(db, user.id);
@@ -7,10 +13,9 @@ export const listAlerts = async ({ db }, { user }) => {
 };
 
 export const changeAlert = async ({ db, clock }, { user, params, body }) => {
-    const { state, updatedAt = isoTime(clock()) } = body;
+    const alert = await requireAlert(db, user, params.id);
+    const { state, updatedAt = stampAfter(alert, clock()) } = body;
     checkStamp(updatedAt, clock());
     await setAlertState(db, user.id, params.id, { state, updatedAt });
-    const alert = await findAlert(db, user.id, params.id);
-    if (!alert) throw notFound('alert');
-    return alert;
+    return requireAlert(db, user, params.id);
 };

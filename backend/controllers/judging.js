@@ -6,6 +6,7 @@ import {
     alertValueOn,
     dayInZone,
     episodeIsOver,
+    episodeReaches,
     hasFeature,
     isoTime,
     tierAt,
@@ -49,7 +50,7 @@ const judge = async (db, questions, { now, mayEndEpisodes }) => {
         if (value === null) {
             if (episode && mayEndEpisodes && episodeIsOver(episode, history, date))
                 ended.push(subject);
-        } else if (episode) {
+        } else if (episode && episodeReaches(episode, history, date)) {
             if (date > episode.lastHeldOn) held.push({ ...subject, lastHeldOn: date });
         } else if (!(isOut && type === 'undertraining')) {
             held.push({ ...subject, lastHeldOn: date });

@@ -21,6 +21,8 @@ export const sendNotice = async ({ db, pushSender, mailer }, notice) => {
     const athlete = membership && (await findUser(db, athleteId));
     const recipient = athlete && to === 'coach' ? await findUser(db, coachId) : athlete;
     if (!recipient || recipient.notifications[toggle] === false) return;
+    // Without the role, a coach could neither open the notice nor turn it off.
+    if (to === 'coach' && !recipient.roles.includes('coach')) return;
 
     const message = wording({ ...membership, ...notice, athleteName: athlete.displayName });
     const tokens = pushSender ? await listPushTokens(db, recipient.id) : [];

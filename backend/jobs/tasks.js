@@ -14,10 +14,21 @@ export const TASKS = {
     sendNotice,
 };
 
-export const CRONTAB = `
-# For writes whose process died before it could ask.
-* * * * * judgeWrites ?max=1
-5 * * * * judgeFinishedDays ?max=3
-20 * * * * recheckEndingPlans ?max=3
-40 * * * * deleteExpired ?max=1
-`;
+/** Writes are judged in a lane of their own, so that a slow sender can't hold an alert up. */
+export const LANES = [
+    {
+        tasks: ['judgeWrites'],
+        concurrency: 1,
+        // For writes whose process died before it could ask.
+        schedule: ['* * * * * judgeWrites ?max=1'],
+    },
+    {
+        tasks: Object.keys(TASKS).filter((name) => name !== 'judgeWrites'),
+        concurrency: 3,
+        schedule: [
+            '5 * * * * judgeFinishedDays ?max=3',
+            '20 * * * * recheckEndingPlans ?max=3',
+            '40 * * * * deleteExpired ?max=1',
+        ],
+    },
+];

@@ -1,13 +1,13 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Logger, run } from 'graphile-worker';
-import { CRONTAB, TASKS } from './tasks.js';
+import { sum } from '@plimsoll/core';
+import { Logger, parseCrontab, run } from 'graphile-worker';
+import { LANES, TASKS } from './tasks.js';
 
-const CONCURRENT_JOBS = 3;
 const RESTART_AFTER_MS = 2000;
 
-/** One connection listens for new jobs. */
-export const WORKER_CONNECTIONS = CONCURRENT_JOBS + 1;
+/** In each lane, one more connection listens for new jobs. */
+export const WORKER_CONNECTIONS = sum(LANES.map(({ concurrency }) => concurrency + 1));
 
 const loggedTask = (context, name) => async (payload) => {
     try {
@@ -20,24 +20,22 @@ const loggedTask = (context, name) => async (payload) => {
 };
 
 /** Runs jobs until the function that it returns is called. */
-export const startWorker = (context, pgPool) => {
+export const startWorker = (context, pgPool, { keepsSchedule }) => {
     const stopping = new AbortController();
     const stopped = once(stopping.signal, 'abort');
-    const options = {
+    const optionsFor = ({ tasks, concurrency, schedule }) => ({
         pgPool,
-        concurrency: CONCURRENT_JOBS,
+        concurrency,
         noHandleSignals: true,
-        crontab: CRONTAB,
-        taskList: Object.fromEntries(
-            Object.keys(TASKS).map((name) => [name, loggedTask(context, name)]),
-        ),
+        parsedCronItems: keepsSchedule ? parseCrontab(schedule.join('\n')) : [],
+        taskList: Object.fromEntries(tasks.map((name) => [name, loggedTask(context, name)])),
         logger: new Logger(
             () => (level, message) => context.log[level === 'error' ? 'warn' : 'debug'](message),
         ),
-    };
+    });
 
     // A runner gives up when the database stays away, so another takes its place.
-    const supervise = async () => {
+    const supervise = async (options) => {
         while (!stopping.signal.aborted) {
             try {
                 const runner = await run(options);
@@ -50,7 +48,7 @@ export const startWorker = (context, pgPool) => {
         }
     };
 
-    const supervising = supervise();
+    const supervising = Promise.all(LANES.map(optionsFor).map(supervise));
     return () => {
         stopping.abort();
         return supervising;
