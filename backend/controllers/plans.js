@@ -14,8 +14,9 @@ import {
     listBoughtPlansEndingBefore,
     listCountedIds,
     savePlan,
+    updateUnchangedPlan,
 } from '../models/plans.js';
-import { findUserBySubject, lockSubject } from '../models/users.js';
+import { findUserBySubject, lockSubject, lockUsers } from '../models/users.js';
 import { emailSubject } from './signIn.js';
 
 export const getPlan = async ({ db, clock, settings, purchaseVerifier }, { user }) => {
@@ -38,8 +39,14 @@ export const getPlan = async ({ db, clock, settings, purchaseVerifier }, { user 
     };
 };
 
+/** A purchase that has run out ends its own plan, but not one granted or bought since. */
+const replacesPlan = (purchase, plan, now) => {
+    const isItsOwn = plan?.period && plan.externalCustomerId === purchase.externalCustomerId;
+    return isItsOwn || tierAt(purchase, now) !== 'free' || tierAt(plan, now) === 'free';
+};
+
 export const redeemReceipt = async (context, { user, body: { receipt } }) => {
-    const { purchaseVerifier, transaction, log } = context;
+    const { purchaseVerifier, transaction, clock, log } = context;
     if (!purchaseVerifier) throw new Refusal('unavailable', "This server doesn't take purchases.");
     const purchase = await purchaseVerifier.verify(receipt).catch((failure) => {
         log.error({ failure }, 'could not verify a receipt');
@@ -48,11 +55,13 @@ export const redeemReceipt = async (context, { user, body: { receipt } }) => {
     if (!purchase) throw invalidField('receipt', "The store doesn't know that purchase.");
 
     await transaction(async (db) => {
+        await lockUsers(db, [user.id]);
         await lockSubject(db, `customer:${purchase.externalCustomerId}`);
         const holder = await findPlanOfCustomer(db, purchase.externalCustomerId);
         if (holder && holder.userId !== user.id) {
             throw invalidField('receipt', 'That purchase belongs to another Plimsoll account.');
         }
+        if (!replacesPlan(purchase, await findPlan(db, user.id), clock())) return;
         await savePlan(db, { ...purchase, userId: user.id, receipt });
     });
     return getPlan(context, { user });
@@ -65,13 +74,14 @@ export const recheckEndingPlans = async ({ db, clock }) =>
         await listBoughtPlansEndingBefore(db, isoTime(clock() + MS_PER_DAY)),
     );
 
-export const recheckPlan = async ({ db, purchaseVerifier }, { userId }) => {
+export const recheckPlan = async ({ db, clock, purchaseVerifier }, { userId }) => {
     const plan = await findPlan(db, userId);
     if (!plan?.receipt || !purchaseVerifier) return;
-    await savePlan(db, {
+    const purchase = (await purchaseVerifier.verify(plan.receipt)) ?? {
         ...plan,
-        ...((await purchaseVerifier.verify(plan.receipt)) ?? { status: 'expired' }),
-    });
+        status: 'expired',
+    };
+    if (replacesPlan(purchase, plan, clock())) await updateUnchangedPlan(db, plan, purchase);
 };
 
 export const cancelSubscription = ({ purchaseVerifier }, purchase) =>

@@ -38,6 +38,17 @@ export const findPlanOfCustomer = (db, customerId) =>
 export const savePlan = (db, plan) =>
     db.insert(coachPlans).values(plan).onConflictDoUpdate({ target: coachPlans.userId, set: plan });
 
+/** Does nothing if the plan has changed since it was read. */
+export const updateUnchangedPlan = (db, plan, fields) => {
+    const asRead = ['userId', 'tier', 'status', 'currentPeriodEnd', 'receipt'].map((key) =>
+        eq(coachPlans[key], plan[key]),
+    );
+    return db
+        .update(coachPlans)
+        .set(fields)
+        .where(and(...asRead));
+};
+
 export const listBoughtPlansEndingBefore = (db, time) =>
     db
         .select({ userId: coachPlans.userId })

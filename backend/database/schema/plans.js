@@ -2,7 +2,7 @@ import { pgTable, text } from 'drizzle-orm/pg-core';
 import { instant } from '../columns.js';
 import { userReference } from './accounts.js';
 
-/** A coach with no row is on Free. A granted plan has no receipt. */
+/** A coach with no row is on Free. A granted plan has no period, and keeps any earlier receipt. */
 export const coachPlans = pgTable('coach_plans', {
     userId: userReference().primaryKey(),
     tier: text().notNull(),
