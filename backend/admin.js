@@ -24,9 +24,10 @@ const USAGE = `Usage:
 const grantSchema = fieldsOf({ email: emailField, tier: oneOf(TIERS), until: dateField });
 
 const COMMANDS = {
-    'grant-plan': async (context, [email, tier], options) => {
+    'grant-plan': async (context, [email, tier, ...extra], options) => {
+        if (!tier || extra.length > 0) throw new Error(USAGE);
         const until = options.until ?? addMonths(dayInUtc(Date.now()), 12);
-        const grant = parseOrRefuse(grantSchema, { email, tier: tier?.toLowerCase(), until });
+        const grant = parseOrRefuse(grantSchema, { email, tier: tier.toLowerCase(), until });
         // The plan lasts through its last day.
         await grantPlan(context, { ...grant, until: Date.parse(addDays(until, 1)) - 1 });
         return `${grant.email} is on ${grant.tier}${grant.tier === 'free' ? '' : ` through ${until}`}.`;

@@ -9,7 +9,6 @@ const start = async () => {
     const log = createLogger(settings.logLevel);
     const service = await startService({ settings, log, mailer: createSmtpMailer(settings) });
     const { url, close } = await listen(service.app, settings);
-    log.info({ url }, 'listening');
 
     let stopping;
     const stop = async () => {
@@ -24,6 +23,7 @@ const start = async () => {
         log.fatal({ failure }, 'crashed');
         process.exit(1);
     });
+    log.info({ url }, 'listening');
 };
 
 await start().catch((error) => {

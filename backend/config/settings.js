@@ -51,7 +51,9 @@ const serverSettings = databaseSettings.extend({
 });
 
 const parseEnvironment = (schema, environment) => {
-    const given = Object.entries(environment).filter(([, value]) => value !== '');
+    const given = Object.entries(environment)
+        .map(([name, value]) => [name, String(value ?? '').trim()])
+        .filter(([, value]) => value !== '');
     const { success, data, error } = schema.safeParse(Object.fromEntries(given));
     if (success) return data;
     throw new Error(error.issues.map(({ path, message }) => `${path[0]} ${message}.`).join('\n'));

@@ -4,8 +4,8 @@ import pg from 'pg';
 
 const DEADLOCK = '40P01';
 const ATTEMPTS = 3;
-// SQLSTATE classes: connection, resources, operator intervention.
-const OUTAGE = /^(08|53|57)/;
+// SQLSTATEs: connection, read-only standby, login, no such database, resources, closed, operator.
+const OUTAGE = /^(08|25006|28|3D|53|55000|57)/;
 
 class NoConnectionError extends Error {}
 

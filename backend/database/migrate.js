@@ -5,10 +5,18 @@ import { drizzleOn } from './connect.js';
 
 const migrationsFolder = fileURLToPath(new URL('./migrations', import.meta.url));
 
+const connect = async (pool) => {
+    try {
+        return await pool.connect();
+    } catch (cause) {
+        throw new Error(`DATABASE_URL leads to no database: ${cause.message || cause.code}`, {
+            cause,
+        });
+    }
+};
+
 export const migrateDatabase = async (pool) => {
-    const client = await pool.connect().catch((error) => {
-        throw new Error(`DATABASE_URL leads to no database: ${error.message || error.code}`);
-    });
+    const client = await connect(pool);
     try {
         // Processes that start together take turns.
         await client.query("select pg_advisory_lock(hashtext('plimsoll migrations'))");

@@ -7,7 +7,7 @@
  *   before(db, change)  may refuse the record, or return an adjusted one
  *   after(db, change)   changes other rows, and may return the record as it then stands
  */
-import { applyWrite, checkStamp, isLive, isoTime, recordIdFor } from '@plimsoll/core';
+import { applyWrite, checkStamp, isLive, recordIdFor, stampAfter } from '@plimsoll/core';
 import { collections } from '../../models/records.js';
 import { lockUsers } from '../../models/users.js';
 import { checkInConsequences } from './checkIns.js';
@@ -69,11 +69,14 @@ export const putRecord =
     (context, { user, params, body }) =>
         writeRecord(context, collection, user, { ...body, id: params.id });
 
+const winningStamp = async ({ db, clock }, collection, user, id) =>
+    stampAfter((await collections[collection].find(db, user.id, id)).stored, clock());
+
 export const deleteRecord =
     (collection) =>
-    (context, { user, params, query }) =>
+    async (context, { user, params: { id }, query }) =>
         writeRecord(context, collection, user, {
-            id: params.id,
+            id,
             deleted: true,
-            updatedAt: query.updatedAt ?? isoTime(context.clock()),
+            updatedAt: query.updatedAt ?? (await winningStamp(context, collection, user, id)),
         });
