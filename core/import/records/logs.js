@@ -1,0 +1,35 @@
+import { loadOf } from '../../load.js';
+import { LOG_FIELDS } from '../columns/fields.js';
+import { createMinutesReader } from '../readers/minutes.js';
+import { createRpeReader } from '../readers/rpe.js';
+import { createTypeReader } from '../readers/sessionType.js';
+import { readRecords } from './readRecords.js';
+
+const DAY_BEFORE = "The day before the row's date";
+const YESTERDAY = /\b(?:yesterdays?|previous day|last night)\b/;
+
+// A morning form often asks about yesterday's training.
+const decideDayShift = ({ mapping, decide }) => {
+    const column = [mapping.rpe, mapping.minutes].find(({ words }) => YESTERDAY.test(words));
+    const answer =
+        column &&
+        decide({
+            key: 'sessionDay',
+            message: `On which day were the sessions in ${column.title}?`,
+            options: [DAY_BEFORE, "On the row's date"],
+            guess: DAY_BEFORE,
+        });
+    return answer === DAY_BEFORE ? -1 : 0;
+};
+
+export const readLogs = (sheet) => {
+    const readers = {
+        rpe: createRpeReader(sheet),
+        minutes: createMinutesReader(sheet),
+        type: createTypeReader(sheet),
+    };
+    const dayShift = decideDayShift(sheet);
+    const read = readRecords({ noun: 'Session', group: LOG_FIELDS, readers, dayShift }, sheet);
+    for (const log of read.records) log.load = loadOf(log);
+    return read;
+};
