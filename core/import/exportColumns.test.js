@@ -4,7 +4,8 @@ import { stringify } from 'csv-stringify/sync';
 import fc from 'fast-check';
 import { addDays } from '../days.js';
 import { loadOf, SESSION_TYPES } from '../load.js';
-import { BODY_AREAS, BODY_SIDES, CHECK_IN_KINDS, readinessOf } from '../readiness.js';
+import { BODY_AREAS, BODY_SIDES } from '../pain.js';
+import { CHECK_IN_KINDS, readinessOf } from '../readiness.js';
 import {
     EXPORT_CSV_OPTIONS,
     LOAD_EXPORT_COLUMNS,

@@ -1,4 +1,5 @@
-import { BODY_AREAS, BODY_SIDES, CHECK_IN_KINDS } from '../../readiness.js';
+import { BODY_AREAS, BODY_SIDES } from '../../pain.js';
+import { CHECK_IN_KINDS } from '../../readiness.js';
 import { toWords } from './text.js';
 
 const keywordParser = (values, synonyms = {}) => {

@@ -1,5 +1,6 @@
 import { LIMITS, RANGES } from '../../limits.js';
-import { BODY_SIDES, CHECK_IN_KINDS } from '../../readiness.js';
+import { BODY_SIDES } from '../../pain.js';
+import { CHECK_IN_KINDS } from '../../readiness.js';
 import { isStorableText } from '../../text.js';
 import { parseDuration } from '../cells/duration.js';
 import { parseYesNo, parseKind, parsePainArea, parsePainSide } from '../cells/keywords.js';
