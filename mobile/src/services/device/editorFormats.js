@@ -1,5 +1,6 @@
+import { isAllowedLink } from '@plimsoll/core';
+
 const HEADING_LEVEL = 2;
-const ALLOWED_LINK = /^(https?|mailto):/i;
 
 /** For each of the toolbar's formats: its field in tentap's state, and how to switch it. */
 const FORMATS = {
@@ -21,7 +22,7 @@ export const toggleFormat = (editor, format) => FORMATS[format].toggle(editor);
 export const activeFormats = (state) =>
     Object.keys(FORMATS).filter((format) => state[FORMATS[format].field]);
 
-const isAllowed = (mark) => mark.type !== 'link' || ALLOWED_LINK.test(mark.attrs.href);
+const isAllowed = (mark) => mark.type !== 'link' || isAllowedLink(mark.attrs.href);
 
 /** The editor also makes tel:, ftp: and relative links, for which the server refuses an entry. */
 export const withAllowedLinks = ({ marks = [], content, ...node }) => ({

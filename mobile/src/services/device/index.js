@@ -7,7 +7,7 @@ import { createNotifications } from './notifications.js';
 import { createPlatformServices } from './platformServices';
 import RichTextEditor from './RichTextEditor.js';
 import { createSharing } from './sharing.js';
-import { createTokenStore } from './tokenStore.js';
+import { tokenStore } from './tokenStore.js';
 
 /**
  * Call it once, as the entry point loads: Android delivers a notification's tap before any screen.
@@ -15,20 +15,15 @@ import { createTokenStore } from './tokenStore.js';
  * @param {{ serverUrl: string, appleSignIn?: boolean, googleWebClientId?: string }} settings
  * @returns {import('../interfaces.js').Services}
  */
-export const createDeviceServices = (settings) => {
-    // Facts about this installation, kept apart from the records that a sign-out clears.
-    const installation = createAsyncStorage('installation');
-
-    return {
-        serverUrl: settings.serverUrl,
-        storage: createAsyncStorage('plimsoll'),
-        tokenStore: createTokenStore(installation),
-        connectivity: createConnectivity(settings.serverUrl),
-        notifications: createNotifications(installation),
-        sharing: createSharing(),
-        filePicker,
-        DatePicker,
-        RichTextEditor,
-        ...createPlatformServices(settings),
-    };
-};
+export const createDeviceServices = (settings) => ({
+    serverUrl: settings.serverUrl,
+    storage: createAsyncStorage('plimsoll'),
+    tokenStore,
+    connectivity: createConnectivity(settings.serverUrl),
+    notifications: createNotifications(createAsyncStorage('installation')),
+    sharing: createSharing(),
+    filePicker,
+    DatePicker,
+    RichTextEditor,
+    ...createPlatformServices(settings),
+});

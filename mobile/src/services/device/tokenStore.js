@@ -8,12 +8,8 @@ import {
 
 const service = 'app.plimsoll.session';
 
-// iOS keeps keychain items when an app is deleted, and a reinstall must not start signed in.
-const HAS_TOKEN = 'hasToken';
-
-export const createTokenStore = (installation) => ({
+export const tokenStore = {
     async read() {
-        if (!(await installation.getItem(HAS_TOKEN))) return null;
         const credentials = await getGenericPassword({ service });
         return credentials ? credentials.password : null;
     },
@@ -25,10 +21,9 @@ export const createTokenStore = (installation) => ({
             storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
         });
         if (!saved) throw new Error('The keychain did not store the session token.');
-        await installation.setItem(HAS_TOKEN, 'true');
     },
 
     async clear() {
-        await Promise.all([installation.removeItem(HAS_TOKEN), resetGenericPassword({ service })]);
+        await resetGenericPassword({ service });
     },
-});
+};

@@ -1,6 +1,5 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage/jest';
 import * as keychain from 'react-native-keychain';
-import { createTokenStore } from './tokenStore.js';
+import { tokenStore } from './tokenStore.js';
 
 jest.mock('react-native-keychain', () => {
     const items = new Map();
@@ -16,31 +15,23 @@ jest.mock('react-native-keychain', () => {
     };
 });
 
-const store = createTokenStore(createAsyncStorage('first installation'));
-
 test('a token is read back, and is stored for this device only', async () => {
-    await store.write('secret');
+    await tokenStore.write('secret');
 
-    expect(await store.read()).toBe('secret');
+    expect(await tokenStore.read()).toBe('secret');
     expect(keychain.setGenericPassword.mock.lastCall[2].accessible).toBe('this device only');
 });
 
 test('clearing leaves nothing in the keychain', async () => {
-    await store.write('secret');
-    await store.clear();
+    await tokenStore.write('secret');
+    await tokenStore.clear();
 
-    expect(await store.read()).toBeNull();
+    expect(await tokenStore.read()).toBeNull();
     expect(await keychain.getAllGenericPasswordServices()).toEqual([]);
-});
-
-test('a reinstalled app starts signed out, though the keychain kept the token', async () => {
-    await store.write('secret');
-
-    expect(await createTokenStore(createAsyncStorage('second installation')).read()).toBeNull();
 });
 
 test('a write that the keychain declines is an error', async () => {
     keychain.setGenericPassword.mockResolvedValueOnce(false);
 
-    await expect(store.write('secret')).rejects.toThrow('did not store');
+    await expect(tokenStore.write('secret')).rejects.toThrow('did not store');
 });
