@@ -1,10 +1,14 @@
 import App from '@plimsoll/mobile/App.js';
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { storeSignIn } from '../standIns/testLogin.js';
 import { browserServices, controls, storefront } from './browserServices.js';
 import DevPanel from './DevPanel.js';
 import NotificationBanner from './NotificationBanner.js';
 import './preview.css';
+
+// As on a phone, where covered screens are not laid out.
+enableScreens();
 
 const { notifications } = browserServices;
 

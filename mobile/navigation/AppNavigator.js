@@ -2,7 +2,6 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { enableScreens } from 'react-native-screens';
 import PromptsProvider from '../components/PromptsProvider.js';
 import CodeScreen from '../screens/CodeScreen.js';
 import OnboardingScreen from '../screens/OnboardingScreen.js';
@@ -16,9 +15,6 @@ import { navigationThemeFor } from '../src/theme/libraryThemes.js';
 import BackgroundWork from './BackgroundWork.js';
 import RoleNavigator from './RoleNavigator.js';
 import { topBarOptions } from './topBar.js';
-
-// Phones have this on already. In a browser it keeps covered screens from being laid out.
-enableScreens();
 
 const Stack = createStackNavigator();
 

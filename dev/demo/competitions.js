@@ -1,0 +1,1 @@
+export const seedCompetitions = async (_coach, _today) => {};

@@ -1,0 +1,1 @@
+export const seedPlanning = async (_coach, _today) => {};

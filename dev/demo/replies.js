@@ -1,0 +1,1 @@
+export const seedReplies = async (_coach, _today) => {};

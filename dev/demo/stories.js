@@ -1,0 +1,34 @@
+const USUAL = { days: 100, checksIn: 0.9, trains: 0.92, volume: 1, feeling: 0 };
+
+// Each gives what differs from the usual, a number of days ago.
+const STORIES = {
+    veteran: (ago) => ({ days: 400, checksIn: ago === 0 ? 0 : 0.94 }),
+    spike: (ago) => ago < 8 && { volume: 2.3, trains: 1, feeling: -0.1 * (8 - ago) },
+    building: (ago) => ago < 8 && { volume: 1.55, trains: 1 },
+    slump: (ago) =>
+        ago < 4 && {
+            feeling: -2 + 0.3 * ago,
+            checksIn: 1,
+            checkIn: { notes: 'Exams all week, and not sleeping much.' },
+        },
+    hamstring: (ago) =>
+        ago === 0 && {
+            feeling: -0.7,
+            checkIn: {
+                soreness: 1,
+                painArea: 'hamstring',
+                painSide: 'left',
+                notes: 'It tightened on the last run yesterday.',
+            },
+        },
+    silent: (ago) => ago < 4 && { checksIn: 0 },
+    late: (ago) => ago === 0 && { checksIn: 0 },
+    away: (ago) => ago < 13 && { volume: 0.25 },
+    newcomer: () => ({ days: 10 }),
+};
+
+export const storyOn = (story, daysAgo) => ({
+    ...USUAL,
+    ...(daysAgo === 0 && { checksIn: 1 }),
+    ...STORIES[story]?.(daysAgo),
+});

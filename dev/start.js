@@ -1,0 +1,4 @@
+import { launchDevServer } from './server/launch.js';
+
+const { url } = await launchDevServer();
+console.log(`Plimsoll is running at ${url}`);

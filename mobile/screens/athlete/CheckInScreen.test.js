@@ -1,0 +1,33 @@
+import { renderApp, TODAY } from '@plimsoll/test/jest/renderApp.js';
+import { screen, waitFor } from '@testing-library/react-native';
+
+const ANSWERS = ['Sleep quality: Good', 'Energy: Good', 'Soreness: Some', 'Mood: Great'];
+
+test('no answer is preselected, and saving waits for all four', async () => {
+    const app = await renderApp();
+    await app.tap('Check in');
+    expect(screen.queryAllByRole('radio', { checked: true })).toHaveLength(0);
+    for (const answer of ANSWERS) {
+        expect(screen.getByRole('button', { name: 'Save check-in' })).toBeDisabled();
+        await app.tap(answer);
+    }
+    await app.tap('Save check-in');
+
+    expect(await screen.findByLabelText('Readiness 75 of 100')).toBeVisible();
+    await waitFor(() =>
+        expect(app.stored('check-ins')).toMatchObject([
+            { date: TODAY, readiness: 75, hoursSlept: null },
+        ]),
+    );
+});
+
+test('a check-in that the disk refuses says so, and keeps its answers', async () => {
+    const app = await renderApp();
+    for (const name of ['Check in', ...ANSWERS]) await app.tap(name);
+    app.services.storage.isFull = () => true;
+    await app.tap('Save check-in');
+
+    expect(await screen.findByText(/Check its free space/)).toBeOnTheScreen();
+    expect(screen.getAllByRole('radio', { checked: true })).toHaveLength(4);
+    expect(app.stored('check-ins')).toEqual([]);
+});
