@@ -33,7 +33,7 @@ export const startTestServer = async ({ clock = createTestClock(), ...parts } = 
         databaseUrl: database.url,
         port: 0,
         clock,
-        parts: { mailer, ...parts },
+        parts: { mailer, keepsSchedule: false, ...parts },
     });
     const query = async (text, values) =>
         (await server.context.db.$client.query(text, values)).rows;

@@ -1,7 +1,6 @@
-import { isLive, SYNCED_COLLECTIONS } from '@plimsoll/core';
+import { isLive, stampAfter, SYNCED_COLLECTIONS } from '@plimsoll/core';
 import { v5 as uuidV5 } from 'uuid';
 import { sendWrite } from '../api/records.js';
-import { stampAfter } from './writer.js';
 
 /** A "no" to this write itself. Being signed out, or a wrong clock, is not. */
 export const refusalIn = ({ isRefusal, code, message, fields, limit, feature }) =>

@@ -1,10 +1,6 @@
-import { isoTime, recordIdFor } from '@plimsoll/core';
+import { recordIdFor, stampAfter } from '@plimsoll/core';
 import { sendWrite } from '../api/records.js';
 import { takeTurns } from './takeTurns.js';
-
-/** An edit is always later than the version that it was made on, whatever the clocks say. */
-export const stampAfter = (version, time) =>
-    isoTime(version ? Math.max(time, Date.parse(version.updatedAt) + 1) : time);
 
 export const createWriter = ({ userId, api, clock, cache, queue, view, sync }) => {
     const inTurn = takeTurns();
