@@ -5,6 +5,7 @@ import { serverForTests, TODAY } from '../../test/support/testServer.js';
 import { newSquad, spike, trainSteadily } from '../../test/support/training.js';
 import { waitUntil } from '../../test/support/waitUntil.js';
 import { createLogger } from '../config/logger.js';
+import { sendNotice } from './notices.js';
 
 const server = await serverForTests({ keepsSchedule: false, log: createLogger('silent') });
 const { pushOutbox } = server;
@@ -80,6 +81,16 @@ test("without a push token the notice goes by email, with the athlete's name as 
         (await squad.mails()).map(({ subject }) => subject),
         ['Plimsoll: Zoë <b>Müller</b> · Sprint group'],
     );
+});
+
+test('a server with no push sender mails an alert, until the coach turns alerts off', async () => {
+    const squad = await newSquad(server);
+    const notice = { type: 'alert', coachId: squad.coach.id, athleteId: squad.athlete.id };
+    for (const alerts of [true, false]) {
+        await squad.coach.put('/me', { notifications: { alerts } });
+        await sendNotice({ ...server.context, pushSender: undefined }, notice);
+        assert.deepEqual(await reached(squad), { pushes: 0, mails: 1 });
+    }
 });
 
 test('a dead token is forgotten, and its notice goes by email', async (t) => {
