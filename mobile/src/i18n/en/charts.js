@@ -1,1 +1,14 @@
-export default {};
+export default {
+    about: 'About {{title}}',
+    thousands: '{{value}}k',
+    range: 'Range',
+    rangeShort: '{{days}} d',
+    rangeLong: '{{days}} days',
+    summary: {
+        span: 'Chart from {{from}} to {{to}}.',
+        empty: '{{label}}: no values.',
+        series_one: '{{label}}: {{last}}, on one day.',
+        series_other:
+            '{{label}}: last {{last}}, average {{mean}}, from {{low}} to {{high}}, on {{count}} days.',
+    },
+};
