@@ -1,1 +1,61 @@
-export {};
+// What one more session would do to an athlete's ACWR.
+import { dailyLoads, withPlanned } from './history.js';
+import { plannedLoadOf, stillDue } from './load.js';
+import { sum } from './statistics.js';
+import { ACUTE_DAYS, CHRONIC_DAYS, daysUntilAcwr, zoneOf } from './workload.js';
+
+const CONCERN = { caution: 1, high_risk: 2 };
+const MINUTES_STEP = 5;
+const LIGHTEST = { plannedRpe: 2, plannedMinutes: 20 };
+
+const concernOf = (zone) => CONCERN[zone] ?? 0;
+
+/**
+ * The two sums behind ACWR on `date`, if what is still due is done as planned and the other days
+ * are rest. Null while the history is too short for an ACWR.
+ */
+export const expectedLoads = (history, assignments, { today, date }) => {
+    if (daysUntilAcwr(history, date) > 0) return null;
+    const expected = withPlanned(history, stillDue(assignments, today));
+    const loads = dailyLoads(expected, date, CHRONIC_DAYS);
+    return { sum7: sum(loads.slice(-ACUTE_DAYS)), sum28: sum(loads) };
+};
+
+const acwrWith = (loads, added) =>
+    loads && loads.sum28 + added > 0 ? (4 * (loads.sum7 + added)) / (loads.sum28 + added) : null;
+
+export const impactOf = (loads, session) => {
+    const acwr = acwrWith(loads, 0);
+    const projectedAcwr = acwrWith(loads, plannedLoadOf(session));
+    return { acwr, zone: zoneOf(acwr), projectedAcwr, projectedZone: zoneOf(projectedAcwr) };
+};
+
+/** Whether the session leaves the athlete in caution or high risk. */
+export const isOverloading = ({ projectedZone }) => concernOf(projectedZone) > 0;
+
+/** Those in caution or high risk first, highest ratio first. The rest keep their order. */
+export const mostLoadedFirst = (a, b) => {
+    const weigh = (impact) => (isOverloading(impact) ? impact.projectedAcwr : 0);
+    return weigh(b) - weigh(a);
+};
+
+// Time goes first, down to half, so that the session keeps its character for as long as it can.
+const stepDown = ({ plannedRpe, plannedMinutes }, whole) => {
+    const shorter = MINUTES_STEP * Math.ceil(plannedMinutes / MINUTES_STEP - 1);
+    const canShorten = shorter >= LIGHTEST.plannedMinutes;
+    const canEase = plannedRpe > LIGHTEST.plannedRpe;
+    if (canShorten && (!canEase || 2 * shorter >= whole.plannedMinutes))
+        return { plannedRpe, plannedMinutes: shorter };
+    return canEase ? { plannedRpe: plannedRpe - 1, plannedMinutes } : null;
+};
+
+/**
+ * The most of a session that keeps the athlete out of caution, or else an easy 20 minutes. Null if
+ * the session is that light already.
+ */
+export const lightenedSession = (loads, session) => {
+    let lighter = stepDown(session, session);
+    while (lighter && isOverloading(impactOf(loads, lighter)) && stepDown(lighter, session))
+        lighter = stepDown(lighter, session);
+    return lighter;
+};

@@ -76,6 +76,24 @@ CREATE TABLE "unjudged_writes" (
 	"check_in_date" date
 );
 --> statement-breakpoint
+CREATE TABLE "assignment_batches" (
+	"coach_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"team_id" uuid,
+	"for_whole_team" boolean NOT NULL,
+	"follows_id" uuid,
+	"template_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"exercises" json NOT NULL,
+	"date" date NOT NULL,
+	"planned_rpe" integer NOT NULL,
+	"planned_minutes" integer NOT NULL,
+	"note" text,
+	"cancelled" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "assignment_batches_coach_id_id_pk" PRIMARY KEY("coach_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "assignments" (
 	"owner_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -271,6 +289,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_coaching_fk" FOREIGN KEY ("athlete_id","coach_id") REFERENCES "public"."coachings"("athlete_id","coach_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "episodes" ADD CONSTRAINT "episodes_coaching_fk" FOREIGN KEY ("athlete_id","coach_id") REFERENCES "public"."coachings"("athlete_id","coach_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "unjudged_writes" ADD CONSTRAINT "unjudged_writes_athlete_id_users_id_fk" FOREIGN KEY ("athlete_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignment_batches" ADD CONSTRAINT "assignment_batches_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignment_batches" ADD CONSTRAINT "assignment_batches_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "templates" ADD CONSTRAINT "templates_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -294,9 +314,12 @@ CREATE INDEX "push_tokens_session_id_index" ON "push_tokens" USING btree ("sessi
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "alerts_athlete_id_coach_id_index" ON "alerts" USING btree ("athlete_id","coach_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "alerts_one_unresolved" ON "alerts" USING btree ("coach_id","athlete_id","type") WHERE "alerts"."state" <> 'resolved';--> statement-breakpoint
+CREATE INDEX "assignment_batches_coach_id_date_index" ON "assignment_batches" USING btree ("coach_id","date");--> statement-breakpoint
+CREATE INDEX "assignment_batches_team_id_index" ON "assignment_batches" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "assignments_owner_id_change_number_id_index" ON "assignments" USING btree ("owner_id","change_number","id");--> statement-breakpoint
 CREATE INDEX "assignments_owner_id_date_index" ON "assignments" USING btree ("owner_id","date");--> statement-breakpoint
 CREATE INDEX "assignments_coach_id_date_index" ON "assignments" USING btree ("coach_id","date");--> statement-breakpoint
+CREATE INDEX "assignments_batch_id_index" ON "assignments" USING btree ("batch_id");--> statement-breakpoint
 CREATE INDEX "templates_owner_id_change_number_id_index" ON "templates" USING btree ("owner_id","change_number","id");--> statement-breakpoint
 CREATE INDEX "check_ins_owner_id_change_number_id_index" ON "check_ins" USING btree ("owner_id","change_number","id");--> statement-breakpoint
 CREATE INDEX "check_ins_owner_id_date_kind_readiness_index" ON "check_ins" USING btree ("owner_id","date","kind","readiness");--> statement-breakpoint
