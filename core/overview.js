@@ -4,14 +4,15 @@ import { lastDays } from './days.js';
 import { fitnessForecast, fitnessSeries } from './fitness.js';
 import { dailyLoads, dailyValues, readinessOn } from './history.js';
 import { WELLNESS_ITEMS } from './readiness.js';
+import { mean } from './statistics.js';
 import { usualRange, usualReadiness } from './usual.js';
 import { weekFigures } from './week.js';
 import { acwrOn, knownDays, workloadOn } from './workload.js';
 
 export const FEWEST_DAYS_FOR_CHARTS = 7;
+export const MODEL_FIELDS = ['fitness', 'fatigue', 'performance'];
 
 const CHECK_IN_FIELDS = ['readiness', ...WELLNESS_ITEMS, 'hoursSlept'];
-const MODEL_FIELDS = ['fitness', 'fatigue', 'performance'];
 
 const byField = (fields, valuesOf) =>
     Object.fromEntries(fields.map((field) => [field, valuesOf(field)]));
@@ -67,3 +68,11 @@ export const overviewOn = (history, date, { dayCount, withWorkload, assignments 
 /** The last `dayCount` days of each trend. */
 export const latestOfTrends = (trends, dayCount) =>
     byField(Object.keys(trends), (field) => trends[field].slice(-dayCount));
+
+/** Each day's mean with the three days either side of it. A gap stays a gap. */
+export const weeklyMeans = (values) =>
+    values.map((value, index) =>
+        value === null
+            ? null
+            : mean(values.slice(Math.max(0, index - 3), index + 4).filter((near) => near !== null)),
+    );

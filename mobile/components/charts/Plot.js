@@ -12,6 +12,12 @@ const SLOT_FOR_DOTS = 24;
 
 const noLabel = () => '';
 
+// Left to itself, chart-kit draws a range of nothing but zeros from -1 to 1.
+const fromZero = (series) =>
+    series.some(({ values }) => values.some(Boolean))
+        ? { includeZero: true, nice: true }
+        : [0, 100];
+
 const themeOf = (palette) => ({
     background: palette.card,
     plotBackground: palette.card,
@@ -38,9 +44,14 @@ const Plot = ({ dates, series, isBars, domain, band, rules = [], marks = [], wid
         }),
     });
 
-    const byKey = Object.fromEntries(series.map((one, index) => [keyOf(index), one]));
+    const byKey = Object.fromEntries(
+        series.map((one, index) => [
+            keyOf(index),
+            { ...one, last: one.values.findLastIndex((value) => value !== null) },
+        ]),
+    );
     const renderDot = ({ seriesKey, point: { xValue: index }, x, y, color }) => {
-        const { values, isDashed, isFaint } = byKey[seriesKey];
+        const { values, last, isDashed, isFaint } = byKey[seriesKey];
         if (marks.includes(dates[index]))
             return (
                 <Circle
@@ -53,7 +64,7 @@ const Plot = ({ dates, series, isBars, domain, band, rules = [], marks = [], wid
                 />
             );
         if (isDashed) return null;
-        const isLast = !isFaint && index === dates.length - 1;
+        const isLast = !isFaint && index === last;
         if (isLast || slot >= SLOT_FOR_DOTS) return <Circle cx={x} cy={y} r={3.5} fill={color} />;
         return (
             isLone(values, index) && <Circle cx={x} cy={y} r={isFaint ? 1.25 : 2.5} fill={color} />
@@ -73,7 +84,7 @@ const Plot = ({ dates, series, isBars, domain, band, rules = [], marks = [], wid
             width={width}
             height={height}
             theme={themeOf(palette)}
-            yDomain={domain}
+            yDomain={domain ?? fromZero(series)}
             yAxisLabelWidth={Y_LABEL_WIDTH}
             formatYLabel={formatTick}
             formatXLabel={noLabel}

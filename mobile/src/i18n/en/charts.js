@@ -1,6 +1,7 @@
 export default {
     about: 'About {{title}}',
     thousands: '{{value}}k',
+    forecastOf: '{{label}} forecast',
     range: 'Range',
     rangeShort: '{{days}} d',
     rangeLong: '{{days}} days',
