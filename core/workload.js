@@ -22,13 +22,16 @@ const daysSinceFirstLog = ({ firstLogDay }, date) =>
 export const daysUntilAcwr = (history, date) =>
     Math.max(0, DAYS_BEFORE_ACWR - daysSinceFirstLog(history, date));
 
-export const acwrOn = (history, date) => {
-    if (daysUntilAcwr(history, date) > 0) return null;
+export const loadSums = (history, date) => {
     const loads = dailyLoads(history, date, CHRONIC_DAYS);
-    const chronic = sum(loads);
-    // One division of whole numbers: a ratio of two means can slip across a zone's edge.
-    return chronic > 0 ? (4 * sum(loads.slice(-ACUTE_DAYS))) / chronic : null;
+    return { sum7: sum(loads.slice(-ACUTE_DAYS)), sum28: sum(loads) };
 };
+
+// One division of whole numbers: a ratio of two means can slip across a zone's edge.
+export const acwrOf = ({ sum7, sum28 }) => (sum28 > 0 ? (4 * sum7) / sum28 : null);
+
+export const acwrOn = (history, date) =>
+    daysUntilAcwr(history, date) > 0 ? null : acwrOf(loadSums(history, date));
 
 /** `provisional` holds until the 28 days are full. */
 export const workloadOn = (history, date) => {
