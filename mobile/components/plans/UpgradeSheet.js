@@ -1,11 +1,87 @@
 import { needsUpgrade, overLimit } from '@plimsoll/core';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
 import { usePlan } from '../../src/hooks/usePlan.js';
+import { tiersThatHelp, usePlanChoice } from '../../src/hooks/usePlanChoice.js';
+import { usePurchase } from '../../src/hooks/usePurchase.js';
+import { messageText } from '../../src/i18n/format.js';
+import { SMALL_GAP } from '../../src/theme/index.js';
+import AppText from '../AppText.js';
+import Callout from '../Callout.js';
+import Column from '../Column.js';
+import LinkButton from '../LinkButton.js';
+import Row from '../Row.js';
 import Sheet from '../Sheet.js';
+import SnapshotGate from '../states/SnapshotGate.js';
+import Checkout from './Checkout.js';
+import PlanComparison from './PlanComparison.js';
+import TierPicker from './TierPicker.js';
 
-const UpgradeSheet = ({ limit, feature, onClose }) => {
-    const { plan } = usePlan();
-    const { message } = limit ? overLimit(plan?.tier ?? 'free', limit) : needsUpgrade(feature);
-    return <Sheet title={message} onClose={onClose} />;
+const Reason = ({ tier, limit, feature }) => {
+    const { t } = useTranslation();
+    const { message } = limit ? overLimit(tier, limit) : needsUpgrade(feature);
+    return (
+        <Column gap={2}>
+            {!limit && <AppText tone="soft">{t(`plans.features.${feature}.pitch`)}</AppText>}
+            <AppText tone="soft">{messageText(message)}</AppText>
+        </Column>
+    );
 };
+
+/** Compares, buys and restores in place. It never navigates, so a form beneath it is left alone. */
+const UpgradeSheet = ({ limit, feature, onClose }) => {
+    const { t } = useTranslation();
+    const { snapshot, plan, has, canBuy } = usePlan();
+    const tiers = plan ? tiersThatHelp(plan, { limit, feature }) : [];
+    const choice = usePlanChoice(plan, tiers);
+    const { buy, restore } = usePurchase({ onPaid: onClose });
+    const [isComparing, setComparing] = useState(false);
+    // The plan may have been bought on another phone, or granted, since it was last fetched.
+    const isUnlocked = !limit && has(feature);
+
+    useEffect(() => {
+        Keyboard.dismiss();
+    }, []);
+    useEffect(() => {
+        if (isUnlocked) onClose();
+    }, [isUnlocked, onClose]);
+
+    const title = t(limit ? `plans.moreRoom.${limit}` : `plans.features.${feature}.name`);
+    if (!plan) {
+        return (
+            <Sheet title={title} onClose={onClose}>
+                <SnapshotGate snapshot={snapshot} />
+            </Sheet>
+        );
+    }
+
+    const offer = { plan, choice, canBuy };
+    const hasOffer = tiers.length > 0;
+    const checkout = <Checkout {...offer} buy={buy} isOffline={Boolean(snapshot.error)} />;
+    return (
+        <Sheet title={title} onClose={onClose} footer={hasOffer && checkout}>
+            <Reason tier={plan.tier} limit={limit} feature={feature} />
+            {hasOffer ? <TierPicker {...offer} /> : <Callout text={t('plans.largest')} />}
+            <Row isSpread isWrapping style={styles.links}>
+                <LinkButton
+                    label={t(isComparing ? 'plans.hideComparison' : 'plans.compare')}
+                    aria-expanded={isComparing}
+                    onPress={() => setComparing(!isComparing)}
+                />
+                {canBuy && (
+                    <LinkButton
+                        label={t('plans.restore.action')}
+                        disabled={restore.isBusy}
+                        onPress={restore.run}
+                    />
+                )}
+            </Row>
+            {isComparing && <PlanComparison currentTier={plan.tier} />}
+        </Sheet>
+    );
+};
+
+const styles = StyleSheet.create({ links: { paddingBottom: SMALL_GAP } });
 
 export default UpgradeSheet;

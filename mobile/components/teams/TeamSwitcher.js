@@ -1,9 +1,89 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useTeams } from '../../src/hooks/useTeams.js';
+import { SMALL_GAP, TOUCH_SIZE } from '../../src/theme/index.js';
 import AppText from '../AppText.js';
+import Disc from '../Disc.js';
+import Icon from '../Icon.js';
+import ListRow from '../ListRow.js';
+import RowGroup from '../RowGroup.js';
+import Sheet from '../Sheet.js';
+import Tappable from '../Tappable.js';
+import ReadOnlyBadge from './ReadOnlyBadge.js';
 
-const TeamSwitcher = ({ fallback }) => {
-    const { team } = useTeams();
-    return <AppText variant="section">{team?.name ?? fallback}</AppText>;
+// The title is centred, and must clear the two buttons at the right of the bar.
+const BUTTONS_WIDTH = 2 * (2 * TOUCH_SIZE + SMALL_GAP);
+
+const TeamChoice = ({ team, isChosen, onPress }) => {
+    const { t } = useTranslation();
+    return (
+        <ListRow
+            role="radio"
+            aria-label={team.name}
+            aria-checked={isChosen}
+            leading={<Disc name={team.name} />}
+            title={team.name}
+            badge={team.readOnly && <ReadOnlyBadge />}
+            detail={t('terms.athleteCount', { count: team.athleteCount })}
+            trailing={isChosen && <Icon name="check" tone="violet" />}
+            endIcon={null}
+            onPress={onPress}
+        />
+    );
 };
+
+/** The title of a coach's tabs: the team that they show, and a way to another if there is one. */
+const TeamSwitcher = ({ fallback }) => {
+    const { t } = useTranslation();
+    const { teams, team, chooseTeam } = useTeams();
+    const [isOpen, setOpen] = useState(false);
+    const room = { maxWidth: useWindowDimensions().width - BUTTONS_WIDTH };
+    const handleChoose = (id) => {
+        setOpen(false);
+        chooseTeam(id);
+    };
+
+    if (teams.length < 2) {
+        return (
+            <AppText variant="section" role="heading" numberOfLines={1} style={room}>
+                {team?.name ?? fallback}
+            </AppText>
+        );
+    }
+    return (
+        <>
+            <Tappable
+                aria-label={t('teams.switchFrom', { team: team.name })}
+                onPress={() => setOpen(true)}
+                style={[styles.title, room]}
+            >
+                <AppText variant="section" numberOfLines={1} style={styles.name}>
+                    {team.name}
+                </AppText>
+                <Icon name="chevron-down" size={20} tone="ink" />
+            </Tappable>
+            {isOpen && (
+                <Sheet title={t('teams.switch')} onClose={() => setOpen(false)}>
+                    <RowGroup role="radiogroup">
+                        {teams.map((one) => (
+                            <TeamChoice
+                                key={one.id}
+                                team={one}
+                                isChosen={one.id === team.id}
+                                onPress={() => handleChoose(one.id)}
+                            />
+                        ))}
+                    </RowGroup>
+                </Sheet>
+            )}
+        </>
+    );
+};
+
+const styles = StyleSheet.create({
+    title: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 2 },
+    name: { flexShrink: 1 },
+});
 
 export default TeamSwitcher;

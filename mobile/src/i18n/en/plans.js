@@ -1,1 +1,155 @@
-export default {};
+export default {
+    title: 'Plans',
+    yourPlan: 'Your plan',
+    choose: 'Choose a plan',
+    compare: 'Compare plans',
+    hideComparison: 'Hide comparison',
+    seePlans: 'See plans',
+    current: 'Current',
+    billing: 'Billing period',
+    periods: { month: 'Monthly', year: 'Yearly' },
+    per: { month: 'a month', year: 'a year' },
+    statuses: { active: 'Active', past_due: 'Payment due', canceled: 'Cancelled' },
+    term: {
+        free: 'Free for as long as you like. Your athletes never pay.',
+        granted: 'Runs until {{date}}.',
+        month: 'Billed monthly. Renews on {{date}}.',
+        year: 'Billed yearly. Renews on {{date}}.',
+        past_due:
+            'Your last payment failed. Update your payment method in the store to keep {{tier}} after {{date}}.',
+        canceled: "It won't renew. You keep {{tier}} until {{date}}.",
+        expired: 'Your paid plan has ended. Nothing was erased.',
+    },
+    limits: { teams: 'Teams', athletes: 'Athletes', templates: 'Templates' },
+    count: {
+        teams_one: '{{count}} team',
+        teams_other: '{{count}} teams',
+        athletes_one: '{{count}} athlete',
+        athletes_other: '{{count}} athletes',
+        templates_one: '{{count}} template',
+        templates_other: '{{count}} templates',
+    },
+    usedOf: '{{used}} of {{room}}',
+    usedFreely: '{{used}}, no limit',
+    noLimit: 'No limit',
+    unlimited: { templates: 'unlimited templates' },
+    adds: {
+        pro: 'Wellness matrix, alerts, session impact, competitions and export',
+        elite: 'Everything in Pro, plus advanced analytics',
+    },
+    basics: {
+        roster: 'Roster and profiles',
+        builder: 'Session builder',
+        importing: 'Spreadsheet import',
+    },
+    included: 'included',
+    notIncluded: 'not included',
+    features: {
+        attention: {
+            name: 'Talk to first',
+            pitch: "See each morning who needs a word, and why, judged against each athlete's usual.",
+        },
+        matrix: {
+            name: 'Wellness matrix',
+            pitch: "Your whole squad's week on one screen.",
+            points: [
+                'Seven days of readiness for every athlete',
+                'Grouped by risk, with each ACWR and zone',
+                'Athletes who have gone quiet, listed apart',
+            ],
+        },
+        impact: {
+            name: 'Session impact',
+            pitch: "See what a session does to each athlete's workload ratio before you assign it.",
+        },
+        alerts: {
+            name: 'Automatic alerts',
+            pitch: 'Hear of a change without having to look for it.',
+            points: [
+                'Overtraining, undertraining and falling wellness',
+                'Checked after every check-in and log, and nightly',
+                'One notification for each episode',
+            ],
+        },
+        competitions: {
+            name: 'Competitions',
+            pitch: 'Run a meet from entries to personal records.',
+            points: [
+                'Enter athletes in events, and they see their entries',
+                "Type a whole meet's results on one screen",
+                'New personal records are marked for you',
+            ],
+        },
+        export: {
+            name: 'CSV export',
+            pitch: "Take your team's data into any spreadsheet.",
+            points: [
+                'Wellness, training load and results',
+                'Any team, over any range of dates',
+                'Shared straight from your phone',
+            ],
+        },
+        analytics: {
+            name: 'Advanced analytics',
+            pitch: 'See how your team answers the load you give it.',
+            points: [
+                "The team's readiness against its load over time",
+                "How each wellness item relates to the next day's load",
+                'A 14-day performance forecast for each athlete',
+            ],
+        },
+    },
+    includedIn: { pro: 'Pro and Elite', elite: 'Elite' },
+    unlock: 'Unlock with {{tier}}',
+    moreRoom: {
+        teams: 'Room for more teams',
+        athletes: 'Room for more athletes',
+        templates: 'Room for more templates',
+    },
+    largest: 'There is no larger plan. Remove one that you no longer need to make room.',
+    actions: {
+        upgrade: 'Upgrade to {{tier}}',
+        downgrade: 'Switch to {{tier}}',
+        renew: 'Subscribe to {{tier}}',
+        month: 'Switch to monthly billing',
+        year: 'Switch to yearly billing',
+        none: 'This is your plan',
+    },
+    smallPrint: "Renews until you cancel it in your store's subscription settings.",
+    downgrade: {
+        title: 'Switch to {{tier}}?',
+        message:
+            "You lose the tools that {{tier}} doesn't have, and anything above its limits becomes read-only. Nothing is erased.",
+        action: 'Switch plan',
+    },
+    offline: 'Changing your plan needs a connection.',
+    purchase: {
+        failed: "The purchase didn't go through. Your plan hasn't changed.",
+        nothing: "Purchase cancelled. Your plan hasn't changed.",
+    },
+    restore: {
+        action: 'Restore purchase',
+        failed: "The store didn't answer. Try again shortly.",
+        nothing: 'The store has no purchase to restore.',
+    },
+    unconfirmed: "We couldn't confirm your purchase yet. We'll keep trying, so don't buy it again.",
+    news: {
+        active: "You're on {{tier}}.",
+        past_due: 'Your payment for {{tier}} failed. Check your payment method in the store.',
+        canceled: "{{tier}} won't renew. You keep it until the period ends.",
+        expired: "Your subscription has ended, so you're on Free.",
+    },
+    operator: {
+        known: 'Plans are arranged with the people who run this Plimsoll server: {{email}}',
+        unknown: 'To change your plan, ask the people who run this Plimsoll server.',
+        action: 'Ask for {{tier}}',
+        subject: 'Plimsoll {{tier}} for {{name}}',
+        body: 'Hello,\r\n\r\nI would like the {{tier}} plan for my account, {{account}}.\r\n\r\n{{name}}',
+        noMailApp: 'No mail app opened. Write to {{email}}.',
+    },
+    readOnly: {
+        badge: 'Read-only',
+        summary: 'Read-only on {{tier}}: {{things}}.',
+        rule: 'The newest ones above a limit can be read or removed, but not changed or assigned. An upgrade brings them all back.',
+    },
+};

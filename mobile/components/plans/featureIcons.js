@@ -1,0 +1,9 @@
+export const FEATURE_ICONS = {
+    attention: 'account-voice',
+    matrix: 'view-grid-outline',
+    impact: 'scale-balance',
+    alerts: 'bell-ring-outline',
+    competitions: 'trophy-outline',
+    export: 'file-export-outline',
+    analytics: 'chart-timeline-variant',
+};

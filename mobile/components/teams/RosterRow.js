@@ -1,0 +1,74 @@
+import { daysBetween } from '@plimsoll/core';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatDate, joinDetails, NO_FIGURE } from '../../src/i18n/format.js';
+import { readinessTone } from '../../src/theme/index.js';
+import AppText from '../AppText.js';
+import Badge from '../Badge.js';
+import Card from '../Card.js';
+import Disc from '../Disc.js';
+import ListRow from '../ListRow.js';
+import AvailabilityBadge from './AvailabilityBadge.js';
+import ReadOnlyBadge from './ReadOnlyBadge.js';
+
+const COUNTED_DAYS = 30;
+
+// Days are the athlete's own, so an athlete a day ahead of the coach still checked in "today".
+const whenText = (t, date, today) => {
+    const count = daysBetween(date, today);
+    if (count > COUNTED_DAYS) return t('roster.when.on', { date: formatDate(date, 'withYear') });
+    return t(`roster.when.${['today', 'yesterday'][count] ?? 'daysAgo'}`, { count });
+};
+
+const RosterRow = ({ member }) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { id, displayName, date, lastCheckIn, report, availability, readOnly } = member;
+    // An older score goes in the small print, so that it never passes for today's.
+    const readiness = lastCheckIn?.date === date ? lastCheckIn.readiness : null;
+
+    const checkInLine = lastCheckIn
+        ? joinDetails(
+              t('roster.checkedIn', { when: whenText(t, lastCheckIn.date, date) }),
+              readiness === null && t('roster.readinessThen', lastCheckIn),
+          )
+        : t('roster.noCheckIn');
+    const reportLine =
+        report &&
+        report.date !== date &&
+        t('roster.reported', { when: whenText(t, report.date, date) });
+    const badges = (
+        <>
+            {report?.painArea && <Badge label={t('roster.pain')} tone="bad" />}
+            {report?.ill && <Badge label={t('roster.ill')} tone="bad" />}
+            <AvailabilityBadge availability={availability} />
+            {readOnly && <ReadOnlyBadge />}
+        </>
+    );
+    const score = (
+        <AppText
+            variant="stat"
+            tone={readinessTone(readiness)}
+            aria-hidden={readiness === null}
+            aria-label={t('roster.readiness', { readiness })}
+        >
+            {readiness ?? NO_FIGURE}
+        </AppText>
+    );
+
+    return (
+        <Card isFlush stripe={report ? 'bad' : undefined}>
+            <ListRow
+                leading={<Disc name={displayName} />}
+                title={displayName}
+                badge={badges}
+                detail={[checkInLine, reportLine].filter(Boolean).join('\n')}
+                trailing={score}
+                onPress={() => navigation.navigate('AthleteProfile', { athleteId: id })}
+            />
+        </Card>
+    );
+};
+
+export default memo(RosterRow);
