@@ -18,7 +18,7 @@ const EffortField = ({ control, name, label }) => {
             label={label}
             error={fieldState.error && { message: t('logSession.effortMissing') }}
         >
-            <Row role="radiogroup" aria-label={label} align="stretch" gap={6} isWrapping>
+            <Row role="radiogroup" aria-label={label} align="stretch" gap={4} isWrapping>
                 {words.map((word, index) => {
                     const rpe = index + 1;
                     const isChosen = field.value === rpe;
@@ -39,6 +39,7 @@ const EffortField = ({ control, name, label }) => {
                                 tone={isChosen ? 'violet' : 'soft'}
                                 isCentered
                                 maxFontSizeMultiplier={1.2}
+                                style={styles.word}
                             >
                                 {word}
                             </AppText>
@@ -63,6 +64,7 @@ const stylesFor = (palette) => ({
         borderColor: palette.outline,
         backgroundColor: palette.card,
     },
+    word: { letterSpacing: -0.3 },
     chosen: { borderColor: palette.violet, backgroundColor: tintOf(palette, 'violet') },
 });
 

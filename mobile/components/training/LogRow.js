@@ -8,14 +8,14 @@ import PendingBadge from '../PendingBadge.js';
 
 const TYPE_ICONS = { training: 'dumbbell', competition: 'trophy-outline' };
 
-/** `day` is the log's date in words, for a list that spans several. */
-const LogRow = ({ log, day, onPress }) => {
+/** `day` is the log's date in words, for a list that spans several; `name` is its workout's. */
+const LogRow = ({ log, name, day, onPress }) => {
     const { t } = useTranslation();
     const { type, minutes, rpe, load, exercises } = log;
     return (
         <ListRow
             leading={<Disc icon={TYPE_ICONS[type]} />}
-            title={t(`terms.sessionTypes.${type}`)}
+            title={name ?? t(`terms.sessionTypes.${type}`)}
             badge={<PendingBadge record={log} />}
             detail={joinDetails(
                 day,

@@ -1,45 +1,21 @@
-import { loadOf, SESSION_TYPES } from '@plimsoll/core';
-import { useWatch } from 'react-hook-form';
+import { SESSION_TYPES } from '@plimsoll/core';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
-import Card from '../../components/Card.js';
-import Column from '../../components/Column.js';
 import ChoiceField from '../../components/forms/ChoiceField.js';
 import DateField from '../../components/forms/DateField.js';
 import EffortField from '../../components/forms/EffortField.js';
 import NumberField from '../../components/forms/NumberField.js';
 import Page from '../../components/Page.js';
 import Row from '../../components/Row.js';
+import LiveLoad from '../../components/training/LiveLoad.js';
+import LoggedExercisesField from '../../components/training/LoggedExercisesField.js';
+import WorkoutLinkField from '../../components/training/WorkoutLinkField.js';
 import { usePrompts } from '../../src/context/appContexts.js';
 import { useRecordForm } from '../../src/hooks/useRecordForm.js';
 import { useRecord } from '../../src/hooks/useRecords.js';
 import { useToday } from '../../src/hooks/useToday.js';
 import { formatNumber } from '../../src/i18n/format.js';
 import { GAP } from '../../src/theme/index.js';
-
-const LiveLoad = ({ control }) => {
-    const { t } = useTranslation();
-    const [rpe, minutes] = useWatch({ control, name: ['rpe', 'minutes'] });
-    const load = loadOf({ rpe, minutes }) || null;
-    return (
-        <Card role="group" aria-label={t('logSession.load')} aria-live="polite">
-            <Row>
-                <Column isFilling gap={2}>
-                    <AppText variant="label">{t('logSession.load')}</AppText>
-                    <AppText variant="detail">
-                        {load
-                            ? t('logSession.loadSum', { rpe, minutes })
-                            : t('logSession.loadHint')}
-                    </AppText>
-                </Column>
-                <AppText variant="figure" tone={load ? 'blue' : 'faint'}>
-                    {formatNumber(load)}
-                </AppText>
-            </Row>
-        </Card>
-    );
-};
 
 /** Params: `id` to edit a log, or `values` to start a new one from. */
 const LogSessionScreen = ({ route }) => {
@@ -67,6 +43,7 @@ const LogSessionScreen = ({ route }) => {
 
     return (
         <Page footer={<Button label={t('logSession.save')} onPress={handleSave} />}>
+            <WorkoutLinkField form={form} log={record} today={today} />
             <ChoiceField
                 control={control}
                 name="type"
@@ -84,6 +61,7 @@ const LogSessionScreen = ({ route }) => {
             </Row>
             <EffortField control={control} name="rpe" label={t('logSession.effort')} />
             <LiveLoad control={control} />
+            <LoggedExercisesField control={control} log={record} today={today} />
             {record && (
                 <Button
                     variant="danger"

@@ -1,1 +1,46 @@
-export default {};
+export default {
+    title: 'Rest timer',
+    choose: 'Choose a rest',
+    hint: 'Tap a preset to start. Your phone vibrates with 10 seconds left, and again at zero.',
+    phases: { idle: 'Ready', resting: 'Resting', warning: 'Get ready', over: 'Rest over' },
+    cues: { warning: '{{seconds}} seconds left', over: 'Rest over' },
+    left: '{{time}} left',
+    start: 'Rest {{time}}: {{label}}',
+    stop: 'Stop',
+    repeat: 'Rest again',
+    extend: '+{{seconds}} s',
+    extendSpoken: 'Add {{seconds}} seconds',
+    open: 'Rest timer: {{reading}}',
+    dismiss: 'End the rest',
+    presets: 'Presets',
+    noPresets: 'No presets yet. Add one for each rest that you use.',
+    presetsOnTheirWay: "Your presets load when you're online. You can add a new one now.",
+    preset: {
+        add: 'New preset',
+        edit: 'Edit preset',
+        editNamed: 'Edit {{label}}',
+        label: 'Name',
+        labelExample: 'e.g. Heavy sets',
+        seconds: 'Seconds',
+        range: 'From {{min}} to {{max}}.',
+        deleteQuestion: {
+            title: 'Delete this preset?',
+            message: 'It leaves all your devices.',
+            action: 'Delete',
+        },
+    },
+    away: {
+        undetermined: {
+            text: 'Allow notifications to get the cues while your phone is locked.',
+            action: 'Allow',
+        },
+        denied: {
+            text: 'Notifications are off, so the cues come only while Plimsoll is open.',
+            action: 'Turn on',
+        },
+        late: {
+            text: 'On a locked phone the cues can come late until you allow alarms.',
+            action: 'Allow alarms',
+        },
+    },
+};

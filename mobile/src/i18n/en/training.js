@@ -1,1 +1,21 @@
-export default {};
+export default {
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    goToDate: '{{month}}: {{summary}}. Go to a date',
+    monthSummary_zero: 'No sessions logged',
+    monthSummary_one: '{{count}} session · load {{load}}',
+    monthSummary_other: '{{count}} sessions · load {{load}}',
+    day: 'Day',
+    legend: { logged: 'Logged', planned: 'Planned', skipped: 'Skipped' },
+    counts: {
+        logged: '{{count}} logged',
+        planned: '{{count}} planned',
+        skipped: '{{count}} skipped',
+    },
+    backToToday: 'Back to today',
+    nothingLogged: 'No sessions logged on this day.',
+    nothingPlanned: 'Nothing planned for this day.',
+    restDay: 'You marked this as a rest day.',
+    checkIns: 'Training check-ins',
+    checkIn: { pre: 'Check in before training', post: 'Check in after training' },
+};

@@ -1,1 +1,20 @@
-export default {};
+export default {
+    title: 'Workout',
+    today: "Today's workout",
+    next: 'Next workout',
+    states: { done: 'Done', skipped: 'Skipped', overdue: 'Not logged' },
+    minutes: 'Minutes',
+    rpe: 'Target RPE',
+    load: 'Planned load',
+    note: 'From your coach',
+    yourLog: 'What you did',
+    logAsDone: 'Log as done',
+    skip: 'Skip',
+    unskip: 'Undo skip',
+    skippedHint: 'Your coach sees this as skipped.',
+    gone: {
+        title: 'This workout was cancelled',
+        hint: "It's no longer in your plan. Any session that you logged for it stays in your history.",
+        action: 'Go back',
+    },
+};
