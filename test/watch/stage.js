@@ -1,8 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { startEpoch } from '@plimsoll/backend/models/restores.js';
 import { addDays, isoTime } from '@plimsoll/core';
 import { TODAY } from '../support/testServer.js';
+
+const EXERCISES = [
+    { name: 'Back squat', sets: 4, reps: '5', load: '80 kg', restSec: 180, notes: 'Full depth' },
+    { name: 'Mobility' },
+];
 
 const pairWatch = async (server, athlete) => ({
     serverUrl: server.url,
@@ -19,7 +25,7 @@ const pairWatch = async (server, athlete) => ({
 const SCENES = {
     'new-athlete': async (server) => pairWatch(server, await server.newAthlete()),
 
-    /** After pairing: 28 days at load 300, then one at 900. */
+    /** After pairing: 28 days at load 300, one at 900, and a workout for today. */
     'athlete-in-training': async (server) => {
         const coach = await server.newCoach();
         const team = await coach.createTeam();
@@ -27,6 +33,15 @@ const SCENES = {
         const phone = await pairWatch(server, athlete);
         for (let day = -28; day < 0; day++) await athlete.log({ date: addDays(TODAY, day) });
         await athlete.log({ minutes: 180 });
+        const template = await coach.write('templates', { name: 'Strength', exercises: EXERCISES });
+        await coach.post('/assignments', {
+            id: randomUUID(),
+            templateId: template.id,
+            teamId: team.id,
+            date: TODAY,
+            plannedRpe: 7,
+            plannedMinutes: 60,
+        });
         return phone;
     },
 
