@@ -1,1 +1,17 @@
-export default {};
+export default {
+    title: 'Daily reminder',
+    hint: "Only on days when you haven't checked in yet.",
+    message: { title: 'How are you today?', body: 'Your check-in takes a few seconds.' },
+    time: 'Time',
+    changeTime: 'Reminder time: {{time}}',
+    blocked: "Notifications are off for Plimsoll, so the reminder can't reach you.",
+    mayBeLate: 'Your phone may deliver it late unless you allow alarms.',
+    allow: 'Allow',
+    offer: {
+        title: 'Want a daily reminder?',
+        accept: 'Remind me',
+        decline: 'No reminder',
+        done: "We'll remind you at {{time}}. Change it in Settings.",
+        blocked: 'Notifications are off. Allow them in Settings to get the reminder.',
+    },
+};
