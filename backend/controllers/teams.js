@@ -1,5 +1,6 @@
 import { dayInZone, hasRoom, INVITE_ALPHABET, INVITE_CODE_LENGTH, notFound } from '@plimsoll/core';
 import { listMembers } from '../models/memberships.js';
+import { hasAssignedAny, readTeamActivity } from '../models/teamActivity.js';
 import {
     eraseTeam,
     findTeam,
@@ -35,13 +36,19 @@ export const openTeamView = async ({ db, clock }, { user, params, query }) => {
     return { team, date: dateIn(user.timeZone), members };
 };
 
-export const listTeams = async ({ db }, { user }) => {
-    const teams = await listTeamsOf(db, user.id);
+export const listTeams = async ({ db, clock }, { user }) => {
+    const [teams, activityOf, hasAssigned] = await Promise.all([
+        listTeamsOf(db, user.id),
+        readTeamActivity(db, user.id, dayInZone(clock(), user.timeZone)),
+        hasAssignedAny(db, user.id),
+    ]);
     return {
         items: teams.map((team, older) => ({
             ...team,
+            ...activityOf(team.id),
             readOnly: !hasRoom(user.tier, 'teams', older),
         })),
+        hasAssigned,
     };
 };
 

@@ -1,9 +1,9 @@
 import { and, countDistinct, eq, sql } from 'drizzle-orm';
 import { firstRow } from '../database/prepared.js';
-import { assignments } from '../database/schema/planning.js';
+import { assignmentBatches, assignments } from '../database/schema/planning.js';
 import { memberships, teams } from '../database/schema/teams.js';
 
-/** A function from a team's id to its `athleteIds`, and how many sessions the coach gave them on `date`. */
+/** A function from a team's id to its `athleteIds`, and the coach's sessions for them on `date`. */
 export const readTeamActivity = async (db, coachId, date) => {
     const rows = await db
         .select({
@@ -29,15 +29,7 @@ export const readTeamActivity = async (db, coachId, date) => {
     return (teamId) => rows.find(({ id }) => id === teamId) ?? { athleteIds: [], sessionsToday: 0 };
 };
 
-export const hasAssignedAny = async (db, coachId) =>
-    Boolean(
-        await firstRow(
-            db
-                .select({ date: assignments.date })
-                .from(assignments)
-                .where(eq(assignments.coachId, coachId))
-                // The index's own order, so that the planner never scans the table for a first row.
-                .orderBy(assignments.date)
-                .limit(1),
-        ),
-    );
+export const hasAssignedAny = async (db, coachId) => {
+    const batches = db.select({ id: assignmentBatches.id }).from(assignmentBatches);
+    return Boolean(await firstRow(batches.where(eq(assignmentBatches.coachId, coachId)).limit(1)));
+};
