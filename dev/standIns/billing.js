@@ -30,7 +30,12 @@ export const createStorefront = ({ controls, dev }) => {
                 return restore();
             },
             restore,
-            onChange: (listener) => events.add(async () => listener(await restore())),
+            onChange: (listener) =>
+                events.add(async () => {
+                    // The app itself sends again a receipt that didn't get through.
+                    const plan = await restore().catch(() => null);
+                    if (plan) listener(plan);
+                }),
         };
     };
 

@@ -72,7 +72,13 @@ const PlanComparison = ({ currentTier }) => {
 
 const stylesFor = (palette) => ({
     name: { flex: 1, alignSelf: 'center', paddingLeft: GAP, paddingRight: 4, paddingVertical: 10 },
-    cell: { width: '19%', minHeight: 38, alignItems: 'center', justifyContent: 'center' },
+    cell: {
+        width: '19%',
+        minHeight: 38,
+        padding: 4,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
     current: { backgroundColor: tintOf(palette, 'violet', 0.08) },
 });
 

@@ -32,13 +32,15 @@ const Reason = ({ tier, limit, feature }) => {
 /** Compares, buys and restores in place. It never navigates, so a form beneath it is left alone. */
 const UpgradeSheet = ({ limit, feature, onClose }) => {
     const { t } = useTranslation();
-    const { snapshot, plan, has, canBuy } = usePlan();
+    const { snapshot, plan, has, isAtLimit, canBuy } = usePlan();
     const tiers = plan ? tiersThatHelp(plan, { limit, feature }) : [];
     const choice = usePlanChoice(plan, tiers);
     const { buy, restore } = usePurchase({ onPaid: onClose });
     const [isComparing, setComparing] = useState(false);
-    // The plan may have been bought on another phone, or granted, since it was last fetched.
-    const isUnlocked = !limit && has(feature);
+    const [cachedPlan] = useState(plan);
+    const isAllowed = Boolean(plan) && (limit ? !isAtLimit(limit) : has(feature));
+    // A cached plan may have lapsed; a fresh one that allows it was granted or bought elsewhere.
+    const isUnlocked = isAllowed && plan !== cachedPlan;
 
     useEffect(() => {
         Keyboard.dismiss();
@@ -48,10 +50,10 @@ const UpgradeSheet = ({ limit, feature, onClose }) => {
     }, [isUnlocked, onClose]);
 
     const title = t(limit ? `plans.moreRoom.${limit}` : `plans.features.${feature}.name`);
-    if (!plan) {
+    if (!plan || isAllowed) {
         return (
             <Sheet title={title} onClose={onClose}>
-                <SnapshotGate snapshot={snapshot} />
+                <SnapshotGate snapshot={{ error: snapshot.error }} />
             </Sheet>
         );
     }

@@ -1,1 +1,3 @@
-export default {};
+import PlansScreen from '../../screens/coach/PlansScreen.js';
+
+export default { Plans: { component: PlansScreen, title: 'plans.title' } };
