@@ -1,56 +1,52 @@
-import { profileSchema, ROLES } from '@plimsoll/core';
-import { useController } from 'react-hook-form';
+import { profileSchema } from '@plimsoll/core';
+import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../components/AppText.js';
 import Button from '../components/Button.js';
-import Disc from '../components/Disc.js';
-import Labelled from '../components/forms/Labelled.js';
 import ProfileFields from '../components/forms/ProfileFields.js';
+import RoleCards from '../components/forms/RoleCards.js';
+import IconButton from '../components/IconButton.js';
 import Page from '../components/Page.js';
-import Row from '../components/Row.js';
-import Tappable from '../components/Tappable.js';
-import { useStores } from '../src/context/appContexts.js';
+import JoinTeamForm from '../components/teams/JoinTeamForm.js';
+import { useMe, useStores } from '../src/context/appContexts.js';
 import { useAction } from '../src/hooks/useAction.js';
 import { useSchemaForm } from '../src/hooks/useSchemaForm.js';
-import { GAP, RADIUS, tintOf, useStyles } from '../src/theme/index.js';
 
-const ROLE_ICONS = { athlete: 'run', coach: 'whistle-outline' };
-
-const RoleCards = ({ control }) => {
-    const { t } = useTranslation();
-    const styles = useStyles(stylesFor);
-    const { field, fieldState } = useController({ control, name: 'roles' });
-    const label = t('signIn.onboarding.role');
-    return (
-        <Labelled label={label} error={fieldState.error} hint={t('signIn.onboarding.roleHint')}>
-            <Row role="radiogroup" aria-label={label} align="stretch" gap={GAP}>
-                {ROLES.map((role) => (
-                    <Tappable
-                        key={role}
-                        role="radio"
-                        aria-label={t(`terms.roles.${role}`)}
-                        aria-checked={field.value.includes(role)}
-                        onPress={() => field.onChange([role])}
-                        style={[styles.role, field.value.includes(role) && styles.chosen]}
-                    >
-                        <Disc icon={ROLE_ICONS[role]} size={48} />
-                        <AppText variant="row">{t(`terms.roles.${role}`)}</AppText>
-                        <AppText variant="detail" isCentered>
-                            {t(`signIn.onboarding.${role}`)}
-                        </AppText>
-                    </Tappable>
-                ))}
-            </Row>
-        </Labelled>
-    );
-};
-
-const OnboardingScreen = () => {
+const OnboardingScreen = ({ navigation }) => {
     const { t } = useTranslation();
     const { session } = useStores();
-    const form = useSchemaForm(profileSchema, { roles: [], displayName: '', sport: '' });
-    const save = useAction(session.updateUser, { form });
+    const { displayName, sport } = useMe();
+    const form = useSchemaForm(profileSchema, { roles: [], displayName, sport });
+    const [isJoining, setJoining] = useState(false);
     const signOut = useAction(session.signOut);
+
+    // Having a role ends onboarding, so an athlete's is saved only after the team step.
+    const finish = useAction(() => session.updateUser({ roles: form.getValues('roles') }));
+    const save = useAction(
+        async ({ roles, ...profile }) => {
+            const isAthlete = roles.includes('athlete');
+            await session.updateUser(isAthlete ? profile : { ...profile, roles });
+            setJoining(isAthlete);
+        },
+        { form },
+    );
+
+    useLayoutEffect(() => {
+        const back = (
+            <IconButton
+                icon="chevron-left"
+                size={30}
+                label={t('common.back')}
+                onPress={() => setJoining(false)}
+            />
+        );
+        navigation.setOptions({ headerLeft: () => isJoining && back });
+    }, [navigation, isJoining, t]);
+
+    if (isJoining) {
+        const skip = { label: t('teams.join.skip'), isBusy: finish.isBusy, onPress: finish.run };
+        return <JoinTeamForm onJoined={finish.run} otherAction={skip} />;
+    }
 
     const footer = (
         <>
@@ -77,19 +73,5 @@ const OnboardingScreen = () => {
         </Page>
     );
 };
-
-const stylesFor = (palette) => ({
-    role: {
-        flex: 1,
-        alignItems: 'center',
-        gap: 4,
-        padding: GAP,
-        borderRadius: RADIUS.card,
-        borderWidth: 1,
-        borderColor: palette.outline,
-        backgroundColor: palette.card,
-    },
-    chosen: { borderColor: palette.violet, backgroundColor: tintOf(palette, 'violet') },
-});
 
 export default OnboardingScreen;

@@ -73,7 +73,7 @@ const Membership = ({ team, athleteId, displayName, isOnlyTeam }) => {
 
 /** Availability and removal, for each of the coach's teams that the athlete is on. Hidden offline. */
 const MemberControls = ({ athleteId, displayName }) => {
-    const teams = useTeams().teams.filter(({ athleteIds }) => athleteIds?.includes(athleteId));
+    const teams = useTeams().teams.filter(({ athleteIds }) => athleteIds.includes(athleteId));
     return teams.map((team) => (
         <Membership
             key={team.id}

@@ -1,0 +1,60 @@
+import { teamSchema } from '@plimsoll/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as newId } from 'uuid';
+import { usePrompts } from '../../src/context/appContexts.js';
+import { useSchemaForm } from '../../src/hooks/useSchemaForm.js';
+import { useSaveTeam } from '../../src/hooks/useTeamActions.js';
+import Button from '../Button.js';
+import TextField from '../forms/TextField.js';
+import Sheet from '../Sheet.js';
+
+/** Renames `team`, or without one creates a team. */
+const TeamNameSheet = ({ team, onSaved, onClose }) => {
+    const { t } = useTranslation();
+    const { confirm, notify } = usePrompts();
+    // Made once, so that sending again after a lost answer makes no second team.
+    const [id] = useState(() => team?.id ?? newId());
+    const form = useSchemaForm(teamSchema, { name: team?.name ?? '' });
+    const { isDirty } = form.formState;
+
+    const save = useSaveTeam({
+        form,
+        onDone: (saved) => {
+            notify(t(team ? 'teams.renamed' : 'teams.created', { team: saved.name }));
+            onClose();
+            return onSaved?.(saved);
+        },
+    });
+    const handleSave = form.handleSubmit(({ name }) => save.run({ id, name }));
+    const handleClose = async () => {
+        if (!isDirty || (await confirm(t('common.discardChanges', { returnObjects: true }))))
+            onClose();
+    };
+
+    return (
+        <Sheet
+            title={t(team ? 'teams.rename' : 'teams.new')}
+            onClose={handleClose}
+            footer={
+                <Button
+                    label={t(team ? 'common.save' : 'teams.create')}
+                    isBusy={save.isBusy}
+                    onPress={handleSave}
+                />
+            }
+        >
+            <TextField
+                control={form.control}
+                name="name"
+                label={t('teams.name')}
+                placeholder={t('teams.nameExample')}
+                autoFocus
+                enterKeyHint="done"
+                onSubmitEditing={handleSave}
+            />
+        </Sheet>
+    );
+};
+
+export default TeamNameSheet;
