@@ -12,6 +12,10 @@ import { acwrOn, knownDays, workloadOn } from './workload.js';
 export const FEWEST_DAYS_FOR_CHARTS = 7;
 export const MODEL_FIELDS = ['fitness', 'fatigue', 'performance'];
 
+/** A coach's view of an athlete: the ranges of its charts, and how far back it lists records. */
+export const PROFILE_RANGES = [7, 28, 90];
+export const PROFILE_RECORD_DAYS = 28;
+
 const CHECK_IN_FIELDS = ['readiness', ...WELLNESS_ITEMS, 'hoursSlept'];
 
 const byField = (fields, valuesOf) =>

@@ -1,0 +1,68 @@
+import { dayNumber, FITNESS_MEMORY_DAYS, addDays, loadWeights, readinessOf } from '@plimsoll/core';
+import { sql } from 'drizzle-orm';
+import { prepared } from '../database/prepared.js';
+import { checkIns, logs } from '../database/schema/records.js';
+
+const eachAthlete = sql`unnest(${sql.placeholder('ids')}::uuid[]) athlete(id)`;
+
+const windowOf = (table) => sql`${table} where ${table.ownerId} = athlete.id
+    and ${table.date} between ${sql.placeholder('from')} and ${sql.placeholder('to')}`;
+
+// The weights are core's, so the model is still written once.
+const weightedLoad = (figure) => {
+    const weights = sql.param(loadWeights().map((weight) => weight[figure]));
+    return sql`coalesce(sum(${logs.load} * (${weights}::float8[])[${sql.placeholder('next')}::date - ${logs.date}]), 0)`;
+};
+
+const selectCarried = prepared('read carried fitness', (db) =>
+    db
+        .select({
+            id: sql`athlete.id`,
+            sums: sql`(select array[${weightedLoad('fitness')}, ${weightedLoad('fatigue')}] from ${windowOf(logs)})`,
+        })
+        .from(eachAthlete),
+);
+
+/** A Map from each id to fitness and fatigue at the end of `date`: two numbers for 730 rows. */
+export const readCarriedFitness = async (db, ids, date) => {
+    const rows = await selectCarried(db, {
+        ids,
+        from: addDays(date, -FITNESS_MEMORY_DAYS),
+        to: date,
+        next: addDays(date, 1),
+    });
+    const day = dayNumber(date);
+    return new Map(rows.map(({ id, sums: [fitness, fatigue] }) => [id, { day, fitness, fatigue }]));
+};
+
+// A check-in travels as one number, its day and then a digit an answer, which halves the cost.
+const packed = sql`(${checkIns.date} - ${sql.placeholder('from')}::date) * 10000 + ${checkIns.sleep} * 1000
+    + ${checkIns.energy} * 100 + ${checkIns.soreness} * 10 + ${checkIns.mood}`;
+
+const unpack = (number, firstDay) => {
+    const digit = (place) => Math.floor(number / place) % 10;
+    const answers = { sleep: digit(1000), energy: digit(100), soreness: digit(10), mood: digit(1) };
+    answers.readiness = readinessOf(answers);
+    return [firstDay + Math.floor(number / 10000), answers];
+};
+
+const selectAnswers = prepared('read answers', (db) =>
+    db
+        .select({
+            id: sql`athlete.id`,
+            numbers: sql`(select coalesce(json_agg(${packed}), '[]') from ${windowOf(checkIns)} and ${checkIns.kind} = 'daily')`,
+        })
+        .from(eachAthlete),
+);
+
+/** A Map from each id to a history's `checkIns`, with all four answers. */
+export const readAnswers = async (db, ids, from, to) => {
+    const rows = await selectAnswers(db, { ids, from, to });
+    const firstDay = dayNumber(from);
+    return new Map(
+        rows.map(({ id, numbers }) => [
+            id,
+            new Map(numbers.map((number) => unpack(number, firstDay))),
+        ]),
+    );
+};
