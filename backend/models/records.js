@@ -87,6 +87,7 @@ const collectionOn = (table, ownerField, { isJudged = false } = {}) => {
     };
 
     return {
+        table,
         ownerField,
         isJudged,
         toRecord,
@@ -149,4 +150,20 @@ export const collections = {
     'rest-days': collectionOn(tables.restDays, 'athleteId'),
     templates: collectionOn(templates, 'coachId'),
     assignments: collectionOn(assignments, 'athleteId'),
+};
+
+const lastChangeIn = ({ table }) =>
+    sql`(select max(change_number) from ${table} where owner_id = ${given('ownerId')})`.mapWith(
+        Number,
+    );
+
+const selectLastChanges = prepared('last changes', (db) =>
+    db
+        .select(mapColumns(collections, (name) => lastChangeIn(collections[name])))
+        .from(sql`(select) one_row`),
+);
+
+export const listChangedCollections = async (db, ownerId, since) => {
+    const [lastChanges] = await selectLastChanges(db, { ownerId });
+    return Object.keys(collections).filter((name) => lastChanges[name] > since);
 };

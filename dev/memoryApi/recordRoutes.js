@@ -9,6 +9,7 @@ import {
     parseOrRefuse,
     recordIdFor,
     settlePersonalRecords,
+    SYNCED_COLLECTIONS,
     writeSchema,
 } from '@plimsoll/core';
 import { requireRoom } from './teamRoutes.js';
@@ -73,7 +74,16 @@ const routesOf = (collection) => ({
 });
 
 export const recordRoutes = Object.assign(
-    { 'GET /cursor': ({ store, user }) => ({ cursor: store.cursorOf(user.id) }) },
+    {
+        'GET /cursor': ({ store, user, query }) => ({
+            cursor: store.cursorOf(user.id),
+            changed: SYNCED_COLLECTIONS.filter(
+                (name) =>
+                    !query.cursor ||
+                    store.changesSince(name, user.id, query.cursor).items.length > 0,
+            ),
+        }),
+    },
     ...[...OWN_COLLECTIONS, 'assignments'].map(routesOf),
 );
 

@@ -25,11 +25,10 @@ export const recordContract = ({ signUp, stampAt }) => {
             assert.deepEqual(record, { ...record, ...fields, updatedAt: stampAt(0) });
 
             const page = await since(start);
-            assert.deepEqual(page, {
-                items: [record],
-                more: false,
-                ...(await owner.call('get', '/cursor')).body,
-            });
+            const { cursor, changed } = (await owner.call('get', `/cursor?cursor=${start.cursor}`))
+                .body;
+            assert.deepEqual(page, { items: [record], more: false, cursor });
+            assert.deepEqual(changed, [collection]);
             const others = (await other.call('get', `/${collection}`)).body.items;
             assert.ok(others.every(({ id }) => id !== record.id));
 

@@ -1,6 +1,6 @@
-import { invalidField, isLive, LIMITS, Refusal } from '@plimsoll/core';
+import { invalidField, isLive, LIMITS, Refusal, SYNCED_COLLECTIONS } from '@plimsoll/core';
 import { MAX as LAST_ID } from 'uuid';
-import { collections } from '../../models/records.js';
+import { collections, listChangedCollections } from '../../models/records.js';
 import { readEpoch } from '../../models/restores.js';
 
 // Epoch, change number and, where a page ends among rows of one change, the last row's id.
@@ -42,7 +42,13 @@ export const listTemplates = async (context, request) => {
     return request.query.cursor ? page : { ...page, items: page.items.filter(isLive) };
 };
 
-/** The cursor that every collection ends on, so that one call tells a client it is up to date. */
-export const getLatestCursor = async ({ db }, { user }) => ({
-    cursor: `${await readEpoch(db)}.${user.changeNumber}`,
-});
+/** The cursor that every list ends on now, and which collections changed since the one given. */
+export const getLatestCursor = async ({ db }, { user, query }) => {
+    const epoch = await readEpoch(db);
+    const [, itsEpoch, number] = CURSOR.exec(query.cursor) ?? [];
+    const isKnown = itsEpoch === epoch && Number(number) <= user.changeNumber;
+    return {
+        cursor: `${epoch}.${user.changeNumber}`,
+        changed: isKnown ? await listChangedCollections(db, user.id, number) : SYNCED_COLLECTIONS,
+    };
+};

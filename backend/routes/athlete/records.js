@@ -54,7 +54,8 @@ export default [
     {
         method: 'get',
         path: '/cursor',
-        summary: 'The cursor of a client that is up to date',
+        summary: 'The latest cursor, and the collections that changed since the one given',
+        query: listQuery,
         handle: getLatestCursor,
     },
     {

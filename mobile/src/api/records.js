@@ -1,4 +1,4 @@
-export const fetchLatestCursor = async (api) => (await api.get('/cursor')).cursor;
+export const fetchLatestCursor = (api, cursor) => api.get('/cursor', { cursor });
 
 /** Every page of what changed since the cursor. */
 export const fetchChanges = async (api, collection, cursor) => {

@@ -1,4 +1,5 @@
-import { fetchChanges, sendWrite } from '../api/records.js';
+import { SYNCED_COLLECTIONS } from '@plimsoll/core';
+import { fetchChanges, fetchLatestCursor, sendWrite } from '../api/records.js';
 import { refusalIn } from './pushWrites.js';
 
 // An assignment is the coach's to restore, apart from the athlete's skip.
@@ -25,7 +26,7 @@ const sendAgain = async ({ api, cache, queue, clock }, collection) => {
     }
 };
 
-export const pullChanges = async (parts, collection) => {
+const pullCollection = async (parts, collection) => {
     const { api, cache } = parts;
     const pullFrom = async (since) => {
         const { items, cursor } = await fetchChanges(api, collection, since);
@@ -38,4 +39,17 @@ export const pullChanges = async (parts, collection) => {
         await sendAgain(parts, collection);
         await pullFrom();
     }
+};
+
+/** One call finds the collections that have changed since all of them were last up to date. */
+export const pullChanges = async (parts) => {
+    const { api, cache, isCoach } = parts;
+    const { cursors } = cache.store.getState();
+    const { cursor, changed } = await fetchLatestCursor(api, cursors.all);
+    for (const collection of SYNCED_COLLECTIONS) {
+        const isBehind = changed.includes(collection) || !cursors[collection];
+        if (isBehind && (collection !== 'templates' || isCoach()))
+            await pullCollection(parts, collection);
+    }
+    if (cursor !== cursors.all) await cache.keepCursorOfAll(cursor);
 };

@@ -79,6 +79,12 @@ export const openRecordCache = async (folder, today) => {
     return {
         store,
         loadAll: () => inTurn(loadRest),
+        keepCursorOfAll: (all) =>
+            inTurn(async () => {
+                const cursors = { ...store.getState().cursors, all };
+                await folder.write({ [CURSORS]: cursors });
+                store.setState({ cursors });
+            }),
         /** The records and their cursor reach the disk together, and only then the screen. */
         keep: (collection, items, options = {}) => inTurn(() => keep(collection, items, options)),
     };

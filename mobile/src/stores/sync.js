@@ -2,9 +2,7 @@
  * One round sends the queue and then fetches what changed. Rounds never overlap, so an older answer
  * can't overwrite a newer one. A failed round is tried again for ever, further and further apart.
  */
-import { SYNCED_COLLECTIONS } from '@plimsoll/core';
 import { createStore } from 'zustand/vanilla';
-import { fetchLatestCursor } from '../api/records.js';
 import { pullChanges } from './pullChanges.js';
 import { pushWrites } from './pushWrites.js';
 import { takeTurns } from './takeTurns.js';
@@ -16,7 +14,7 @@ const LONGEST_RETRY_MS = 60_000;
 const retryDelay = (failures) =>
     Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures) * (0.5 + Math.random() / 2);
 
-export const createSync = ({ signal, isCoach, ...stores }) => {
+export const createSync = ({ signal, ...stores }) => {
     // `news` is the latest thing that the user should be told: a refusal, or a journal copy.
     const store = createStore(() => ({
         isRunning: false,
@@ -25,21 +23,10 @@ export const createSync = ({ signal, isCoach, ...stores }) => {
         news: null,
     }));
     const parts = { ...stores, announce: (news) => store.setState({ news }) };
-    const { api, cache, clock } = parts;
     const inTurn = takeTurns();
     let failures = 0;
     let retry;
     let nextRound;
-
-    const exchange = async () => {
-        await pushWrites(parts);
-        const latest = await fetchLatestCursor(api);
-        for (const collection of SYNCED_COLLECTIONS) {
-            const isCurrent = cache.store.getState().cursors[collection] === latest;
-            if (!isCurrent && (collection !== 'templates' || isCoach()))
-                await pullChanges(parts, collection);
-        }
-    };
 
     const round = async () => {
         nextRound = null;
@@ -47,9 +34,10 @@ export const createSync = ({ signal, isCoach, ...stores }) => {
         if (signal.aborted) return;
         store.setState({ isRunning: true });
         try {
-            await exchange();
+            await pushWrites(parts);
+            await pullChanges(parts);
             failures = 0;
-            store.setState({ isRunning: false, isOffline: false, syncedAt: clock.now() });
+            store.setState({ isRunning: false, isOffline: false, syncedAt: stores.clock.now() });
         } catch {
             store.setState({ isRunning: false, isOffline: true });
             if (!signal.aborted) retry = setTimeout(run, retryDelay(failures));
