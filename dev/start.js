@@ -1,4 +1,4 @@
 import { launchDevServer } from './server/launch.js';
 
-const { url } = await launchDevServer();
+const { url } = await launchDevServer(process.env.PORT);
 console.log(`Plimsoll is running at ${url}`);

@@ -5,6 +5,7 @@ import { createStorefront } from '../standIns/billing.js';
 import { STARTING_CONTROLS } from '../standIns/controls.js';
 import { createNetwork } from '../standIns/network.js';
 import { createNotifications } from '../standIns/notifications.js';
+import { createPlatformSignIn } from '../standIns/platformSignIn.js';
 import { createPushWith } from '../standIns/push.js';
 import BrowserDatePicker from './BrowserDatePicker.js';
 import { createBrowserSharing, browserFilePicker } from './browserFiles.js';
@@ -36,10 +37,7 @@ export const browserServices = {
     filePicker: browserFilePicker,
     DatePicker: BrowserDatePicker,
     RichTextEditor: TiptapEditor,
-    platformSignIn: {
-        platform: 'apple',
-        getIdToken: () => dev.post('/id-token', { email: controls.getState().platformAccount }),
-    },
+    platformSignIn: createPlatformSignIn({ controls, dev }),
     watchLink: { send: (watchPayload) => controls.setState({ watchPayload }) },
     createBilling: storefront.createBilling,
     createPush: createPushWith({ controls, dev, notifications }),

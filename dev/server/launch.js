@@ -3,11 +3,11 @@ import { ensureDevDatabase } from '../postgres.js';
 import { startDevServer } from './devServer.js';
 
 /** Starts the dev server on the dev database, with the demo club, or says why it can't and exits. */
-export const launchDevServer = async () => {
+export const launchDevServer = async (port) => {
     try {
         const server = await startDevServer({
             databaseUrl: await ensureDevDatabase(),
-            port: process.env.PORT,
+            port,
         });
         console.log(
             await refreshDemoClub(server, new Intl.DateTimeFormat().resolvedOptions().timeZone),

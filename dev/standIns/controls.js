@@ -1,3 +1,5 @@
+import { demoAddress } from '../demo/logins.js';
+
 /** What the stand-ins on the phone's side can be set to do, and what they have been asked. */
 export const STARTING_CONTROLS = {
     isAirplaneMode: false,
@@ -7,7 +9,7 @@ export const STARTING_CONTROLS = {
     // 'succeed', 'fail' or 'cancel'.
     purchaseOutcome: 'succeed',
     receipt: undefined,
-    platformAccount: 'sam@example.com',
+    platformAccount: demoAddress('sam'),
     pushToken: undefined,
     pushesSeen: 0,
     scheduled: [],

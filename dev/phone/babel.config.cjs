@@ -1,0 +1,1 @@
+module.exports = require('@plimsoll/mobile/babel.config.cjs');
