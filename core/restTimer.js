@@ -37,5 +37,3 @@ export const countdownAt = (rest, now) => {
     const secondsLeft = Math.ceil(left / 1000);
     return { secondsLeft, fraction: left / whole, phase: phaseOf(secondsLeft) };
 };
-export * from './diary.js';
-export * from './exercises.js';
