@@ -6,9 +6,8 @@ import { Keyboard } from 'react-native';
 import { useEarlierExercises } from '../../src/hooks/useEarlierExercises.js';
 import AppText from '../AppText.js';
 import Button from '../Button.js';
-import ExerciseRow from '../exercises/ExerciseRow.js';
+import ExerciseSection from '../exercises/ExerciseSection.js';
 import ExerciseSheet from '../exercises/ExerciseSheet.js';
-import RowGroup from '../RowGroup.js';
 import SectionHeading from '../SectionHeading.js';
 
 /** A log's optional exercises, each beside what the athlete did last time. */
@@ -42,20 +41,13 @@ const LoggedExercisesField = ({ control, log, today }) => {
             {count === 0 ? (
                 <SectionHeading title={t('exercises.heading')} action={copyLast} />
             ) : (
-                <>
-                    <SectionHeading title={t('exercises.counted', { count })} />
-                    <RowGroup>
-                        {exercises.map((exercise, index) => (
-                            <ExerciseRow
-                                key={index}
-                                number={index + 1}
-                                exercise={exercise}
-                                footnote={lastTime(exercise.name)}
-                                onPress={() => handleEdit(index)}
-                            />
-                        ))}
-                    </RowGroup>
-                </>
+                <ExerciseSection
+                    exercises={exercises}
+                    rowProps={({ name }, index) => ({
+                        footnote: lastTime(name),
+                        onPress: () => handleEdit(index),
+                    })}
+                />
             )}
             {count < LIMITS.exercises ? (
                 <Button

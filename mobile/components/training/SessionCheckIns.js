@@ -1,15 +1,12 @@
-import { recordsOn, WELLNESS_ITEMS } from '@plimsoll/core';
+import { recordsOn } from '@plimsoll/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../src/hooks/useRecords.js';
-import { joinDetails } from '../../src/i18n/format.js';
-import { readinessTone } from '../../src/theme/index.js';
+import Card from '../Card.js';
+import CheckInSummary from '../checkIn/CheckInSummary.js';
 import Chip from '../Chip.js';
-import Disc from '../Disc.js';
-import ListRow from '../ListRow.js';
-import PendingBadge from '../PendingBadge.js';
+import LinkButton from '../LinkButton.js';
 import Row from '../Row.js';
-import RowGroup from '../RowGroup.js';
 import SectionHeading from '../SectionHeading.js';
 
 const KINDS = ['pre', 'post'];
@@ -22,31 +19,19 @@ const SessionCheckIns = ({ date }) => {
         KINDS.includes(kind),
     );
     const handleOpen = ({ id, kind }) => navigation.navigate('CheckIn', { id, kind, date });
-    const answersOf = (checkIn) =>
-        WELLNESS_ITEMS.map((item) => `${t(`terms.items.${item}`)}\u00a0${checkIn[item]}`);
 
     return (
         <>
             <SectionHeading variant="label" title={t('training.checkIns')} />
-            {checkIns.length > 0 && (
-                <RowGroup>
-                    {checkIns.map((checkIn) => (
-                        <ListRow
-                            key={checkIn.id}
-                            leading={
-                                <Disc
-                                    text={String(checkIn.readiness)}
-                                    tone={readinessTone(checkIn.readiness)}
-                                />
-                            }
-                            title={t(`terms.checkInKinds.${checkIn.kind}`)}
-                            badge={<PendingBadge record={checkIn} />}
-                            detail={joinDetails(...answersOf(checkIn))}
-                            onPress={() => handleOpen(checkIn)}
-                        />
-                    ))}
-                </RowGroup>
-            )}
+            {checkIns.map((checkIn) => (
+                <Card key={checkIn.id}>
+                    <CheckInSummary checkIn={checkIn} />
+                    <LinkButton
+                        label={t('training.editCheckIn')}
+                        onPress={() => handleOpen(checkIn)}
+                    />
+                </Card>
+            ))}
             <Row align="stretch">
                 {KINDS.map((kind) => (
                     <Chip

@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useEarlierExercises } from '../../src/hooks/useEarlierExercises.js';
 import { useRestTimer } from '../../src/hooks/useRestTimer.js';
 import { formatSeconds } from '../../src/i18n/format.js';
-import ExerciseRow from '../exercises/ExerciseRow.js';
+import ExerciseSection from '../exercises/ExerciseSection.js';
 import IconButton from '../IconButton.js';
-import RowGroup from '../RowGroup.js';
-import SectionHeading from '../SectionHeading.js';
 
 /** `log` is the workout's own, once it is done. */
 const WorkoutExercises = ({ workout: { exercises, date }, log, today }) => {
@@ -27,22 +25,11 @@ const WorkoutExercises = ({ workout: { exercises, date }, log, today }) => {
         />
     );
 
-    return (
-        <>
-            <SectionHeading title={t('exercises.counted', { count: exercises.length })} />
-            <RowGroup>
-                {exercises.map((exercise, index) => (
-                    <ExerciseRow
-                        key={index}
-                        number={index + 1}
-                        exercise={exercise}
-                        footnote={lastTime(exercise.name)}
-                        trailing={exercise.restSec > 0 && restButton(exercise)}
-                    />
-                ))}
-            </RowGroup>
-        </>
-    );
+    const rowProps = (exercise) => ({
+        footnote: lastTime(exercise.name),
+        trailing: exercise.restSec > 0 && restButton(exercise),
+    });
+    return <ExerciseSection exercises={exercises} rowProps={rowProps} />;
 };
 
 export default WorkoutExercises;

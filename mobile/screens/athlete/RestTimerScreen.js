@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import Page from '../../components/Page.js';
+import AwayCueAdvice from '../../components/restTimer/AwayCueAdvice.js';
 import CountdownCard from '../../components/restTimer/CountdownCard.js';
 import PresetList from '../../components/restTimer/PresetList.js';
 import { useRestTimer } from '../../src/hooks/useRestTimer.js';
@@ -14,6 +15,7 @@ const RestTimerScreen = () => {
     return (
         <Page ref={scroller}>
             <CountdownCard />
+            <AwayCueAdvice />
             <PresetList onStart={handleStart} />
         </Page>
     );

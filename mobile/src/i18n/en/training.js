@@ -17,5 +17,6 @@ export default {
     nothingPlanned: 'Nothing planned for this day.',
     restDay: 'You marked this as a rest day.',
     checkIns: 'Training check-ins',
+    editCheckIn: 'Edit check-in',
     checkIn: { pre: 'Check in before training', post: 'Check in after training' },
 };
