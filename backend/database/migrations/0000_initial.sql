@@ -76,6 +76,31 @@ CREATE TABLE "unjudged_writes" (
 	"check_in_date" date
 );
 --> statement-breakpoint
+CREATE TABLE "competition_events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"competition_id" uuid NOT NULL,
+	"event" text NOT NULL,
+	"round" text,
+	"unit" text NOT NULL,
+	"better_is" text NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "competitions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"team_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"date" date NOT NULL,
+	"location" text
+);
+--> statement-breakpoint
+CREATE TABLE "entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"event_id" uuid NOT NULL,
+	"athlete_id" uuid NOT NULL,
+	"cleared_at" timestamp with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "assignment_batches" (
 	"coach_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -289,6 +314,10 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_coaching_fk" FOREIGN KEY ("athlete_id","coach_id") REFERENCES "public"."coachings"("athlete_id","coach_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "episodes" ADD CONSTRAINT "episodes_coaching_fk" FOREIGN KEY ("athlete_id","coach_id") REFERENCES "public"."coachings"("athlete_id","coach_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "unjudged_writes" ADD CONSTRAINT "unjudged_writes_athlete_id_users_id_fk" FOREIGN KEY ("athlete_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "competition_events" ADD CONSTRAINT "competition_events_competition_id_competitions_id_fk" FOREIGN KEY ("competition_id") REFERENCES "public"."competitions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "competitions" ADD CONSTRAINT "competitions_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entries" ADD CONSTRAINT "entries_event_id_competition_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."competition_events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entries" ADD CONSTRAINT "entries_athlete_id_users_id_fk" FOREIGN KEY ("athlete_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignment_batches" ADD CONSTRAINT "assignment_batches_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignment_batches" ADD CONSTRAINT "assignment_batches_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -314,6 +343,10 @@ CREATE INDEX "push_tokens_session_id_index" ON "push_tokens" USING btree ("sessi
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "alerts_athlete_id_coach_id_index" ON "alerts" USING btree ("athlete_id","coach_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "alerts_one_unresolved" ON "alerts" USING btree ("coach_id","athlete_id","type") WHERE "alerts"."state" <> 'resolved';--> statement-breakpoint
+CREATE INDEX "competition_events_competition_id_index" ON "competition_events" USING btree ("competition_id");--> statement-breakpoint
+CREATE INDEX "competitions_team_id_date_index" ON "competitions" USING btree ("team_id","date");--> statement-breakpoint
+CREATE INDEX "entries_event_id_index" ON "entries" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "entries_athlete_id_index" ON "entries" USING btree ("athlete_id");--> statement-breakpoint
 CREATE INDEX "assignment_batches_coach_id_date_index" ON "assignment_batches" USING btree ("coach_id","date");--> statement-breakpoint
 CREATE INDEX "assignment_batches_team_id_index" ON "assignment_batches" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "assignments_owner_id_change_number_id_index" ON "assignments" USING btree ("owner_id","change_number","id");--> statement-breakpoint
@@ -330,6 +363,9 @@ CREATE INDEX "logs_assignment_id_index" ON "logs" USING btree ("assignment_id") 
 CREATE INDEX "rest_days_owner_id_change_number_id_index" ON "rest_days" USING btree ("owner_id","change_number","id");--> statement-breakpoint
 CREATE INDEX "rest_days_owner_id_date_index" ON "rest_days" USING btree ("owner_id","date");--> statement-breakpoint
 CREATE INDEX "results_owner_id_change_number_id_index" ON "results" USING btree ("owner_id","change_number","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "results_entry_id_index" ON "results" USING btree ("entry_id") WHERE "results"."entry_id" is not null;--> statement-breakpoint
+CREATE INDEX "results_personal_records_index" ON "results" USING btree ("owner_id") WHERE "results"."is_pr";--> statement-breakpoint
+CREATE INDEX "results_owner_id_date_index" ON "results" USING btree ("owner_id","date");--> statement-breakpoint
 CREATE INDEX "timer_presets_owner_id_change_number_id_index" ON "timer_presets" USING btree ("owner_id","change_number","id");--> statement-breakpoint
 CREATE INDEX "coachings_coach_id_index" ON "coachings" USING btree ("coach_id");--> statement-breakpoint
 CREATE INDEX "memberships_athlete_id_index" ON "memberships" USING btree ("athlete_id");--> statement-breakpoint

@@ -12,6 +12,7 @@ import {
     pgTable,
     primaryKey,
     text,
+    uniqueIndex,
     uuid,
 } from 'drizzle-orm/pg-core';
 import { instant, madeAt } from '../columns.js';
@@ -86,6 +87,15 @@ export const logs = recordTable('logs', {
 export const results = recordTable('results', {
     required: { date: date(), event: text(), unit: text(), betterIs: text(), isPr: boolean() },
     optional: { value: doublePrecision(), status: text(), entryId: uuid() },
+    indexes: (table) => [
+        uniqueIndex()
+            .on(table.entryId)
+            .where(sql`${table.entryId} is not null`),
+        index('results_personal_records_index')
+            .on(table.ownerId)
+            .where(sql`${table.isPr}`),
+        index().on(table.ownerId, table.date),
+    ],
 });
 
 export const journalEntries = recordTable('journal_entries', {
