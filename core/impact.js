@@ -1,14 +1,11 @@
 // What one more session would do to an athlete's ACWR.
-import { dailyLoads, withPlanned } from './history.js';
+import { withPlanned } from './history.js';
 import { plannedLoadOf, stillDue } from './load.js';
-import { sum } from './statistics.js';
-import { ACUTE_DAYS, CHRONIC_DAYS, daysUntilAcwr, zoneOf } from './workload.js';
+import { acwrOf, daysUntilAcwr, loadSums, zoneOf } from './workload.js';
 
-const CONCERN = { caution: 1, high_risk: 2 };
+const LOADED_ZONES = ['caution', 'high_risk'];
 const MINUTES_STEP = 5;
 const LIGHTEST = { plannedRpe: 2, plannedMinutes: 20 };
-
-const concernOf = (zone) => CONCERN[zone] ?? 0;
 
 /**
  * The two sums behind ACWR on `date`, if what is still due is done as planned and the other days
@@ -16,13 +13,11 @@ const concernOf = (zone) => CONCERN[zone] ?? 0;
  */
 export const expectedLoads = (history, assignments, { today, date }) => {
     if (daysUntilAcwr(history, date) > 0) return null;
-    const expected = withPlanned(history, stillDue(assignments, today));
-    const loads = dailyLoads(expected, date, CHRONIC_DAYS);
-    return { sum7: sum(loads.slice(-ACUTE_DAYS)), sum28: sum(loads) };
+    return loadSums(withPlanned(history, stillDue(assignments, today)), date);
 };
 
 const acwrWith = (loads, added) =>
-    loads && loads.sum28 + added > 0 ? (4 * (loads.sum7 + added)) / (loads.sum28 + added) : null;
+    loads ? acwrOf({ sum7: loads.sum7 + added, sum28: loads.sum28 + added }) : null;
 
 export const impactOf = (loads, session) => {
     const acwr = acwrWith(loads, 0);
@@ -31,7 +26,7 @@ export const impactOf = (loads, session) => {
 };
 
 /** Whether the session leaves the athlete in caution or high risk. */
-export const isOverloading = ({ projectedZone }) => concernOf(projectedZone) > 0;
+export const isOverloading = ({ projectedZone }) => LOADED_ZONES.includes(projectedZone);
 
 /** Those in caution or high risk first, highest ratio first. The rest keep their order. */
 export const mostLoadedFirst = (a, b) => {

@@ -15,6 +15,7 @@ export * from './marks.js';
 export * from './overview.js';
 export * from './pain.js';
 export * from './personalRecords.js';
+export * from './plannedWeek.js';
 export * from './plans.js';
 export * from './readiness.js';
 export * from './records.js';

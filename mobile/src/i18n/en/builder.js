@@ -1,1 +1,26 @@
-export default {};
+export default {
+    title: 'Session builder',
+    name: 'Name',
+    nameExample: 'Lower-body strength',
+    noExercises: 'Add them in the order that athletes should do them.',
+    full: 'A session holds at most {{count}} exercises.',
+    reorder: 'Reorder',
+    stopReordering: 'Finish',
+    move: { up: 'Move {{name}} up', down: 'Move {{name}} down' },
+    moved: '{{name}} is now {{place}} of {{count}}.',
+    saveAndAssign: 'Save and assign',
+    saved: 'Template saved.',
+    menu: 'Template options',
+    duplicate: 'Duplicate',
+    copyOf: '{{name}} (copy)',
+    delete: 'Delete template',
+    deleteQuestion: {
+        title: 'Delete this template?',
+        message: 'Sessions that you have assigned from it stay as they are.',
+        action: 'Delete',
+    },
+    deleted: 'Template deleted.',
+    noRoom: 'Your plan has no room to save another template.',
+    readOnly: "This template is over your plan's limit, so it can't be changed or assigned.",
+    upgrade: 'Upgrade',
+};

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSessionDraft } from '../../src/hooks/useSessionDraft.js';
+import AppText from '../AppText.js';
+import SearchBox from '../forms/SearchBox.js';
+import ListPage from '../ListPage.js';
+import { needsSearch, searchAthletes } from '../planner/searching.js';
+import PaidGate from '../plans/PaidGate.js';
+import SectionHeading from '../SectionHeading.js';
+import AdjustSheet from './AdjustSheet.js';
+import DraftFields from './DraftFields.js';
+import DraftFooter from './DraftFooter.js';
+import ImpactNote from './ImpactNote.js';
+import RecipientRow from './RecipientRow.js';
+import TemplateField from './TemplateField.js';
+
+const AssignForm = ({ team, members, templates, start, today }) => {
+    const { t } = useTranslation('translation', { keyPrefix: 'planner.assign' });
+    const draft = useSessionDraft({ teamId: team.id, members, start });
+    const { form, recipients, chosen, changeRecipients } = draft;
+    const [query, setQuery] = useState('');
+    const [adjusted, setAdjusted] = useState(null);
+
+    const shown = searchAthletes(recipients, query);
+    const hasAll = shown.every(({ isChosen, readOnly }) => isChosen || readOnly);
+    const handleAdjusted = (own) => {
+        changeRecipients([adjusted], own ? { own, isChosen: true } : { own });
+        setAdjusted(null);
+    };
+
+    const header = (
+        <>
+            <TemplateField
+                control={form.control}
+                templates={templates}
+                onChosen={draft.recallEffort}
+            />
+            <DraftFields control={form.control} today={today} />
+            <SectionHeading
+                title={t('athletes', {
+                    team: team.name,
+                    count: chosen.length,
+                    total: members.length,
+                })}
+                action={{
+                    label: t(hasAll ? 'none' : 'all'),
+                    onPress: () => changeRecipients(shown, { isChosen: !hasAll }),
+                }}
+            />
+            <PaidGate feature="impact">
+                <ImpactNote draft={draft} />
+            </PaidGate>
+            {needsSearch(members, query) && (
+                <SearchBox label={t('search')} value={query} onChange={setQuery} />
+            )}
+        </>
+    );
+
+    return (
+        <>
+            <ListPage
+                header={header}
+                data={shown}
+                renderItem={({ item }) => (
+                    <RecipientRow
+                        recipient={item}
+                        onChange={(change) => changeRecipients([item], change)}
+                        onAdjust={() => setAdjusted(item)}
+                    />
+                )}
+                empty={<AppText tone="soft">{t('noMatch')}</AppText>}
+                footer={<DraftFooter draft={draft} />}
+                // Android would take the focus from a field whose row is clipped.
+                removeClippedSubviews={false}
+            />
+            {adjusted && (
+                <AdjustSheet
+                    recipient={adjusted}
+                    common={form.getValues()}
+                    onSave={handleAdjusted}
+                    onClose={() => setAdjusted(null)}
+                />
+            )}
+        </>
+    );
+};
+
+export default AssignForm;

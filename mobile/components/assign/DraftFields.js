@@ -1,0 +1,83 @@
+import { addDays } from '@plimsoll/core';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { formatDate } from '../../src/i18n/format.js';
+import { GAP } from '../../src/theme/index.js';
+import Chip from '../Chip.js';
+import ChoiceField from '../forms/ChoiceField.js';
+import DateField from '../forms/DateField.js';
+import EffortField from '../forms/EffortField.js';
+import NumberField from '../forms/NumberField.js';
+import TextField from '../forms/TextField.js';
+import Row from '../Row.js';
+
+const WEEK_COUNTS = [1, 2, 3, 4, 6, 8, 12];
+
+const RepeatField = ({ control }) => {
+    const { t } = useTranslation('translation', { keyPrefix: 'planner.assign' });
+    const [date, weeks] = useWatch({ control, name: ['date', 'weeks'] });
+    const day = formatDate(addDays(date, 7 * (weeks - 1)), 'long');
+    return (
+        <ChoiceField
+            control={control}
+            name="weeks"
+            label={t('repeat')}
+            hint={weeks > 1 && t('repeatHint', { count: weeks, day })}
+            options={WEEK_COUNTS.map((count) => ({
+                value: count,
+                label: count === 1 ? t('once') : t('weeks', { count }),
+            }))}
+            isWrapping
+        />
+    );
+};
+
+/** When and how hard. Repeating and the note stay folded until they are wanted. */
+const DraftFields = ({ control, today }) => {
+    const { t } = useTranslation('translation', { keyPrefix: 'planner.assign' });
+    const [hasRepeat, setRepeat] = useState(false);
+    const [hasNote, setNote] = useState(false);
+    return (
+        <>
+            <Row align="flex-start" gap={GAP}>
+                <DateField control={control} earliest={today} isFilling />
+                <NumberField
+                    control={control}
+                    name="plannedMinutes"
+                    label={t('minutes')}
+                    isFilling
+                />
+            </Row>
+            <EffortField control={control} name="plannedRpe" label={t('rpe')} />
+            {hasRepeat && <RepeatField control={control} />}
+            {hasNote && (
+                <TextField
+                    control={control}
+                    name="note"
+                    label={t('note')}
+                    placeholder={t('noteExample')}
+                    autoFocus
+                    multiline
+                    isOptional
+                />
+            )}
+            {!(hasRepeat && hasNote) && (
+                <Row isWrapping>
+                    {!hasRepeat && (
+                        <Chip icon="repeat" label={t('repeat')} onPress={() => setRepeat(true)} />
+                    )}
+                    {!hasNote && (
+                        <Chip
+                            icon="note-text-outline"
+                            label={t('addNote')}
+                            onPress={() => setNote(true)}
+                        />
+                    )}
+                </Row>
+            )}
+        </>
+    );
+};
+
+export default DraftFields;

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { formatRatio } from '../../src/i18n/format.js';
+import { ZONE_TONES } from '../../src/theme/index.js';
+import AppText from '../AppText.js';
+
+/** "1.12 Optimal → 1.41 Caution", or only the first half for an athlete who is left out. */
+const ImpactLine = ({ impact: { acwr, zone, projectedAcwr, projectedZone }, isChosen }) => {
+    const { t } = useTranslation();
+    const reading = (ratio, itsZone) =>
+        itsZone
+            ? t('impact.reading', { ratio: formatRatio(ratio), zone: t(`terms.zones.${itsZone}`) })
+            : t('impact.noAcwr');
+    return (
+        <AppText variant="detail">
+            {reading(acwr, zone)}
+            {isChosen && projectedZone && (
+                <>
+                    {' → '}
+                    <AppText variant="detailStrong" tone={ZONE_TONES[projectedZone]}>
+                        {reading(projectedAcwr, projectedZone)}
+                    </AppText>
+                </>
+            )}
+        </AppText>
+    );
+};
+
+export default ImpactLine;

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { GAP } from '../../src/theme/index.js';
+import Chip from '../Chip.js';
+import Row from '../Row.js';
+
+const ImpactRemedies = ({ recipient: { displayName: name, own, lighter }, onChange }) => {
+    const { t } = useTranslation();
+    return (
+        <Row style={styles.remedies}>
+            {lighter && (
+                <Chip
+                    isFilling
+                    icon="feather"
+                    label={t('impact.lighten')}
+                    aria-label={t('impact.lightenFor', { name })}
+                    onPress={() => onChange({ own: { ...own, ...lighter } })}
+                />
+            )}
+            <Chip
+                isFilling
+                icon="account-minus-outline"
+                label={t('impact.leaveOut')}
+                aria-label={t('impact.leaveOutNamed', { name })}
+                onPress={() => onChange({ isChosen: false })}
+            />
+        </Row>
+    );
+};
+
+const styles = StyleSheet.create({ remedies: { paddingHorizontal: GAP, paddingBottom: GAP } });
+
+export default ImpactRemedies;

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SMALL_GAP } from '../../src/theme/index.js';
+import Card from '../Card.js';
+import Column from '../Column.js';
+import IconButton from '../IconButton.js';
+import Row from '../Row.js';
+import TemplateRow from './TemplateRow.js';
+
+const TemplateCard = ({ template }) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { id, name, readOnly } = template;
+    return (
+        <Card isFlush>
+            <Row gap={0}>
+                <Column isFilling>
+                    <TemplateRow
+                        template={template}
+                        endIcon={null}
+                        onPress={() => navigation.navigate('SessionBuilder', { id })}
+                    />
+                </Column>
+                {!readOnly && (
+                    <IconButton
+                        icon="calendar-plus-outline"
+                        tone="violet"
+                        label={t('planner.templates.assign', { name })}
+                        onPress={() => navigation.navigate('Assign', { templateId: id })}
+                        style={styles.assign}
+                    />
+                )}
+            </Row>
+        </Card>
+    );
+};
+
+const styles = StyleSheet.create({ assign: { marginRight: SMALL_GAP } });
+
+export default TemplateCard;

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import AssignForm from '../../components/assign/AssignForm.js';
+import EmptyState from '../../components/states/EmptyState.js';
+import RecordsGate from '../../components/states/RecordsGate.js';
+import SnapshotGate from '../../components/states/SnapshotGate.js';
+import TeamGate from '../../components/states/TeamGate.js';
+import { useRoster } from '../../src/hooks/useTeams.js';
+import { useTemplates } from '../../src/hooks/useTemplates.js';
+import { useToday } from '../../src/hooks/useToday.js';
+
+const TeamDraft = ({ team, params: { templateId, date }, navigation }) => {
+    const { t } = useTranslation('translation', { keyPrefix: 'planner' });
+    const today = useToday();
+    const { templates } = useTemplates();
+    const roster = useRoster(team.id);
+    // When an athlete leaves, the cached roster goes for a moment. The draft must not go with it.
+    const [members, setMembers] = useState(null);
+    if (roster.data && roster.data.items !== members) setMembers(roster.data.items);
+
+    if (templates.length === 0) {
+        const action = {
+            label: t('templates.create'),
+            onPress: () => navigation.replace('SessionBuilder', { date }),
+        };
+        return (
+            <EmptyState
+                icon="clipboard-text-outline"
+                title={t('templates.none')}
+                hint={t('templates.noneHint')}
+                action={action}
+            />
+        );
+    }
+    if (!members) return <SnapshotGate snapshot={{ error: roster.error }} />;
+    if (members.length === 0) {
+        const action = {
+            label: t('assign.toSquad'),
+            onPress: () => navigation.navigate('SquadTab'),
+        };
+        return (
+            <EmptyState
+                icon="account-plus-outline"
+                title={t('assign.noAthletes')}
+                hint={t('assign.noAthletesHint')}
+                action={action}
+            />
+        );
+    }
+    const start = {
+        templateId: templateId ?? (templates.length === 1 ? templates[0].id : null),
+        date: date ?? today,
+    };
+    return (
+        <SnapshotGate snapshot={{ ...roster, data: members }}>
+            {() => (
+                <AssignForm
+                    team={team}
+                    members={members}
+                    templates={templates}
+                    start={start}
+                    today={today}
+                />
+            )}
+        </SnapshotGate>
+    );
+};
+
+/** Params: the `templateId` and `date` to start from. */
+const AssignScreen = ({ navigation, route }) => (
+    <RecordsGate collections={['templates']}>
+        <TeamGate>
+            {(team) => (
+                <TeamDraft team={team} params={route.params ?? {}} navigation={navigation} />
+            )}
+        </TeamGate>
+    </RecordsGate>
+);
+
+export default AssignScreen;

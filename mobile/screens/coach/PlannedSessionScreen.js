@@ -1,0 +1,75 @@
+import { startOfWeek } from '@plimsoll/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText.js';
+import SearchBox from '../../components/forms/SearchBox.js';
+import ListPage from '../../components/ListPage.js';
+import AssigneeRow from '../../components/planner/AssigneeRow.js';
+import { needsSearch, searchAthletes } from '../../components/planner/searching.js';
+import SessionActions from '../../components/planner/SessionActions.js';
+import SessionOutcome from '../../components/planner/SessionOutcome.js';
+import EmptyState from '../../components/states/EmptyState.js';
+import SnapshotGate from '../../components/states/SnapshotGate.js';
+import { usePlannedWeek } from '../../src/hooks/usePlannedWeek.js';
+import { useTeams } from '../../src/hooks/useTeams.js';
+import { useToday } from '../../src/hooks/useToday.js';
+
+// Those whom the coach may want a word with come first.
+const STATUS_ORDER = ['skipped', 'assigned', 'done'];
+
+const assigneesOf = (session, athletes) => {
+    const held = new Map(session.assignments.map((one) => [one.athleteId, one]));
+    return STATUS_ORDER.flatMap((status) =>
+        athletes.filter(({ id }) => held.get(id)?.status === status),
+    ).map((athlete) => ({ id: athlete.id, athlete, assignment: held.get(athlete.id) }));
+};
+
+/** Params: the `teamId` in view, the batch's `id`, and the `date`. */
+const PlannedSessionScreen = ({ route }) => {
+    const { t } = useTranslation('translation', { keyPrefix: 'planner' });
+    const { teamId, id, date } = route.params;
+    const today = useToday();
+    const { teams } = useTeams();
+    const { snapshot, days } = usePlannedWeek(teamId, startOfWeek(date));
+    const [query, setQuery] = useState('');
+
+    const renderSession = ({ athletes }, { isStale }) => {
+        const session = days.find((day) => day.date === date).sessions.find((one) => one.id === id);
+        if (!session) {
+            return (
+                <EmptyState
+                    icon="calendar-remove-outline"
+                    title={t('session.gone')}
+                    hint={t('session.goneHint')}
+                />
+            );
+        }
+        const otherTeam = teams.find((team) => team.id === session.teamId && team.id !== teamId);
+        return (
+            <ListPage
+                header={
+                    <>
+                        <SessionOutcome session={session} otherTeam={otherTeam} />
+                        {needsSearch(session.assignments, query) && (
+                            <SearchBox
+                                label={t('assign.search')}
+                                value={query}
+                                onChange={setQuery}
+                            />
+                        )}
+                    </>
+                }
+                data={assigneesOf(session, searchAthletes(athletes, query))}
+                renderItem={({ item }) => <AssigneeRow {...item} session={session} today={today} />}
+                empty={<AppText tone="soft">{t('assign.noMatch')}</AppText>}
+                footer={
+                    session.isOpen && !isStale && <SessionActions session={session} today={today} />
+                }
+            />
+        );
+    };
+
+    return <SnapshotGate snapshot={snapshot}>{renderSession}</SnapshotGate>;
+};
+
+export default PlannedSessionScreen;

@@ -1,0 +1,20 @@
+import { plannedWeek } from '@plimsoll/core';
+import { useMemo } from 'react';
+import { cancelBatch, copyWeekBefore, fetchPlannedWeek, moveBatch } from '../api/planning.js';
+import { useServerAction } from './useAction.js';
+import { useSnapshot } from './useSnapshot.js';
+
+/** `days` are there once the snapshot has data. */
+export const usePlannedWeek = (teamId, monday) => {
+    const snapshot = useSnapshot(`week/${teamId}/${monday}`, (api) =>
+        fetchPlannedWeek(api, teamId, monday),
+    );
+    const { data } = snapshot;
+    return { snapshot, days: useMemo(() => data && plannedWeek(data, monday), [data, monday]) };
+};
+
+export const useMoveSession = (options) => useServerAction(moveBatch, options);
+
+export const useCancelSession = (options) => useServerAction(cancelBatch, options);
+
+export const useCopyWeek = (options) => useServerAction(copyWeekBefore, options);

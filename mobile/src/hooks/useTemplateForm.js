@@ -1,0 +1,74 @@
+import { LIMITS, recordSchema } from '@plimsoll/core';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { usePrompts, useStores, useWorkspace } from '../context/appContexts.js';
+import { useAction } from './useAction.js';
+import { useLeaveGuard } from './useLeaveGuard.js';
+import { useFormId } from './useRecordForm.js';
+import { useSchemaForm } from './useSchemaForm.js';
+import { useTemplates } from './useTemplates.js';
+
+/** Drops whole characters from the end of `name` until `word(name)` is short enough. */
+const fittingName = (name, word) =>
+    word(name).length <= LIMITS.name
+        ? word(name)
+        : fittingName([...name].slice(0, -1).join(''), word);
+
+/** The session builder's form. Edits are queued; what the plan may refuse waits for the server. */
+export const useTemplateForm = ({ id: givenId, values, refused }) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { clock } = useStores();
+    const { writer, queue } = useWorkspace();
+    const { confirm, notify } = usePrompts();
+    const { templates, isFull } = useTemplates();
+    const id = useFormId(givenId ?? refused?.write.id);
+    const stored = templates.find((template) => template.id === id);
+
+    const { name = '', exercises = [] } = { ...stored, ...values, ...refused?.write };
+    const form = useSchemaForm(recordSchema('templates', clock.now()), { name, exercises });
+    const { isDirty } = form.formState;
+    const release = useLeaveGuard(isDirty);
+
+    const finish = (notice, goOn) => {
+        release();
+        notify(t(notice));
+        if (navigation.isFocused()) goOn();
+    };
+
+    const save = useAction(async (fields, goOn) => {
+        const write = stored && !stored.readOnly ? writer.save : writer.saveOnline;
+        await write('templates', { ...fields, id });
+        finish('builder.saved', () => goOn(id));
+        if (refused) await queue.remove(refused);
+    });
+
+    const remove = useAction(async () => {
+        if (!(await confirm(t('builder.deleteQuestion', { returnObjects: true })))) return;
+        await writer.remove('templates', id);
+        finish('builder.deleted', navigation.goBack);
+    });
+
+    const handleDuplicate = () => {
+        const original = form.getValues();
+        const copyName = fittingName(original.name, (kept) => t('builder.copyOf', { name: kept }));
+        // Unsaved changes stay open beneath the copy.
+        const open = isDirty ? navigation.push : navigation.replace;
+        open('SessionBuilder', { values: { ...original, name: copyName } });
+    };
+
+    return {
+        form,
+        isStored: Boolean(stored),
+        isBeyondPlan: stored ? stored.readOnly : isFull,
+        isSaving: save.isBusy,
+        /** A handler that saves, and then calls `goOn(id)`. */
+        saveThen: (goOn) =>
+            form.handleSubmit(
+                (fields) => save.run(fields, goOn),
+                () => notify(t('common.checkFields'), 'bad'),
+            ),
+        handleDelete: remove.run,
+        handleDuplicate,
+    };
+};
