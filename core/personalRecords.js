@@ -44,3 +44,46 @@ const settleGroup = (group) => {
  */
 export const settlePersonalRecords = (results) =>
     [...groupBy(results, resultGroupKey).values()].flatMap(settleGroup);
+
+/** The direction that an athlete's other results give this event and unit, if there are any. */
+export const settledBetterIs = (results, result) => {
+    const key = resultGroupKey(result);
+    return results.find((other) => other.id !== result.id && resultGroupKey(other) === key)
+        ?.betterIs;
+};
+
+/** By how much `value` is better than the record's: negative where it is worse. */
+export const marginOver = (record, value) =>
+    record.betterIs === 'lower' ? record.value - value : value - record.value;
+
+/** Whether a result that is not stored yet will take the PR from `record`. */
+export const takesRecord = ({ value, date }, record) =>
+    value != null && (!record || (marginOver(record, value) || ascending(record.date, date)) > 0);
+
+/**
+ * Settled results by event and unit, the most recent first. `results` are oldest first, `marks` are
+ * those with a value, and `best` is the PR.
+ */
+export const groupResults = (all) =>
+    [...groupBy([...all].sort(earliestFirst), resultGroupKey)]
+        .map(([key, results]) => {
+            const { event, unit, betterIs } = results.at(-1);
+            const marks = results.filter(({ value }) => value !== null);
+            return {
+                key,
+                event,
+                unit,
+                betterIs,
+                results,
+                marks,
+                best: marks.find(({ isPr }) => isPr),
+            };
+        })
+        .sort((a, b) => earliestFirst(b.results.at(-1), a.results.at(-1)));
+
+/** The marks that were a PR in their day, of a group's marks in order. */
+export const progressionOf = (marks) => {
+    const records = [];
+    for (const mark of marks) if (takesRecord(mark, records.at(-1))) records.push(mark);
+    return records;
+};

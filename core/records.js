@@ -16,6 +16,9 @@ export const dailyCheckInId = (userId, date) => uuidV5(date, userId);
 
 export const restDayId = (userId, date) => uuidV5(`rest ${date}`, userId);
 
+/** An athlete who is taken out of an event and entered again finds their result still linked. */
+export const entryIdOf = (eventId, athleteId) => uuidV5(`entry ${eventId}`, athleteId);
+
 export const PHONE_ONLY_FIELDS = ['hoursSlept', 'notes', 'ill', 'painArea', 'painSide'];
 
 const fillFromLoser = (stored, write) => {

@@ -1,9 +1,39 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
+import { isAnyOf } from '../database/prepared.js';
 import { results } from '../database/schema/records.js';
-import { collections } from './records.js';
+import { collections, currentChangeNumber } from './records.js';
 
-export const amendStanding = (db, { athleteId, id, betterIs, isPr }) =>
-    collections.results.amend(db, and(eq(results.ownerId, athleteId), eq(results.id, id)), {
-        betterIs,
-        isPr,
-    });
+const selectOf = async (db, athleteIds, condition) => {
+    const rows = await db
+        .select()
+        .from(results)
+        .where(and(isAnyOf(results.ownerId, athleteIds), condition));
+    return rows.map(collections.results.toRecord);
+};
+
+export const listResultsOf = (db, athleteIds) => selectOf(db, athleteIds, not(results.deleted));
+
+export const listPersonalRecordsOf = (db, athleteIds) =>
+    selectOf(db, athleteIds, sql`${results.isPr}`);
+
+/** Stores what the server derives for results of locked athletes: their standing and their entry's facts. */
+export const amendResults = async (db, changed) => {
+    if (changed.length === 0) return;
+    await db
+        .update(results)
+        .set({
+            date: sql`given.date`,
+            event: sql`given.event`,
+            entryId: sql`given."entryId"`,
+            betterIs: sql`given."betterIs"`,
+            isPr: sql`given."isPr"`,
+            changeNumber: currentChangeNumber(results.ownerId),
+        })
+        .from(
+            sql`json_to_recordset(${JSON.stringify(changed)}) as given("athleteId" uuid, id uuid, date date, event text, "entryId" uuid, "betterIs" text, "isPr" boolean)`,
+        )
+        .where(and(eq(results.ownerId, sql`given."athleteId"`), eq(results.id, sql`given.id`)));
+};
+
+export const buryResultOf = (db, entryId) =>
+    collections.results.bury(db, eq(results.entryId, entryId));

@@ -1,13 +1,36 @@
-import { settlePersonalRecords } from '@plimsoll/core';
+import { isLive, settlePersonalRecords, tombstoneOf } from '@plimsoll/core';
+import { findEntry, markCleared } from '../../models/entries.js';
 import { collections } from '../../models/records.js';
-import { amendStanding } from '../../models/results.js';
+import { amendResults, buryResultOf } from '../../models/results.js';
+import { fitToEntry } from '../competitions/fitResults.js';
+
+// Coach and athlete may each have typed the entry's result, under ids of their own.
+const claimEntry = async (db, { ownerId, stored, record, now }) => {
+    const unlinked = { ...record, entryId: null };
+    const entry = await findEntry(db, record.entryId);
+    if (entry?.athleteId !== ownerId) return unlinked;
+    const fitted = fitToEntry(record, entry, now);
+    if (!fitted.entryId || entry.resultId === record.id) return fitted;
+
+    if (!entry.updatedAt || record.updatedAt > entry.updatedAt) {
+        if (entry.resultId) await buryResultOf(db, entry.id);
+        return fitted;
+    }
+    if (isLive(stored)) return unlinked;
+    if (!entry.resultId) return tombstoneOf({ id: record.id, updatedAt: entry.updatedAt });
+    return { lostTo: (await collections.results.find(db, ownerId, entry.resultId)).stored };
+};
 
 export const resultConsequences = {
     isAlone: () => false,
 
-    after: async (db, { ownerId, record }) => {
+    before: (db, change) => (change.record.entryId ? claimEntry(db, change) : change.record),
+
+    after: async (db, { ownerId, stored, record }) => {
+        if (stored?.entryId && stored.entryId !== record.entryId)
+            await markCleared(db, stored.entryId, record.updatedAt);
         const changed = settlePersonalRecords(await collections.results.listAll(db, ownerId));
-        for (const result of changed) await amendStanding(db, result);
+        await amendResults(db, changed);
         return changed.find(({ id }) => id === record.id);
     },
 };

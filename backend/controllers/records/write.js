@@ -4,7 +4,8 @@
  * Most writes touch a single row, and go through as one statement. The rest run under their
  * owner's lock, with their collection's consequences:
  *   isAlone(change)     whether this change has none
- *   before(db, change)  may refuse the record, or return an adjusted one
+ *   before(db, change)  may refuse the record, or return an adjusted one, or `{ lostTo }`: the
+ *                       record under another id that stands in its place
  *   after(db, change)   changes other rows, and may return the record as it then stands
  */
 import { applyWrite, checkStamp, isLive, recordIdFor, stampAfter } from '@plimsoll/core';
@@ -38,6 +39,7 @@ export const writeUnderLock = async (db, request) => {
     if (change.record === change.stored) return change.stored;
     const { before, after } = CONSEQUENCES[collection] ?? {};
     const record = (await before?.(db, change)) ?? change.record;
+    if (record.lostTo) return record.lostTo;
     await collections[collection].swap(db, ownerId, record, change.version);
     return (await after?.(db, { ...change, record })) ?? record;
 };

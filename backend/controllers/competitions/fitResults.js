@@ -1,0 +1,45 @@
+import { groupBy, latestRecordDate, settledBetterIs, settlePersonalRecords } from '@plimsoll/core';
+import { listEntries } from '../../models/entries.js';
+import { amendResults, listResultsOf } from '../../models/results.js';
+
+export const hasBegun = ({ date }, now) => date <= latestRecordDate(now);
+
+/** An entry's result has its event and date. One in another unit, or before the day, stands alone. */
+export const fitToEntry = (result, entry, now) =>
+    result.unit === entry.unit && hasBegun(entry, now)
+        ? { ...result, event: entry.event, date: entry.date }
+        : { ...result, entryId: null };
+
+const differ = (a, b) => Object.keys(a).some((field) => a[field] !== b[field]);
+
+const refitOneAthlete = (stored, entries, { now, reversedId }) => {
+    const fitted = stored.map((result) => {
+        if (!entries.has(result.entryId)) return result;
+        const entry = entries.get(result.entryId);
+        const moved = fitToEntry(result, entry, now);
+        const { betterIs } = moved.entryId && entry.eventId === reversedId ? entry : result;
+        return { ...moved, betterIs: settledBetterIs(stored, moved) ?? betterIs };
+    });
+    const settled = new Map(settlePersonalRecords(fitted).map((result) => [result.id, result]));
+    return fitted
+        .map((result) => settled.get(result.id) ?? result)
+        .filter((result, index) => differ(result, stored[index]));
+};
+
+/**
+ * Carries a change of a competition into its results, and their PRs. The entrants are locked.
+ * `change.reversedId` is an event whose direction changed.
+ */
+export const refitResults = async (db, competitionId, change) => {
+    const withResults = (await listEntries(db, competitionId)).filter(({ resultId }) => resultId);
+    const entries = new Map(withResults.map((entry) => [entry.id, entry]));
+    const results = await listResultsOf(
+        db,
+        withResults.map(({ athleteId }) => athleteId),
+    );
+    const byAthlete = [...groupBy(results, ({ athleteId }) => athleteId).values()];
+    await amendResults(
+        db,
+        byAthlete.flatMap((stored) => refitOneAthlete(stored, entries, change)),
+    );
+};
