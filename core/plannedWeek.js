@@ -43,6 +43,20 @@ const sessionOf = (batch, assignments) => {
     };
 };
 
+/** What one athlete has in place of a session's RPE, minutes and note, or null if nothing. */
+export const ownEffort = (theirs, session) => {
+    const differing = ['plannedRpe', 'plannedMinutes', 'note'].filter(
+        (field) => theirs[field] && theirs[field] !== session[field],
+    );
+    return differing.length > 0
+        ? Object.fromEntries(differing.map((field) => [field, theirs[field]]))
+        : null;
+};
+
+/** How far a done assignment's load lies above (or below) its plan. */
+export const percentFromPlan = (assignment) =>
+    Math.round((assignment.actualLoad / plannedLoadOf(assignment) - 1) * 100);
+
 /** Seven days from `monday`, each with its outcome and its `sessions`. */
 export const plannedWeek = ({ items, batches }, monday) => {
     const byDate = groupBy(items, ({ date }) => date);

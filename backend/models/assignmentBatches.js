@@ -83,10 +83,18 @@ export const moveBatch = async (db, batch, athleteIds, date) => {
 };
 
 /** Takes it from those of the locked athletes who haven't done it, and lists them as they were. */
-export const cancelBatch = async (db, batch, athleteIds) => {
+export const withdrawBatch = async (db, batch, athleteIds) => {
     const isGoing = and(isUndoneIn(batch), isAnyOf(assignments.ownerId, athleteIds));
     const withdrawn = await listHolders(db, isGoing);
     await collections.assignments.bury(db, isGoing);
-    await db.update(batches).set({ cancelled: true }).where(isBatch(batch));
     return withdrawn;
+};
+
+export const markCancelled = (db, batch) =>
+    db.update(batches).set({ cancelled: true }).where(isBatch(batch));
+
+/** Answers false unless the locked athlete holds the batch and hasn't done it. */
+export const amendShare = async (db, batch, { athleteId, ...fields }) => {
+    const isTheirs = and(isUndoneIn(batch), eq(assignments.ownerId, athleteId));
+    return (await collections.assignments.amend(db, isTheirs, fields)).rowCount > 0;
 };

@@ -1,60 +1,66 @@
+// Changes to a session that is assigned. None of them touches an athlete who has done it.
 import { notFound } from '@plimsoll/core';
 import {
-    cancelBatch,
+    amendShare,
     findBatch,
-    listBatches,
     listCoachedAmong,
     listUndone,
+    markCancelled,
     moveBatch,
+    withdrawBatch,
 } from '../../models/assignmentBatches.js';
-import { listAssignmentsBy } from '../../models/assignments.js';
 import { lockUsers } from '../../models/users.js';
+import { requireAthlete } from '../coachings.js';
 import { requireRoom } from '../planLimits.js';
-import { idsOf, requireRecipients, tellAthletes } from './recipients.js';
+import { idsOf, sharesOf, tellAthletes } from './recipients.js';
 
 const holderIds = (holders) => holders.map(({ athleteId }) => athleteId);
 
-// An athlete who has left the coach keeps their past as it was.
-const lockBatch = async (db, coachId, id) => {
-    const holders = await listUndone(db, { coachId, id });
-    const locked = await lockUsers(db, [coachId, ...holderIds(holders)]);
-    const batch = await findBatch(db, { coachId, id });
+/** For all who hold it, or for one. An athlete who has left the coach keeps their past as it was. */
+const lockBatch = async (db, coach, { id, athleteId }) => {
+    const key = { coachId: coach.id, id };
+    const athleteIds = athleteId
+        ? [(await requireAthlete(db, coach, athleteId)).id]
+        : holderIds(await listUndone(db, key));
+    await lockUsers(db, [coach.id, ...athleteIds]);
+    const batch = await findBatch(db, key);
     if (!batch) throw notFound('session');
-    return { batch, athletes: await listCoachedAmong(db, coachId, idsOf(locked)) };
+    return { batch, athletes: await listCoachedAmong(db, coach.id, athleteIds) };
 };
 
-export const listTeamAssignments = async ({ db }, { user, params, query }) => {
-    const members = await requireRecipients(db, user, { teamId: params.id });
-    const items = await listAssignmentsBy(db, user.id, idsOf(members), query);
-    const batchIds = [...new Set(items.map(({ batchId }) => batchId))];
-    return {
-        items,
-        batches: await listBatches(db, user.id, batchIds),
-        athletes: members.map(({ id, displayName, availability }) => ({
-            id,
-            displayName,
-            availability,
-        })),
-    };
+const requireEditable = async (db, { coachId, teamId, cancelled }, athleteIds, now) => {
+    if (cancelled) throw notFound('session');
+    if (teamId) await requireRoom(db, coachId, 'teams', [teamId], now);
+    await requireRoom(db, coachId, 'athletes', athleteIds, now);
 };
 
 export const moveSession = ({ transaction, clock }, { user, params, body: { date } }) =>
     transaction(async (db) => {
-        const [coachId, now] = [user.id, clock()];
-        const { batch, athletes } = await lockBatch(db, coachId, params.id);
-        if (batch.cancelled) throw notFound('session');
-        if (batch.teamId) await requireRoom(db, coachId, 'teams', [batch.teamId], now);
+        const now = clock();
+        const { batch, athletes } = await lockBatch(db, user, params);
+        await requireEditable(db, batch, idsOf(athletes), now);
         const moved = await moveBatch(db, batch, idsOf(athletes), date);
-        await requireRoom(db, coachId, 'athletes', holderIds(moved), now);
         const changes = moved.map((held) => ({ ...held, date, formerDate: held.date }));
-        await tellAthletes(db, 'sessionMoved', { coachId, athletes, changes, now });
+        await tellAthletes(db, 'sessionMoved', { coachId: user.id, athletes, changes, now });
         return { ...batch, date };
     });
 
-export const cancelSession = ({ transaction, clock }, { user: { id: coachId }, params }) =>
+export const adjustSession = ({ transaction, clock }, { user, params, body }) =>
     transaction(async (db) => {
-        const { batch, athletes } = await lockBatch(db, coachId, params.id);
-        const withdrawn = await cancelBatch(db, batch, idsOf(athletes));
+        const { athleteId } = params;
+        const { batch, athletes } = await lockBatch(db, user, params);
+        await requireEditable(db, batch, idsOf(athletes), clock());
+        const [share] = sharesOf(batch, idsOf(athletes), [{ ...body, athleteId }]);
+        if (!share || !(await amendShare(db, batch, share))) throw notFound('session');
+        return share;
+    });
+
+export const cancelSession = ({ transaction, clock }, { user, params }) =>
+    transaction(async (db) => {
+        const now = clock();
+        const { batch, athletes } = await lockBatch(db, user, params);
+        const withdrawn = await withdrawBatch(db, batch, idsOf(athletes));
+        if (!params.athleteId) await markCancelled(db, batch);
         const changes = withdrawn.filter(({ skipped }) => !skipped);
-        await tellAthletes(db, 'sessionCancelled', { coachId, athletes, changes, now: clock() });
+        await tellAthletes(db, 'sessionCancelled', { coachId: user.id, athletes, changes, now });
     });

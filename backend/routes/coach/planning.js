@@ -2,18 +2,17 @@ import {
     assignmentSchema,
     assignmentsQuery,
     deleteQuery,
+    effortSchema,
     idParams,
     impactSchema,
+    memberParams,
     targetDaySchema,
 } from '@plimsoll/core';
 import { assignSession } from '../../controllers/planning/assign.js';
-import {
-    cancelSession,
-    listTeamAssignments,
-    moveSession,
-} from '../../controllers/planning/batches.js';
+import { adjustSession, cancelSession, moveSession } from '../../controllers/planning/batches.js';
 import { copyLastWeek } from '../../controllers/planning/copyWeek.js';
 import { getImpact } from '../../controllers/planning/impact.js';
+import { listTeamAssignments } from '../../controllers/planning/list.js';
 import { listTemplates } from '../../controllers/records/list.js';
 import { recordRoutes } from '../athlete/records.js';
 
@@ -58,6 +57,22 @@ export default [
         path: '/assignment-batches/:id',
         summary: "Cancel a session for those who haven't done it",
         params: idParams,
+        handle: cancelSession,
+    },
+    {
+        method: 'put',
+        path: '/assignment-batches/:id/athletes/:athleteId',
+        summary:
+            "Give one athlete their own RPE, minutes or note; what is left out is the session's",
+        params: memberParams,
+        body: effortSchema.partial(),
+        handle: adjustSession,
+    },
+    {
+        method: 'delete',
+        path: '/assignment-batches/:id/athletes/:athleteId',
+        summary: 'Take one athlete off a session',
+        params: memberParams,
         handle: cancelSession,
     },
     {

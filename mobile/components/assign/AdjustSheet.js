@@ -1,4 +1,4 @@
-import { effortSchema } from '@plimsoll/core';
+import { effortSchema, ownEffort } from '@plimsoll/core';
 import { useTranslation } from 'react-i18next';
 import { useCloseGuard } from '../../src/hooks/useCloseGuard.js';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm.js';
@@ -12,22 +12,24 @@ import Sheet from '../Sheet.js';
  * One athlete's own RPE, minutes and note. `onSave` gets only what differs from the `common` ones,
  * so that the rest keeps following the draft, or null if nothing does.
  */
-const AdjustSheet = ({ recipient: { displayName, own }, common, onSave, onClose }) => {
+const AdjustSheet = ({
+    recipient: { displayName, own },
+    common,
+    isBusy,
+    onSave,
+    onClose,
+    children,
+}) => {
     const { t } = useTranslation();
     const { plannedRpe, plannedMinutes, note } = { ...common, ...own };
     const form = useSchemaForm(effortSchema, { plannedRpe, plannedMinutes, note });
     const { control } = form;
     const handleClose = useCloseGuard(form.formState.isDirty, onClose);
 
-    const handleDone = form.handleSubmit((fields) => {
-        const changed = Object.entries(fields).filter(
-            ([name, value]) => value && value !== common[name],
-        );
-        onSave(changed.length > 0 ? Object.fromEntries(changed) : null);
-    });
+    const handleDone = form.handleSubmit((fields) => onSave(ownEffort(fields, common)));
     const buttons = (
         <>
-            <Button label={t('common.done')} onPress={handleDone} />
+            <Button label={t('common.done')} isBusy={isBusy} onPress={handleDone} />
             {own && (
                 <Button
                     variant="quiet"
@@ -54,6 +56,7 @@ const AdjustSheet = ({ recipient: { displayName, own }, common, onSave, onClose 
                 multiline
                 isOptional
             />
+            {children}
         </Sheet>
     );
 };

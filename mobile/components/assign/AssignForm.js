@@ -24,7 +24,11 @@ const AssignForm = ({ team, members, templates, start, today }) => {
     const shown = searchAthletes(recipients, query);
     const hasAll = shown.every(({ isChosen, readOnly }) => isChosen || readOnly);
     const handleAdjusted = (own) => {
-        changeRecipients([adjusted], own ? { own, isChosen: true } : { own });
+        changeRecipients([adjusted], {
+            own,
+            isLightened: false,
+            isChosen: adjusted.isChosen || Boolean(own),
+        });
         setAdjusted(null);
     };
 
@@ -35,7 +39,7 @@ const AssignForm = ({ team, members, templates, start, today }) => {
                 templates={templates}
                 onChosen={draft.recallEffort}
             />
-            <DraftFields control={form.control} today={today} />
+            <DraftFields control={form.control} teamId={team.id} today={today} />
             <SectionHeading
                 title={t('athletes', {
                     team: team.name,
@@ -70,7 +74,7 @@ const AssignForm = ({ team, members, templates, start, today }) => {
                 )}
                 empty={<AppText tone="soft">{t('noMatch')}</AppText>}
                 footer={<DraftFooter draft={draft} />}
-                // Android would take the focus from a field whose row is clipped.
+                // Clipping detaches views on Android, and the header holds text fields.
                 removeClippedSubviews={false}
             />
             {adjusted && (

@@ -11,6 +11,7 @@ import EffortField from '../forms/EffortField.js';
 import NumberField from '../forms/NumberField.js';
 import TextField from '../forms/TextField.js';
 import Row from '../Row.js';
+import SameDayNote from './SameDayNote.js';
 
 const WEEK_COUNTS = [1, 2, 3, 4, 6, 8, 12];
 
@@ -34,7 +35,7 @@ const RepeatField = ({ control }) => {
 };
 
 /** When and how hard. Repeating and the note stay folded until they are wanted. */
-const DraftFields = ({ control, today }) => {
+const DraftFields = ({ control, teamId, today }) => {
     const { t } = useTranslation('translation', { keyPrefix: 'planner.assign' });
     const [hasRepeat, setRepeat] = useState(false);
     const [hasNote, setNote] = useState(false);
@@ -49,6 +50,7 @@ const DraftFields = ({ control, today }) => {
                     isFilling
                 />
             </Row>
+            <SameDayNote control={control} teamId={teamId} />
             <EffortField control={control} name="plannedRpe" label={t('rpe')} />
             {hasRepeat && <RepeatField control={control} />}
             {hasNote && (

@@ -4,19 +4,18 @@ import { GAP } from '../../src/theme/index.js';
 import Chip from '../Chip.js';
 import Row from '../Row.js';
 
-const ImpactRemedies = ({ recipient: { displayName: name, own, lighter }, onChange }) => {
+const ImpactRemedies = ({ recipient: { displayName: name, canLighten }, onChange }) => {
     const { t } = useTranslation();
     return (
         <Row style={styles.remedies}>
-            {lighter && (
-                <Chip
-                    isFilling
-                    icon="feather"
-                    label={t('impact.lighten')}
-                    aria-label={t('impact.lightenFor', { name })}
-                    onPress={() => onChange({ own: { ...own, ...lighter } })}
-                />
-            )}
+            <Chip
+                isFilling
+                icon="feather"
+                label={t('impact.lighten')}
+                aria-label={t('impact.lightenFor', { name })}
+                disabled={!canLighten}
+                onPress={() => onChange({ isLightened: true })}
+            />
             <Chip
                 isFilling
                 icon="account-minus-outline"

@@ -1,14 +1,15 @@
-import { plannedLoadOf } from '@plimsoll/core';
+import { ownEffort, percentFromPlan, plannedLoadOf } from '@plimsoll/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { formatNumber, joinDetails } from '../../src/i18n/format.js';
-import AppText from '../AppText.js';
+import { joinDetails } from '../../src/i18n/format.js';
 import Card from '../Card.js';
-import Column from '../Column.js';
 import Disc from '../Disc.js';
 import ListRow from '../ListRow.js';
 import AvailabilityBadge from '../teams/AvailabilityBadge.js';
+import LoadAgainstPlan from './LoadAgainstPlan.js';
 import { effortText } from './wording.js';
+
+const WORTH_A_WORD_PERCENT = 25;
 
 const MARKS = {
     done: { icon: 'check', tone: 'good' },
@@ -18,14 +19,19 @@ const MARKS = {
 };
 
 /** One athlete's part in a session. What they share with the others is left unsaid. */
-const AssigneeRow = ({ athlete, assignment, session, today }) => {
+const AssigneeRow = ({ athlete, assignment, session, today, onAdjust }) => {
     const { t } = useTranslation('translation', { keyPrefix: 'planner.session' });
     const navigation = useNavigation();
-    const { status, date, note, actualLoad } = assignment;
+    const { status, date, actualLoad } = assignment;
     const state = status === 'assigned' && date < today ? 'missed' : status;
-    const planned = formatNumber(plannedLoadOf(assignment));
-    const effort = effortText(assignment);
+    const own = ownEffort(assignment, session) ?? {};
     const isDone = status === 'done';
+    const offPlan = isDone ? percentFromPlan(assignment) : 0;
+    const percent = Math.abs(offPlan);
+    const action =
+        onAdjust && !isDone
+            ? { endIcon: 'tune-variant', onPress: onAdjust }
+            : { onPress: () => navigation.navigate('AthleteProfile', { athleteId: athlete.id }) };
     return (
         <Card isFlush>
             <ListRow
@@ -34,20 +40,15 @@ const AssigneeRow = ({ athlete, assignment, session, today }) => {
                 badge={<AvailabilityBadge availability={athlete.availability} />}
                 detail={joinDetails(
                     t(`status.${state}`),
-                    effort !== effortText(session) && effort,
-                    note !== session.note && note,
+                    percent >= WORTH_A_WORD_PERCENT &&
+                        t(offPlan > 0 ? 'over' : 'under', { percent }),
+                    effortText(own),
+                    own.note,
                 )}
                 trailing={
-                    <Column align="flex-end">
-                        <AppText variant="row" tone={isDone ? 'blue' : 'faint'}>
-                            {isDone ? formatNumber(actualLoad) : planned}
-                        </AppText>
-                        <AppText variant="caption">
-                            {isDone ? t('ofPlanned', { load: planned }) : t('plannedOnly')}
-                        </AppText>
-                    </Column>
+                    <LoadAgainstPlan planned={plannedLoadOf(assignment)} actual={actualLoad} />
                 }
-                onPress={() => navigation.navigate('AthleteProfile', { athleteId: athlete.id })}
+                {...action}
             />
         </Card>
     );

@@ -1,62 +1,96 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { formatDate, joinDetails } from '../../src/i18n/format.js';
-import { SMALL_GAP, TOUCH_SIZE } from '../../src/theme/index.js';
+import { RADIUS, SMALL_GAP, TOUCH_SIZE, useStyles } from '../../src/theme/index.js';
 import AppText from '../AppText.js';
 import Column from '../Column.js';
-import IconButton from '../IconButton.js';
+import Icon from '../Icon.js';
 import Row from '../Row.js';
+import Tappable from '../Tappable.js';
 import PlannedSessionCard from './PlannedSessionCard.js';
 
-const PlannedDay = ({ day: { date, sessions }, today, teamId, otherTeams, canAssign }) => {
+const DayMark = ({ date, isToday }) => {
     const { t } = useTranslation();
-    const navigation = useNavigation();
-    const isToday = date === today;
+    const styles = useStyles(stylesFor);
+    const label = joinDetails(isToday && t('common.today'), formatDate(date, 'long'));
+    const text = { tone: isToday ? 'onViolet' : undefined, maxFontSizeMultiplier: 1.3 };
     return (
-        <Column gap={SMALL_GAP} role="group" aria-label={formatDate(date, 'long')}>
-            <Row style={styles.heading}>
-                <AppText
-                    variant="label"
-                    role="heading"
-                    tone={isToday ? 'blue' : 'soft'}
-                    style={styles.date}
-                >
-                    {joinDetails(isToday && t('common.today'), formatDate(date, 'weekday'))}
-                </AppText>
-                {sessions.length === 0 && (
-                    <AppText variant="detail" tone="faint">
-                        {t('planner.week.rest')}
-                    </AppText>
-                )}
-                {canAssign && date >= today && (
-                    <IconButton
-                        icon="plus"
-                        size={22}
-                        tone="blue"
-                        label={t('planner.week.assignOn', { day: formatDate(date, 'long') })}
-                        onPress={() => navigation.navigate('Assign', { date })}
-                    />
-                )}
-            </Row>
-            {sessions.map((session) => (
-                <PlannedSessionCard
-                    key={session.id}
-                    session={session}
-                    today={today}
-                    otherTeam={otherTeams.find(({ id }) => id === session.teamId)}
-                    onPress={() =>
-                        navigation.navigate('PlannedSession', { teamId, id: session.id, date })
-                    }
-                />
-            ))}
-        </Column>
+        <View
+            accessible
+            role="heading"
+            aria-label={label}
+            style={[styles.mark, isToday && styles.today]}
+        >
+            <AppText variant="caption" {...text}>
+                {formatDate(date, 'dayName')}
+            </AppText>
+            <AppText variant="section" {...text}>
+                {formatDate(date, 'dayNumber')}
+            </AppText>
+        </View>
     );
 };
 
-const styles = StyleSheet.create({
-    heading: { minHeight: TOUCH_SIZE, marginTop: -4, marginBottom: -SMALL_GAP },
-    date: { flex: 1 },
+const FreeDay = ({ date, onAssign }) => {
+    const { t } = useTranslation();
+    const styles = useStyles(stylesFor);
+    const words = (
+        <AppText variant="detail" tone="faint">
+            {t('planner.week.rest')}
+        </AppText>
+    );
+    if (!onAssign) return <View style={styles.free}>{words}</View>;
+    return (
+        <Tappable
+            aria-label={t('planner.week.assignOn', { day: formatDate(date, 'long') })}
+            onPress={onAssign}
+            style={styles.free}
+        >
+            {words}
+            <Icon name="plus" tone="blue" />
+        </Tappable>
+    );
+};
+
+const PlannedDay = ({ day: { date, sessions }, today, teamId, otherTeams, canAssign }) => {
+    const { navigate } = useNavigation();
+    const handleAssign = () => navigate('Assign', { date });
+    return (
+        <Row align="flex-start" role="group" aria-label={formatDate(date, 'weekday')}>
+            <DayMark date={date} isToday={date === today} />
+            <Column isFilling gap={SMALL_GAP}>
+                {sessions.length === 0 && (
+                    <FreeDay date={date} onAssign={canAssign && date >= today && handleAssign} />
+                )}
+                {sessions.map((session) => (
+                    <PlannedSessionCard
+                        key={session.id}
+                        session={session}
+                        today={today}
+                        otherTeam={otherTeams.find(({ id }) => id === session.teamId)}
+                        onPress={() => navigate('PlannedSession', { teamId, id: session.id, date })}
+                    />
+                ))}
+            </Column>
+        </Row>
+    );
+};
+
+const stylesFor = (palette) => ({
+    mark: { width: 40, paddingVertical: 4, alignItems: 'center', borderRadius: RADIUS.control },
+    today: { backgroundColor: palette.violet },
+    free: {
+        minHeight: TOUCH_SIZE,
+        paddingHorizontal: 14,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        borderRadius: RADIUS.card,
+        borderWidth: 1,
+        borderStyle: 'dashed',
+        borderColor: palette.track,
+    },
 });
 
 export default PlannedDay;

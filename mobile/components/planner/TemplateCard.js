@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { SMALL_GAP } from '../../src/theme/index.js';
+import { GUTTER } from '../../src/theme/index.js';
 import Card from '../Card.js';
 import Column from '../Column.js';
-import IconButton from '../IconButton.js';
+import LinkButton from '../LinkButton.js';
 import Row from '../Row.js';
 import TemplateRow from './TemplateRow.js';
 
@@ -23,10 +23,9 @@ const TemplateCard = ({ template }) => {
                     />
                 </Column>
                 {!readOnly && (
-                    <IconButton
-                        icon="calendar-plus-outline"
-                        tone="violet"
-                        label={t('planner.templates.assign', { name })}
+                    <LinkButton
+                        label={t('planner.assign.action')}
+                        aria-label={t('planner.templates.assign', { name })}
                         onPress={() => navigation.navigate('Assign', { templateId: id })}
                         style={styles.assign}
                     />
@@ -36,6 +35,6 @@ const TemplateCard = ({ template }) => {
     );
 };
 
-const styles = StyleSheet.create({ assign: { marginRight: SMALL_GAP } });
+const styles = StyleSheet.create({ assign: { paddingRight: GUTTER } });
 
 export default TemplateCard;

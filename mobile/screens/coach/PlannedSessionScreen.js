@@ -5,6 +5,7 @@ import AppText from '../../components/AppText.js';
 import SearchBox from '../../components/forms/SearchBox.js';
 import ListPage from '../../components/ListPage.js';
 import AssigneeRow from '../../components/planner/AssigneeRow.js';
+import AssigneeSheet from '../../components/planner/AssigneeSheet.js';
 import { needsSearch, searchAthletes } from '../../components/planner/searching.js';
 import SessionActions from '../../components/planner/SessionActions.js';
 import SessionOutcome from '../../components/planner/SessionOutcome.js';
@@ -32,6 +33,7 @@ const PlannedSessionScreen = ({ route }) => {
     const { teams } = useTeams();
     const { snapshot, days } = usePlannedWeek(teamId, startOfWeek(date));
     const [query, setQuery] = useState('');
+    const [adjusted, setAdjusted] = useState(null);
 
     const renderSession = ({ athletes }, { isStale }) => {
         const session = days.find((day) => day.date === date).sessions.find((one) => one.id === id);
@@ -44,6 +46,7 @@ const PlannedSessionScreen = ({ route }) => {
                 />
             );
         }
+        const canChange = session.isOpen && !isStale;
         const otherTeam = teams.find((team) => team.id === session.teamId && team.id !== teamId);
         return (
             <ListPage
@@ -60,16 +63,26 @@ const PlannedSessionScreen = ({ route }) => {
                     </>
                 }
                 data={assigneesOf(session, searchAthletes(athletes, query))}
-                renderItem={({ item }) => <AssigneeRow {...item} session={session} today={today} />}
+                renderItem={({ item }) => (
+                    <AssigneeRow
+                        {...item}
+                        session={session}
+                        today={today}
+                        onAdjust={canChange && (() => setAdjusted({ ...item, session }))}
+                    />
+                )}
                 empty={<AppText tone="soft">{t('assign.noMatch')}</AppText>}
-                footer={
-                    session.isOpen && !isStale && <SessionActions session={session} today={today} />
-                }
+                footer={canChange && <SessionActions session={session} today={today} />}
             />
         );
     };
 
-    return <SnapshotGate snapshot={snapshot}>{renderSession}</SnapshotGate>;
+    return (
+        <>
+            <SnapshotGate snapshot={snapshot}>{renderSession}</SnapshotGate>
+            {adjusted && <AssigneeSheet {...adjusted} onClose={() => setAdjusted(null)} />}
+        </>
+    );
 };
 
 export default PlannedSessionScreen;

@@ -17,5 +17,11 @@ export const moveBatch = (api, id, date) => api.put(`/assignment-batches/${id}`,
 
 export const cancelBatch = (api, id) => api.delete(`/assignment-batches/${id}`);
 
+export const adjustShare = (api, id, athleteId, own) =>
+    api.put(`/assignment-batches/${id}/athletes/${athleteId}`, own ?? {});
+
+export const withdrawShare = (api, id, athleteId) =>
+    api.delete(`/assignment-batches/${id}/athletes/${athleteId}`);
+
 export const copyWeekBefore = (api, teamId, date) =>
     api.post(`/teams/${teamId}/copy-week`, { date });

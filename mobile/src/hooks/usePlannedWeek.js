@@ -1,6 +1,13 @@
 import { plannedWeek } from '@plimsoll/core';
 import { useMemo } from 'react';
-import { cancelBatch, copyWeekBefore, fetchPlannedWeek, moveBatch } from '../api/planning.js';
+import {
+    adjustShare,
+    cancelBatch,
+    copyWeekBefore,
+    fetchPlannedWeek,
+    moveBatch,
+    withdrawShare,
+} from '../api/planning.js';
 import { useServerAction } from './useAction.js';
 import { useSnapshot } from './useSnapshot.js';
 
@@ -16,5 +23,9 @@ export const usePlannedWeek = (teamId, monday) => {
 export const useMoveSession = (options) => useServerAction(moveBatch, options);
 
 export const useCancelSession = (options) => useServerAction(cancelBatch, options);
+
+export const useAdjustShare = (options) => useServerAction(adjustShare, options);
+
+export const useWithdrawShare = (options) => useServerAction(withdrawShare, options);
 
 export const useCopyWeek = (options) => useServerAction(copyWeekBefore, options);

@@ -10,24 +10,33 @@ export const useExpectedLoads = (teamId, date) =>
         fetchExpectedLoads(api, teamId, date),
     );
 
-const recipientOf = (member, { isChosen = member.availability !== 'out', own } = {}) => ({
+const recipientOf = (member, { isChosen = member.availability !== 'out', ...choice } = {}) => ({
     ...member,
+    ...choice,
     isChosen: isChosen && !member.readOnly,
-    own,
 });
 
+// Lightening is worked out afresh, or an easier draft could leave that athlete with the hardest one.
+const judge = (recipient, effort, loads) => {
+    const asked = { ...effort, ...recipient.own };
+    const lighter = isOverloading(impactOf(loads, asked)) && lightenedSession(loads, asked);
+    const own = recipient.isLightened && lighter ? { ...recipient.own, ...lighter } : recipient.own;
+    const impact = impactOf(loads, { ...effort, ...own });
+    return {
+        ...recipient,
+        own,
+        impact,
+        commonImpact: impactOf(loads, effort),
+        isOverloaded: recipient.isChosen && isOverloading(impact),
+        canLighten: Boolean(lighter) && !recipient.isLightened,
+    };
+};
+
+// In the order of the common session, so that a row stays under the finger that changes it.
 const withImpact = (recipients, effort, loadsById) =>
     recipients
-        .map((recipient) => {
-            const loads = loadsById[recipient.id];
-            const session = { ...effort, ...recipient.own };
-            const impact = impactOf(loads, session);
-            const isOverloaded = recipient.isChosen && isOverloading(impact);
-            const lighter = isOverloaded ? lightenedSession(loads, session) : null;
-            return { ...recipient, impact, isOverloaded, lighter, rank: impactOf(loads, effort) };
-        })
-        // By the common session, so that a row stays under the finger that changes it.
-        .sort((a, b) => mostLoadedFirst(a.rank, b.rank));
+        .map((recipient) => judge(recipient, effort, loadsById[recipient.id]))
+        .sort((a, b) => mostLoadedFirst(a.commonImpact, b.commonImpact));
 
 /**
  * Who gets a drafted session: at first all who aren't out. `own` holds what an athlete gets in place
@@ -42,7 +51,7 @@ export const useRecipients = (members, { effort, loadsById }) => {
         recipients,
         chosen: recipients.filter(({ isChosen }) => isChosen),
         hasChanges: Object.keys(choices).length > 0,
-        /** `change` is `{ isChosen }`, `{ own }` or both. */
+        /** `change` has any of `isChosen`, `own` and `isLightened`. */
         changeRecipients: (athletes, change) =>
             setChoices((before) => ({
                 ...before,

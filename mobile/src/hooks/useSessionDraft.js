@@ -67,6 +67,8 @@ export const useSessionDraft = ({ teamId, members, start }) => {
 
     const handleValid = (fields) => {
         if (chosen.length === 0) return notify(t('planner.assign.nobody'), 'bad');
+        if (chosen.some(({ isLightened, impact }) => isLightened && !impact))
+            return notify(t('impact.neededToLighten'), 'bad');
         const athleteIds = chosen.length < members.length ? chosen.map((one) => one.id) : null;
         const adjustments = chosen
             .filter(({ own }) => own)

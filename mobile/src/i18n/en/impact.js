@@ -9,6 +9,7 @@ export default {
     overloaded_zero: 'Nobody in caution or high risk',
     lighten: 'Lighten',
     lightenFor: 'Lighten for {{name}}',
+    neededToLighten: "Lightened sessions need this date's impact, which hasn't loaded yet.",
     leaveOut: 'Leave out',
     leaveOutNamed: 'Leave out {{name}}',
 };
