@@ -76,6 +76,23 @@ CREATE TABLE "unjudged_writes" (
 	"check_in_date" date
 );
 --> statement-breakpoint
+CREATE TABLE "reminders" (
+	"athlete_id" uuid PRIMARY KEY NOT NULL,
+	"date" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "responses" (
+	"athlete_id" uuid NOT NULL,
+	"coach_id" uuid NOT NULL,
+	"check_in_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"report" json,
+	"seen_at" timestamp with time zone NOT NULL,
+	"reply" text,
+	"replied_at" timestamp with time zone,
+	CONSTRAINT "responses_athlete_id_check_in_id_coach_id_pk" PRIMARY KEY("athlete_id","check_in_id","coach_id")
+);
+--> statement-breakpoint
 CREATE TABLE "competition_events" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"competition_id" uuid NOT NULL,
@@ -314,6 +331,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_coaching_fk" FOREIGN KEY ("athlete_id","coach_id") REFERENCES "public"."coachings"("athlete_id","coach_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "episodes" ADD CONSTRAINT "episodes_coaching_fk" FOREIGN KEY ("athlete_id","coach_id") REFERENCES "public"."coachings"("athlete_id","coach_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "unjudged_writes" ADD CONSTRAINT "unjudged_writes_athlete_id_users_id_fk" FOREIGN KEY ("athlete_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminders" ADD CONSTRAINT "reminders_athlete_id_users_id_fk" FOREIGN KEY ("athlete_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "responses" ADD CONSTRAINT "responses_coaching_fk" FOREIGN KEY ("athlete_id","coach_id") REFERENCES "public"."coachings"("athlete_id","coach_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "competition_events" ADD CONSTRAINT "competition_events_competition_id_competitions_id_fk" FOREIGN KEY ("competition_id") REFERENCES "public"."competitions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "competitions" ADD CONSTRAINT "competitions_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_event_id_competition_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."competition_events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -343,6 +362,8 @@ CREATE INDEX "push_tokens_session_id_index" ON "push_tokens" USING btree ("sessi
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "alerts_athlete_id_coach_id_index" ON "alerts" USING btree ("athlete_id","coach_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "alerts_one_unresolved" ON "alerts" USING btree ("coach_id","athlete_id","type") WHERE "alerts"."state" <> 'resolved';--> statement-breakpoint
+CREATE INDEX "responses_athlete_id_date_index" ON "responses" USING btree ("athlete_id","date");--> statement-breakpoint
+CREATE INDEX "responses_athlete_id_seen_at_index" ON "responses" USING btree ("athlete_id","seen_at");--> statement-breakpoint
 CREATE INDEX "competition_events_competition_id_index" ON "competition_events" USING btree ("competition_id");--> statement-breakpoint
 CREATE INDEX "competitions_team_id_date_index" ON "competitions" USING btree ("team_id","date");--> statement-breakpoint
 CREATE INDEX "entries_event_id_index" ON "entries" USING btree ("event_id");--> statement-breakpoint

@@ -1,0 +1,78 @@
+import {
+    addDays,
+    attentionReasons,
+    buildHistory,
+    groupBy,
+    isSeenIn,
+    itemsAtWorst,
+    painReasons,
+    SPIKE_WINDOW_DAYS,
+    usualOf,
+} from '@plimsoll/core';
+import { readHistories } from '../../models/histories.js';
+import {
+    listDailyCheckIns,
+    listEarlierAnswers,
+    listReports,
+    listUnloggedSessions,
+} from '../../models/mornings.js';
+
+const byAthlete = async (query) => groupBy(await query, ({ athleteId }) => athleteId);
+
+const withSeen = ({ isMarked, seenReport, ...checkIn }) => ({
+    ...checkIn,
+    seen: isMarked && isSeenIn({ report: seenReport }, checkIn),
+});
+
+// "Soreness 1, usually 4" takes every earlier answer, so those are read for the few who need them.
+const addEarlierAnswers = async (db, date, checkIns, histories) => {
+    const ids = [...checkIns.keys()].filter((id) => itemsAtWorst(checkIns.get(id)[0]).length > 0);
+    if (ids.length === 0) return;
+    for (const [id, earlier] of await byAthlete(listEarlierAnswers(db, { ids, date })))
+        histories.get(id).checkIns = buildHistory({ checkIns: earlier }).checkIns;
+};
+
+const readOneDay = async (db, members, { coachId, date, withAttention }) => {
+    const scope = { coachId, date, ids: members.map(({ id }) => id) };
+    const [checkIns, reports, unlogged, histories] = await Promise.all([
+        byAthlete(listDailyCheckIns(db, scope)),
+        byAthlete(listReports(db, scope)),
+        byAthlete(listUnloggedSessions(db, scope)),
+        withAttention &&
+            readHistories(db, members, { loadDays: SPIKE_WINDOW_DAYS, checkInDays: 0 }),
+    ]);
+    if (withAttention) await addEarlierAnswers(db, date, checkIns, histories);
+
+    const yesterday = addDays(date, -1);
+    return members.map(({ id, displayName }) => {
+        const checkIn = checkIns.get(id)?.[0] ?? null;
+        const morning = {
+            id,
+            displayName,
+            date,
+            yesterday,
+            checkIn,
+            usual: checkIn && usualOf(checkIn.earlierScores),
+            history: histories && histories.get(id),
+            reports: reports.get(id)?.map(withSeen) ?? [],
+            unlogged: unlogged.get(id)?.map(({ name }) => name) ?? [],
+        };
+        morning.reasons = withAttention ? attentionReasons(morning) : painReasons(morning);
+        return morning;
+    });
+};
+
+/**
+ * Each member's morning on their own day, in the members' order. Without `withAttention`, the only
+ * `reasons` are pain and illness.
+ */
+export const readMornings = async (db, members, options) => {
+    const mornings = new Map();
+    for (const [date, group] of groupBy(members, (member) => member.date)) {
+        for (const morning of await readOneDay(db, group, { ...options, date }))
+            mornings.set(morning.id, morning);
+    }
+    return members.map(({ id }) => mornings.get(id));
+};
+
+export const owesSomething = ({ checkIn, unlogged }) => !checkIn || unlogged.length > 0;
