@@ -1,3 +1,4 @@
+export * from './advice.js';
 export * from './alerts.js';
 export * from './analytics.js';
 export * from './attention.js';
@@ -8,6 +9,7 @@ export * from './exercises.js';
 export * from './fitness.js';
 export * from './history.js';
 export * from './impact.js';
+export * from './journalTags.js';
 export * from './journalText.js';
 export * from './limits.js';
 export * from './load.js';

@@ -1,0 +1,116 @@
+/**
+ * What is typed in the journal is never lost. Every edit goes to disk as a draft, and a draft goes
+ * only when its text is in the queue, or when the user deletes it.
+ *
+ * A draft is `{ id, date, body, tags, basedOn, replaces? }`. `basedOn` is the fingerprint of the
+ * text that it grew from, and `replaces` names the refused write that it puts right.
+ */
+import { isBlankEntry, isLive, parseOrRefuse, recordSchema } from '@plimsoll/core';
+import { v4 as newId, v5 as uuidV5 } from 'uuid';
+import { takeTurns } from './takeTurns.js';
+
+export const JOURNAL = 'journal-entries';
+
+const PREFIX = 'journalDraft/';
+const BLANK = { body: { type: 'doc', content: [{ type: 'paragraph' }] }, tags: [] };
+
+// The editor and the app's background work may both ask for a save at once.
+const inTurn = takeTurns();
+
+const fingerprintOf = (entry) =>
+    isLive(entry) ? uuidV5(JSON.stringify([entry.id, entry.body]), uuidV5.URL) : null;
+
+const nameOf = ({ write }) => `${write.id} ${write.updatedAt}`;
+
+const draftOf = ({ id, date, body, tags }, base) => ({
+    id,
+    date,
+    body,
+    tags,
+    basedOn: fingerprintOf(base),
+});
+
+export const draftsAmong = (values) =>
+    Object.keys(values).flatMap((name) => (name.startsWith(PREFIX) && values[name]) || []);
+
+export const createJournalDrafts = ({ local, cache, view, queue, writer, clock, onCopied }) => {
+    const find = (id) => local.get(PREFIX + id);
+    const keep = (draft) => local.set(PREFIX + draft.id, draft);
+    const drop = (id) => local.set(PREFIX + id, undefined);
+    const stored = (id) => view.versionOf(JOURNAL, id);
+    const schema = () => recordSchema(JOURNAL, clock.now());
+
+    const reopen = (refused) => {
+        const { write } = refused;
+        const [draft, entry, replaces] = [find(write.id), stored(write.id), nameOf(refused)];
+        if (draft?.replaces === replaces) return draft;
+        const isOvertaken = draft || entry?.updatedAt > write.updatedAt;
+        return { ...draftOf(write, entry), replaces, ...(isOvertaken && { id: newId() }) };
+    };
+
+    const dismissRefused = async ({ replaces }) => {
+        const refused = queue.store.getState().refused.find((one) => nameOf(one) === replaces);
+        if (refused) await queue.remove(refused);
+    };
+
+    // Text that another device wrote since the draft began has never been in this editor.
+    const copyUnseenText = async (draft) => {
+        const entry = stored(draft.id);
+        const id = fingerprintOf(entry);
+        if ([null, draft.basedOn, fingerprintOf(draft)].includes(id)) return;
+        await writer.save(JOURNAL, { id, date: entry.date, body: entry.body, tags: entry.tags });
+        onCopied();
+    };
+
+    const save = async (id) => {
+        await cache.loadAll();
+        const draft = find(id);
+        if (!draft || isBlankEntry(draft)) return drop(id);
+        const fields = { ...parseOrRefuse(schema(), draft), id };
+        await copyUnseenText(draft);
+        await writer.save(JOURNAL, fields).catch((failure) => {
+            // With a full disk, the server is the only place where the text can outlast the app.
+            writer.saveOnline(JOURNAL, fields).catch(() => {});
+            throw failure;
+        });
+        await dismissRefused(draft);
+        const latest = find(id);
+        return latest === draft ? drop(id) : keep({ ...latest, basedOn: fingerprintOf(draft) });
+    };
+
+    const saveInTurn = (id) => inTurn(() => save(id));
+
+    return {
+        keep,
+
+        /** Rejects, and leaves the draft, if it breaks a rule or the disk is full. */
+        save: saveInTurn,
+
+        saveAll: () =>
+            Promise.allSettled(draftsAmong(local.store.getState()).map(({ id }) => saveInTurn(id))),
+
+        /** What an editor starts from. Nothing is kept until it is edited. */
+        open: ({ id = newId(), refused, date }) => {
+            if (refused) return reopen(refused);
+            const entry = stored(id);
+            return find(id) ?? draftOf(isLive(entry) ? entry : { ...BLANK, id, date }, entry);
+        },
+
+        /** The draft that follows `before`, which may have been saved since the editor made it. */
+        edit: (before, changes) => {
+            const entry = stored(before.id);
+            const rebased = () =>
+                fingerprintOf(entry) === fingerprintOf(before) ? draftOf(entry, entry) : before;
+            return { ...before, ...changes, basedOn: (find(before.id) ?? rebased()).basedOn };
+        },
+
+        problemWith: (draft) => schema().safeParse(draft).error?.issues[0].message,
+
+        remove: (draft) =>
+            inTurn(async () => {
+                if (isLive(stored(draft.id))) await writer.remove(JOURNAL, draft.id);
+                await dismissRefused(draft);
+                await drop(draft.id);
+            }),
+    };
+};
