@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { usePrompts, useStores } from '../../src/context/appContexts.js';
+import { useAction } from '../../src/hooks/useAction.js';
+import { useUnsentCount } from '../../src/hooks/useUnsentCount.js';
+import Button from '../Button.js';
+
+const SignOutButton = () => {
+    const { t } = useTranslation();
+    const { session } = useStores();
+    const { confirm } = usePrompts();
+    const count = useUnsentCount();
+    const signOut = useAction(async () => {
+        const warning = {
+            ...t('settings.unsent', { returnObjects: true }),
+            title: t('settings.unsent.title', { count }),
+        };
+        if (count === 0 || (await confirm(warning))) await session.signOut();
+    });
+    return (
+        <Button
+            variant="danger"
+            icon="logout"
+            label={t('settings.signOut')}
+            onPress={signOut.run}
+        />
+    );
+};
+
+export default SignOutButton;
