@@ -36,6 +36,7 @@ const TrainingScreen = ({ navigation }) => {
             />
             <Button
                 isFilling
+                variant="outline"
                 disabled={!hasCome}
                 label={t('logSession.log')}
                 onPress={() => navigation.navigate('LogSession', { values: { date } })}

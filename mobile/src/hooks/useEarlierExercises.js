@@ -13,21 +13,19 @@ const NO_BREAK_SPACE = '\u00a0';
 export const useEarlierExercises = ({ log, date, today }) => {
     const { t } = useTranslation();
     const logs = useRecords('logs');
-    const { lastLog, latest } = useMemo(() => {
-        const before = exerciseLogsBefore(logs, { ...log, date });
-        const dated = before.flatMap((one) =>
-            one.exercises.map((exercise) => ({ ...exercise, date: one.date })),
-        );
-        return { lastLog: before[0], latest: distinctExercises(dated) };
+    const { before, latest, earlier } = useMemo(() => {
+        const found = exerciseLogsBefore(logs, { ...log, date });
+        const distinct = distinctExercises(found.flatMap(({ exercises }) => exercises));
+        return { before: found, latest: distinct, earlier: [...distinct.values()] };
     }, [logs, log, date]);
-    const earlier = useMemo(() => [...latest.values()], [latest]);
 
     const lastTime = (name) => {
         const last = latest.get(exerciseKey(name));
         if (!last) return null;
         const prescription = formatPrescription({ ...last, restSec: null });
-        const day = formatDay(last.date, today).replaceAll(' ', NO_BREAK_SPACE);
+        const session = before.find(({ exercises }) => exercises.includes(last));
+        const day = formatDay(session.date, today).replaceAll(' ', NO_BREAK_SPACE);
         return t('exercises.lastTime', { done: joinDetails(prescription, day) });
     };
-    return { earlier, lastLog, lastTime };
+    return { earlier, lastLog: before[0], lastTime };
 };
