@@ -7,6 +7,15 @@ const ATTEMPTS = 3;
 // SQLSTATEs: connection, read-only standby, login, no such database, resources, closed, operator.
 const OUTAGE = /^(08|25006|28|3D|53|55000|57)/;
 
+const SESSION_SETTINGS = [
+    'TimeZone=UTC',
+    'DateStyle=ISO',
+    // Compiling a query costs far more than running any of ours.
+    'jit=off',
+    // A process that is cut off in mid-write must not keep its users locked.
+    'idle_in_transaction_session_timeout=60s',
+];
+
 class NoConnectionError extends Error {}
 
 export const isDatabaseOutage = (error) => {
@@ -19,9 +28,9 @@ export const createPool = (connectionString, { max, log }) => {
         connectionString,
         max,
         keepAlive: true,
+        keepAliveInitialDelayMillis: 10_000,
         connectionTimeoutMillis: 10_000,
-        // Compiling a query costs far more than running any of ours.
-        options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+        options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
     });
     // Unheard, either event would end the process. The pool's repeats that of an idle client.
     pool.on('error', () => {});

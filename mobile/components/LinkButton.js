@@ -1,11 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { TOUCH_SIZE } from '../src/theme/index.js';
 import AppText from './AppText.js';
+import Icon from './Icon.js';
 import Tappable from './Tappable.js';
 
-const LinkButton = ({ label, tone = 'blue', style, ...props }) => (
+const LinkButton = ({ label, icon, tone = 'blue', style, ...props }) => (
     <Tappable style={[styles.link, style]} {...props}>
-        <AppText variant="strong" tone={tone}>
+        {icon && <Icon name={icon} size={16} tone={tone} />}
+        <AppText variant="strong" tone={tone} style={styles.label}>
             {label}
         </AppText>
     </Tappable>
@@ -17,8 +19,11 @@ const styles = StyleSheet.create({
         minHeight: TOUCH_SIZE,
         minWidth: TOUCH_SIZE,
         marginVertical: -8,
-        justifyContent: 'center',
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 4,
     },
+    label: { flexShrink: 1 },
 });
 
 export default LinkButton;

@@ -1,9 +1,10 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AlertsBell from '../components/alerts/AlertsBell.js';
 import Icon from '../components/Icon.js';
+import RestTimerBar from '../components/restTimer/RestTimerBar.js';
 import Row from '../components/Row.js';
 import SyncIndicator from '../components/SyncIndicator.js';
 import TeamSwitcher from '../components/teams/TeamSwitcher.js';
@@ -47,6 +48,13 @@ const ROOT_BARS = {
     },
 };
 
+const tabBar = (props) => (
+    <>
+        <RestTimerBar {...props} />
+        <BottomTabBar {...props} />
+    </>
+);
+
 // Every tab's stack holds every screen, so that the tab bar stays in view wherever one leads.
 const TabNavigator = ({ role, root }) => {
     const { t } = useTranslation();
@@ -87,7 +95,7 @@ const RoleNavigator = ({ role }) => {
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
     };
     return (
-        <Tabs.Navigator screenOptions={screenOptions}>
+        <Tabs.Navigator screenOptions={screenOptions} tabBar={tabBar}>
             {Object.entries(TAB_ICONS[role]).map(([root, icon]) => (
                 <Tabs.Screen
                     key={root}

@@ -15,6 +15,7 @@ test('acceptance check 1: a new athlete is asked to check in, and ACWR shows a d
     await phone.fill('Display name', 'Ada Lindqvist');
     await phone.fill('Sport', 'Rowing');
     await phone.tap('Continue');
+    await phone.tap('Skip for now');
 
     await phone.see('Morning, Ada');
     await phone.see('Check in to see readiness.');
