@@ -1,8 +1,9 @@
 // A team's figures. `athletes` are `{ history, date }`, the date being that athlete's own today.
 import { dayNumber } from './days.js';
 import { overDays } from './history.js';
+import { withoutGaps } from './overview.js';
 import { WELLNESS_ITEMS } from './readiness.js';
-import { fieldsOf, dateField, oneOf } from './schemas/fields.js';
+import { dateField, fieldsOf, oneOf } from './schemas/fields.js';
 import { mean } from './statistics.js';
 
 export const ANALYTICS_RANGES = [28, 90];
@@ -33,7 +34,9 @@ export const pearson = (xs, ys) => {
     return xSpread > 0 && ySpread > 0 ? together / Math.sqrt(xSpread * ySpread) : null;
 };
 
-export const strengthOf = (r) => STRENGTHS.find(([, least]) => Math.abs(r) >= least)[0];
+/** Of r as it is shown, so that the word and the figure beside it always agree. */
+export const strengthOf = (r) =>
+    STRENGTHS.find(([, least]) => Number(Math.abs(r).toFixed(2)) >= least)[0];
 
 // Before an athlete's first log there is no load to speak of, not even zero.
 const loadSinceFirstLog = ({ loads, firstLogDay }, day) =>
@@ -42,16 +45,10 @@ const loadSinceFirstLog = ({ loads, firstLogDay }, day) =>
 /** The team's mean `readiness` and `load` on each of the `dayCount` days that end on `date`. */
 export const teamTrend = (athletes, date, dayCount) => {
     const lastDays = athletes.map((athlete) => dayNumber(athlete.date));
+    const valuesOn = (day, read) =>
+        athletes.map(({ history }, index) => (day <= lastDays[index] ? read(history, day) : null));
     const meanOf = (read) =>
-        overDays(date, dayCount, (day) =>
-            mean(
-                athletes
-                    .map(({ history }, index) =>
-                        day <= lastDays[index] ? read(history, day) : null,
-                    )
-                    .filter((value) => value !== null),
-            ),
-        );
+        overDays(date, dayCount, (day) => mean(withoutGaps(valuesOn(day, read))));
     return {
         readiness: meanOf(({ checkIns }, day) => checkIns.get(day)?.readiness ?? null),
         load: meanOf(loadSinceFirstLog),

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { DAY, historyOf, times } from '../test/support/histories.js';
-import { addDays } from './days.js';
-import { fitnessForecast, fitnessOn } from './fitness.js';
+import { addDays, dayNumber } from './days.js';
+import { fitnessForecast, fitnessOn, loadWeights } from './fitness.js';
 import { sum } from './statistics.js';
 
 const decayed = (loads, days) =>
@@ -62,4 +62,23 @@ test('the forecast runs 14 days on what is still assigned from today on', () => 
     const forecast = fitnessForecast(historyOf({ loads: [300] }), DAY, assignments);
     assert.deepEqual([forecast.length, forecast.at(-1).date], [14, addDays(DAY, 14)]);
     assertModels(forecast.at(-1), [800, 0, 500, ...times(12, 0)]);
+});
+
+test('old loads summed by their weights carry on as the loads themselves would', () => {
+    const weights = loadWeights();
+    const anyLoads = fc.array(fc.nat(6000), { minLength: 1, size: 'medium' });
+    const carriesOn = (old, recent) => {
+        const weighted = (figure) =>
+            sum(old.map((load, index) => load * weights[old.length - 1 - index][figure]));
+        const carried = {
+            day: dayNumber(DAY) - recent.length,
+            fitness: weighted('fitness'),
+            fatigue: weighted('fatigue'),
+        };
+        assertModels(fitnessOn({ ...historyOf({ loads: recent }), carried }, DAY), [
+            ...old,
+            ...recent,
+        ]);
+    };
+    fc.assert(fc.property(anyLoads, anyLoads, carriesOn), { seed: 3 });
 });

@@ -73,10 +73,10 @@ export const overviewOn = (history, date, { dayCount, withWorkload, assignments 
 export const latestOfTrends = (trends, dayCount) =>
     byField(Object.keys(trends), (field) => trends[field].slice(-dayCount));
 
+export const withoutGaps = (values) => values.filter((value) => value !== null);
+
 /** Each day's mean with the three days either side of it. A gap stays a gap. */
 export const weeklyMeans = (values) =>
     values.map((value, index) =>
-        value === null
-            ? null
-            : mean(values.slice(Math.max(0, index - 3), index + 4).filter((near) => near !== null)),
+        value === null ? null : mean(withoutGaps(values.slice(Math.max(0, index - 3), index + 4))),
     );

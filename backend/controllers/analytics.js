@@ -9,6 +9,7 @@ import {
 } from '@plimsoll/core';
 import { readAnswers, readCarriedFitness } from '../models/analytics.js';
 import { readPlannedLoads } from '../models/assignments.js';
+import { listComingCompetitions } from '../models/competitions.js';
 import { readHistories } from '../models/histories.js';
 import { openTeamView } from './teams.js';
 
@@ -46,21 +47,22 @@ const studyWindow = async (db, { ids, members, days, earliest, latest }) => {
 
 export const getAnalytics = async (context, request) => {
     const { db } = context;
-    const { date, members } = await openTeamView(context, request);
+    const { team, date, members } = await openTeamView(context, request);
     const days = lastDays(date, request.query.days);
     const ids = members.map(({ id }) => id);
     const todays = [...new Set([date, ...members.map((member) => member.date)])].sort();
     const [earliest, latest] = [todays[0], todays.at(-1)];
 
     // Summing two years of load is the slowest part, so the rest is done while it runs.
-    const [carried, { athletes, ...figures }] = await Promise.all([
+    const [carried, { athletes, ...figures }, competitions] = await Promise.all([
         readCarriedFitness(db, ids, addDays(earliest, -1)),
         studyWindow(db, { ids, members, days, earliest, latest }),
+        listComingCompetitions(db, team.id, earliest, addDays(latest, FORECAST_DAYS)),
     ]);
     return {
         date,
         ...figures,
-        competitions: [],
+        competitions,
         athletes: athletes.map((athlete) => forecastFor(athlete, carried.get(athlete.id))),
     };
 };

@@ -1,4 +1,4 @@
-import { dayNumber, FITNESS_MEMORY_DAYS, addDays, loadWeights, readinessOf } from '@plimsoll/core';
+import { addDays, dayNumber, FITNESS_MEMORY_DAYS, loadWeights, readinessOf } from '@plimsoll/core';
 import { sql } from 'drizzle-orm';
 import { prepared } from '../database/prepared.js';
 import { checkIns, logs } from '../database/schema/records.js';
@@ -35,7 +35,7 @@ export const readCarriedFitness = async (db, ids, date) => {
     return new Map(rows.map(({ id, sums: [fitness, fatigue] }) => [id, { day, fitness, fatigue }]));
 };
 
-// A check-in travels as one number, its day and then a digit an answer, which halves the cost.
+// A check-in travels as one number, its day and then a digit an answer, which is cheaper than a list.
 const packed = sql`(${checkIns.date} - ${sql.placeholder('from')}::date) * 10000 + ${checkIns.sleep} * 1000
     + ${checkIns.energy} * 100 + ${checkIns.soreness} * 10 + ${checkIns.mood}`;
 

@@ -1,29 +1,30 @@
 import { StyleSheet, View } from 'react-native';
-import { fillOf, GAP, usePalette } from '../../src/theme/index.js';
+import { fillOf, usePalette } from '../../src/theme/index.js';
 import AppText from '../AppText.js';
+import Column from '../Column.js';
 import Row from '../Row.js';
 
-/** `entries` are `{ label, tone }`. */
+/** `entries` are `{ label, value, tone }`: each line's name, over its figure. */
 const Legend = ({ entries }) => {
     const palette = usePalette();
     return (
-        <Row isWrapping gap={GAP} style={styles.legend}>
-            {entries.map(({ label, tone }) => (
-                <Row key={label} gap={6} style={styles.shrinking}>
-                    <View style={[styles.swatch, { backgroundColor: fillOf(palette, tone) }]} />
-                    <AppText variant="detail" style={styles.shrinking}>
-                        {label}
-                    </AppText>
-                </Row>
+        <Row isWrapping style={styles.legend}>
+            {entries.map(({ label, value, tone }) => (
+                <Column key={label} accessible align="center">
+                    <Row gap={5}>
+                        <View style={[styles.swatch, { backgroundColor: fillOf(palette, tone) }]} />
+                        <AppText variant="caption">{label}</AppText>
+                    </Row>
+                    <AppText variant="row">{value}</AppText>
+                </Column>
             ))}
         </Row>
     );
 };
 
 const styles = StyleSheet.create({
-    legend: { rowGap: 2 },
-    shrinking: { flexShrink: 1 },
-    swatch: { width: 10, height: 10, borderRadius: 5 },
+    legend: { justifyContent: 'space-around', marginTop: 4 },
+    swatch: { width: 8, height: 8, borderRadius: 4 },
 });
 
 export default Legend;

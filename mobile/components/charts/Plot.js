@@ -3,7 +3,7 @@ import { LineChart } from 'react-native-chart-kit/v2';
 import { Circle } from 'react-native-svg';
 import { formatNumber } from '../../src/i18n/format.js';
 import { fillOf, FONTS, usePalette } from '../../src/theme/index.js';
-import { barRows, isLone, keyOf, lineRows } from './chartRows.js';
+import { axisFor, barRows, isLone, keyOf, lineRows } from './chartRows.js';
 import { slotWidth, Y_LABEL_WIDTH } from './plotArea.js';
 
 const DASHES = [3, 4];
@@ -11,12 +11,6 @@ const WIDEST_BAR = 20;
 const SLOT_FOR_DOTS = 24;
 
 const noLabel = () => '';
-
-// Left to itself, chart-kit draws a range of nothing but zeros from -1 to 1.
-const fromZero = (series) =>
-    series.some(({ values }) => values.some(Boolean))
-        ? { includeZero: true, nice: true }
-        : [0, 100];
 
 const themeOf = (palette) => ({
     background: palette.card,
@@ -84,7 +78,7 @@ const Plot = ({ dates, series, isBars, domain, band, rules = [], marks = [], wid
             width={width}
             height={height}
             theme={themeOf(palette)}
-            yDomain={domain ?? fromZero(series)}
+            yDomain={axisFor(series, domain)}
             yAxisLabelWidth={Y_LABEL_WIDTH}
             formatYLabel={formatTick}
             formatXLabel={noLabel}

@@ -29,12 +29,20 @@ const useTap = (onTap) => {
  * Values over consecutive `dates`, as wide as its card.
  *   series     `{ label, values, tone?, isDashed?, isFaint? }`, one value a date; null is a gap
  *   isBars     draws one series as bars
- *   domain     chart-kit's `yDomain`, such as `[0, 100]`; by default from zero to fit
+ *   domain     `[low, high]`, always in view; by default the axis runs from zero
  *   band       `{ low, high, tone }`;  rules  `[{ value, tone }]`;  marks  dates to stand out
  *   format     words a value for screen readers
  *   onPickDay  gets the date that was tapped
  */
-const TrendChart = ({ dates, series, height = 128, format = formatNumber, onPickDay, ...look }) => {
+const TrendChart = ({
+    dates,
+    series,
+    height = 128,
+    format = formatNumber,
+    hasDateAxis = true,
+    onPickDay,
+    ...look
+}) => {
     const { t } = useTranslation();
     const [width, setWidth] = useState(0);
     const tap = useTap((x) => {
@@ -50,14 +58,14 @@ const TrendChart = ({ dates, series, height = 128, format = formatNumber, onPick
             accessible
             role="img"
             aria-label={summarise(t, dates, series, format)}
-            style={[styles.chart, { height: height + AXIS_HEIGHT }]}
+            style={[styles.chart, { height: height + (hasDateAxis ? AXIS_HEIGHT : -AXIS_HEIGHT) }]}
             onLayout={handleLayout}
             {...(onPickDay && tap)}
         >
             {width > 0 && (
                 <View aria-hidden style={styles.drawing}>
                     <Plot dates={dates} series={series} width={width} height={height} {...look} />
-                    <DateAxis dates={dates} width={width} />
+                    {hasDateAxis && <DateAxis dates={dates} width={width} />}
                 </View>
             )}
         </View>

@@ -1,4 +1,5 @@
 // Turns series of daily values into chart-kit's rows, in which `x` is the day's index.
+import { withoutGaps } from '@plimsoll/core';
 
 export const keyOf = (seriesIndex) => `series${seriesIndex}`;
 
@@ -25,3 +26,11 @@ export const barRows = ([{ values }]) =>
 
 /** A line needs two neighbouring days, so a value between two gaps would not be drawn. */
 export const isLone = (values, index) => values[index - 1] == null && values[index + 1] == null;
+
+/** The y axis holds `domain` and every value. With no domain it runs from zero to a round number. */
+export const axisFor = (series, domain) => {
+    const drawn = series.flatMap(({ values }) => withoutGaps(values));
+    if (domain) return [Math.min(...domain, ...drawn), Math.max(...domain, ...drawn)];
+    // Left to itself, chart-kit draws a range of nothing but zeros from -1 to 1.
+    return drawn.some(Boolean) ? { includeZero: true, nice: true } : [0, 100];
+};

@@ -1,8 +1,8 @@
-import { mean } from '@plimsoll/core';
+import { mean, withoutGaps } from '@plimsoll/core';
 import { formatDate } from '../../src/i18n/format.js';
 
 const summariseSeries = (t, { label, values }, format) => {
-    const present = values.filter((value) => value !== null);
+    const present = withoutGaps(values);
     if (present.length === 0) return t('charts.summary.empty', { label });
     return t('charts.summary.series', {
         label,

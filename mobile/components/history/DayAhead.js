@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useAssignments } from '../../src/hooks/useRecords.js';
 import { formatNumber } from '../../src/i18n/format.js';
 import Callout from '../Callout.js';
+import Card from '../Card.js';
 import Disc from '../Disc.js';
 import ListRow from '../ListRow.js';
-import SectionHeading from '../SectionHeading.js';
 import ModelTiles from './ModelTiles.js';
-import RowsOrNote from './RowsOrNote.js';
+import DaySection from './DaySection.js';
 
 /** A day of the forecast, and the sessions that it counts on. */
 const DayAhead = ({ history, date, today }) => {
@@ -20,20 +20,20 @@ const DayAhead = ({ history, date, today }) => {
         <>
             <ModelTiles figures={fitnessForecast(history, today, due).find(isThisDay) ?? {}} />
             <Callout text={t('history.model.caveat')} />
-            <SectionHeading title={t('history.day.planned')} />
-            <RowsOrNote note={t('history.day.nothingPlanned')}>
+            <DaySection title={t('history.day.planned')} note={t('history.day.nothingPlanned')}>
                 {due.filter(isThisDay).map((session) => (
-                    <ListRow
-                        key={session.id}
-                        leading={<Disc icon="calendar-outline" />}
-                        title={session.name}
-                        detail={t('history.day.plannedLoad', {
-                            load: formatNumber(plannedLoadOf(session)),
-                        })}
-                        onPress={() => navigation.navigate('Workout', { id: session.id })}
-                    />
+                    <Card key={session.id} isFlush>
+                        <ListRow
+                            leading={<Disc icon="calendar-outline" />}
+                            title={session.name}
+                            detail={t('history.day.plannedLoad', {
+                                load: formatNumber(plannedLoadOf(session)),
+                            })}
+                            onPress={() => navigation.navigate('Workout', { id: session.id })}
+                        />
+                    </Card>
                 ))}
-            </RowsOrNote>
+            </DaySection>
         </>
     );
 };

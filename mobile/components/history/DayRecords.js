@@ -2,10 +2,11 @@ import { CHECK_IN_KINDS, earliestFirst } from '@plimsoll/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../src/hooks/useRecords.js';
-import ListRow from '../ListRow.js';
-import SectionHeading from '../SectionHeading.js';
+import Card from '../Card.js';
+import CheckInSummary from '../checkIn/CheckInSummary.js';
+import LinkButton from '../LinkButton.js';
 import LogRow from '../training/LogRow.js';
-import RowsOrNote from './RowsOrNote.js';
+import DaySection from './DaySection.js';
 
 const useRecordsOn = (collection, date) =>
     useRecords(collection)
@@ -31,32 +32,37 @@ const DayRecords = ({ date }) => {
     };
     return (
         <>
-            <SectionHeading
+            <DaySection
                 title={t('history.day.checkIns')}
                 action={checkIns[0]?.kind !== 'daily' && addCheckIn}
-            />
-            <RowsOrNote note={t('history.day.noCheckIn')}>
+                note={t('history.day.noCheckIn')}
+            >
                 {checkIns.map((checkIn) => (
-                    <ListRow
-                        key={checkIn.id}
-                        title={t(`terms.checkInKinds.${checkIn.kind}`)}
-                        detail={checkIn.notes}
-                        onPress={() =>
-                            navigate('CheckIn', { id: checkIn.id, kind: checkIn.kind, date })
-                        }
-                    />
+                    <Card key={checkIn.id}>
+                        <CheckInSummary checkIn={checkIn} />
+                        <LinkButton
+                            label={t('common.edit')}
+                            aria-label={t('history.day.edit', {
+                                kind: t(`terms.checkInKinds.${checkIn.kind}`),
+                            })}
+                            onPress={() =>
+                                navigate('CheckIn', { id: checkIn.id, kind: checkIn.kind, date })
+                            }
+                        />
+                    </Card>
                 ))}
-            </RowsOrNote>
-            <SectionHeading title={t('history.day.sessions')} action={addLog} />
-            <RowsOrNote note={t(hasRested ? 'history.day.rested' : 'history.day.noLog')}>
+            </DaySection>
+            <DaySection
+                title={t('history.day.sessions')}
+                action={addLog}
+                note={t(hasRested ? 'history.day.rested' : 'history.day.noLog')}
+            >
                 {logs.map((log) => (
-                    <LogRow
-                        key={log.id}
-                        log={log}
-                        onPress={() => navigate('LogSession', { id: log.id })}
-                    />
+                    <Card key={log.id} isFlush>
+                        <LogRow log={log} onPress={() => navigate('LogSession', { id: log.id })} />
+                    </Card>
                 ))}
-            </RowsOrNote>
+            </DaySection>
         </>
     );
 };

@@ -1,14 +1,19 @@
-import { addDays, daysBetween, FORECAST_DAYS, LIMITS } from '@plimsoll/core';
+import { addDays, daysBetween, LIMITS } from '@plimsoll/core';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { formatDate, formatDay, formatNumber } from '../../src/i18n/format.js';
+import { GAP } from '../../src/theme/index.js';
 import AppText from '../AppText.js';
 import Column from '../Column.js';
 import IconButton from '../IconButton.js';
 import Row from '../Row.js';
 
-/** Steps through the past, and on to the end of the forecast. */
-const DayStepper = ({ date, today, onChange }) => {
+/** Steps its screen's `date` through the past, and up to `daysAhead` beyond today. */
+const DayStepper = ({ date, today, daysAhead = 0 }) => {
     const { t } = useTranslation();
+    const navigation = useNavigation();
+    const step = (days) => navigation.setParams({ date: addDays(date, days) });
     const count = daysBetween(date, today);
     const distance =
         Math.abs(count) <= 1
@@ -17,14 +22,14 @@ const DayStepper = ({ date, today, onChange }) => {
                   days: formatNumber(Math.abs(count)),
               });
     return (
-        <Row gap={0}>
+        <Row gap={0} style={styles.stepper}>
             <IconButton
                 icon="chevron-left"
                 size={28}
                 tone="blue"
                 label={t('history.day.before')}
                 disabled={date <= LIMITS.earliestDate}
-                onPress={() => onChange(addDays(date, -1))}
+                onPress={() => step(-1)}
             />
             <Column isFilling aria-live="polite">
                 <AppText variant="label" isCentered>
@@ -39,11 +44,15 @@ const DayStepper = ({ date, today, onChange }) => {
                 size={28}
                 tone="blue"
                 label={t('history.day.after')}
-                disabled={-count >= FORECAST_DAYS}
-                onPress={() => onChange(addDays(date, 1))}
+                disabled={-count >= daysAhead}
+                onPress={() => step(1)}
             />
         </Row>
     );
 };
+
+const styles = StyleSheet.create({
+    stepper: { paddingHorizontal: 6, paddingTop: GAP, paddingBottom: 4 },
+});
 
 export default DayStepper;

@@ -19,7 +19,8 @@ const FitnessTrend = ({ overview, trends, onPickDay }) => {
         ),
     );
     const legend = LINES.map(([line, tone]) => ({
-        label: `${t(`history.model.${line}`)} ${formatNumber(overview[line])}`,
+        label: t(`history.model.${line}`),
+        value: formatNumber(overview[line]),
         tone,
     }));
     return (

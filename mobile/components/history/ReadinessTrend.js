@@ -37,6 +37,7 @@ const ReadinessTrend = ({
                 dates={days}
                 series={smoothedSeries({ label: title, values: readiness })}
                 domain={[0, 100]}
+                height={152}
                 band={usual && { ...usual, tone: 'violet' }}
                 onPickDay={onPickDay}
             />

@@ -1,4 +1,4 @@
-import { mean, WELLNESS_ITEMS } from '@plimsoll/core';
+import { mean, WELLNESS_ITEMS, withoutGaps } from '@plimsoll/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatNumber } from '../../src/i18n/format.js';
@@ -13,7 +13,7 @@ const USUAL_HOURS = [4, 10];
 const AnswerTrend = ({ field, title, scale, caption, trends, onPickDay }) => {
     const { t } = useTranslation();
     const values = trends[field];
-    const answers = values.filter((value) => value !== null);
+    const answers = withoutGaps(values);
     const captions = [caption, isSmoothed(values) && t('history.smoothed')];
     return (
         <ChartCard
@@ -29,7 +29,7 @@ const AnswerTrend = ({ field, title, scale, caption, trends, onPickDay }) => {
                 <TrendChart
                     dates={trends.days}
                     series={smoothedSeries({ label: title, values })}
-                    domain={[Math.min(...scale, ...answers), Math.max(...scale, ...answers)]}
+                    domain={scale}
                     height={104}
                     format={(value) => formatNumber(value, 1)}
                     onPickDay={onPickDay}

@@ -11,11 +11,6 @@ const BAND = { low: ZONE_EDGES.optimal, high: ZONE_EDGES.caution, tone: ZONE_TON
 const RULES = [{ value: ZONE_EDGES.high_risk, tone: ZONE_TONES.high_risk }];
 const ALWAYS_IN_VIEW = [0.5, 1.6];
 
-const domainOf = (values) => {
-    const shown = [...ALWAYS_IN_VIEW, ...values.filter((value) => value !== null)];
-    return [Math.min(...shown), Math.max(...shown)];
-};
-
 const WorkloadTrend = ({ overview, trends: { days, acwr }, onPickDay }) => {
     const { t } = useTranslation();
     const title = t('history.acwr.title');
@@ -32,7 +27,7 @@ const WorkloadTrend = ({ overview, trends: { days, acwr }, onPickDay }) => {
                 <TrendChart
                     dates={days}
                     series={[{ label: title, values: acwr, tone: 'blue' }]}
-                    domain={domainOf(acwr)}
+                    domain={ALWAYS_IN_VIEW}
                     band={BAND}
                     rules={RULES}
                     format={formatRatio}

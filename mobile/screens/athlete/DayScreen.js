@@ -1,3 +1,4 @@
+import { FORECAST_DAYS } from '@plimsoll/core';
 import DayAhead from '../../components/history/DayAhead.js';
 import DayFigures from '../../components/history/DayFigures.js';
 import DayRecords from '../../components/history/DayRecords.js';
@@ -9,19 +10,15 @@ import { useHistory } from '../../src/hooks/useRecords.js';
 import { useToday } from '../../src/hooks/useToday.js';
 
 /** Params: `date`. */
-const DayScreen = ({ navigation, route }) => {
+const DayScreen = ({ route }) => {
     const { date } = route.params;
     const today = useToday();
     const history = useHistory();
     const overview = useOverview(history, date, 1);
     return (
         <RecordsGate collections={OVERVIEW_COLLECTIONS}>
+            <DayStepper date={date} today={today} daysAhead={FORECAST_DAYS} />
             <Page isRefreshable>
-                <DayStepper
-                    date={date}
-                    today={today}
-                    onChange={(day) => navigation.setParams({ date: day })}
-                />
                 {date > today ? (
                     <DayAhead history={history} date={date} today={today} />
                 ) : (

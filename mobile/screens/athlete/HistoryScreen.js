@@ -2,7 +2,7 @@ import { daysWithData, FEWEST_DAYS_FOR_CHARTS } from '@plimsoll/core';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.js';
 import RangeChoices from '../../components/charts/RangeChoices.js';
 import AthleteTrends from '../../components/history/AthleteTrends.js';
@@ -14,7 +14,7 @@ import RecordsGate from '../../components/states/RecordsGate.js';
 import { OVERVIEW_COLLECTIONS, useOverview } from '../../src/hooks/useOverview.js';
 import { useHistory } from '../../src/hooks/useRecords.js';
 import { useToday } from '../../src/hooks/useToday.js';
-import { GAP, GUTTER, SMALL_GAP } from '../../src/theme/index.js';
+import { SMALL_GAP } from '../../src/theme/index.js';
 
 const RANGES = [7, 28, 90, 365];
 
@@ -25,9 +25,7 @@ const Charts = ({ history, today, onPickDay }) => {
     const overview = useOverview(history, today, Math.max(...RANGES));
     return (
         <>
-            <View style={styles.ranges}>
-                <RangeChoices ranges={RANGES} value={range} onChange={setRange} />
-            </View>
+            <RangeChoices isPinned ranges={RANGES} value={range} onChange={setRange} />
             <Page isRefreshable>
                 <Row style={styles.hint}>
                     <AppText variant="detail" style={styles.hintText}>
@@ -74,7 +72,6 @@ const HistoryScreen = () => (
 );
 
 const styles = StyleSheet.create({
-    ranges: { paddingHorizontal: GUTTER, paddingTop: GAP, paddingBottom: SMALL_GAP },
     hint: { marginTop: -SMALL_GAP, marginBottom: -4 },
     hintText: { flex: 1 },
 });

@@ -79,6 +79,7 @@ export default {
         daysAgo: '{{days}} days ago',
         daysAhead: 'In {{days}} days',
         checkIns: 'Check-ins',
+        edit: 'Edit: {{kind}}',
         addCheckIn: 'Add check-in',
         noCheckIn: 'No check-in on this day.',
         sessions: 'Sessions',

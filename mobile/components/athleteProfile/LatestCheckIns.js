@@ -1,0 +1,15 @@
+import { daysBetween, REPORT_DAYS, reportsPainOrIllness } from '@plimsoll/core';
+import CoachedCheckIn from '../brief/CoachedCheckIn.js';
+
+/** The newest check-in, and the week's last report of pain or illness if that is another one. */
+const LatestCheckIns = ({ athlete: { id, today, checkIns } }) => {
+    const report = checkIns.find(
+        (checkIn) =>
+            reportsPainOrIllness(checkIn) && daysBetween(checkIn.date, today) <= REPORT_DAYS,
+    );
+    return checkIns
+        .filter((checkIn, index) => index === 0 || checkIn === report)
+        .map((checkIn) => <CoachedCheckIn key={checkIn.id} athleteId={id} checkIn={checkIn} />);
+};
+
+export default LatestCheckIns;

@@ -1,0 +1,91 @@
+import { ANALYTICS_RANGES, foldText } from '@plimsoll/core';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Correlations from '../../components/analytics/Correlations.js';
+import ForecastCard from '../../components/analytics/ForecastCard.js';
+import TeamTrend from '../../components/analytics/TeamTrend.js';
+import AppText from '../../components/AppText.js';
+import RangeChoices from '../../components/charts/RangeChoices.js';
+import SearchBox from '../../components/forms/SearchBox.js';
+import ListPage from '../../components/ListPage.js';
+import PaidGate from '../../components/plans/PaidGate.js';
+import SectionHeading from '../../components/SectionHeading.js';
+import EmptyState from '../../components/states/EmptyState.js';
+import SnapshotGate from '../../components/states/SnapshotGate.js';
+import TeamGate from '../../components/states/TeamGate.js';
+import { useAnalytics } from '../../src/hooks/useInsights.js';
+
+const NoAthletes = () => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    return (
+        <EmptyState
+            icon="account-plus-outline"
+            title={t('analytics.empty.title')}
+            hint={t('analytics.empty.hint')}
+            action={{
+                label: t('analytics.empty.action'),
+                onPress: () => navigation.navigate('SquadTab'),
+            }}
+        />
+    );
+};
+
+const Findings = ({ team, analytics: { trend, correlations, competitions, athletes } }) => {
+    const { t } = useTranslation();
+    const [search, setSearch] = useState('');
+    const wanted = foldText(search.trim());
+    if (athletes.length === 0) return <NoAthletes />;
+    return (
+        <ListPage
+            data={athletes.filter(({ displayName }) => foldText(displayName).includes(wanted))}
+            initialNumToRender={2}
+            maxToRenderPerBatch={3}
+            renderItem={({ item }) => <ForecastCard athlete={item} competitions={competitions} />}
+            header={
+                <>
+                    <AppText variant="section" role="heading">
+                        {team.name}
+                    </AppText>
+                    <TeamTrend trend={trend} />
+                    <Correlations correlations={correlations} />
+                    <SectionHeading title={t('analytics.forecast.title')} />
+                    <AppText variant="detail">{t('history.model.caveat')}</AppText>
+                    <SearchBox
+                        label={t('analytics.forecast.search')}
+                        value={search}
+                        onChange={setSearch}
+                    />
+                </>
+            }
+            empty={
+                <EmptyState
+                    icon="account-search-outline"
+                    {...t('roster.noMatch', { returnObjects: true })}
+                />
+            }
+        />
+    );
+};
+
+const TeamAnalytics = ({ team }) => {
+    const [range, setRange] = useState(ANALYTICS_RANGES[0]);
+    const snapshot = useAnalytics(team.id, range);
+    return (
+        <>
+            <RangeChoices isPinned ranges={ANALYTICS_RANGES} value={range} onChange={setRange} />
+            <SnapshotGate snapshot={snapshot}>
+                {(analytics) => <Findings team={team} analytics={analytics} />}
+            </SnapshotGate>
+        </>
+    );
+};
+
+const AnalyticsScreen = () => (
+    <PaidGate feature="analytics">
+        <TeamGate>{(team) => <TeamAnalytics team={team} />}</TeamGate>
+    </PaidGate>
+);
+
+export default AnalyticsScreen;
