@@ -14,6 +14,7 @@ export * from './journalText.js';
 export * from './limits.js';
 export * from './load.js';
 export * from './marks.js';
+export * from './matrix.js';
 export * from './overview.js';
 export * from './pain.js';
 export * from './personalRecords.js';

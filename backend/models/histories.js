@@ -33,11 +33,12 @@ const toHistory = ({ firstLogDay, loads, scores }) => {
 
 /**
  * A Map from each athlete's id to a history of loads and readiness. `athletes` are `{ id, date }`,
- * and each history covers at least `loadDays` and `checkInDays` up to that athlete's date.
+ * and each history covers at least `loadDays` and `checkInDays` up to that athlete's date, and up
+ * to the window's own `date` if it has one.
  */
-export const readHistories = async (db, athletes, { loadDays, checkInDays }) => {
+export const readHistories = async (db, athletes, { loadDays, checkInDays, date }) => {
     if (athletes.length === 0) return new Map();
-    const dates = [...new Set(athletes.map(({ date }) => date))].sort();
+    const dates = [...new Set(athletes.map((one) => one.date)), date].filter(Boolean).sort();
     const rows = await selectWindows(db, {
         ids: [...new Set(athletes.map(({ id }) => id))],
         loadsFrom: addDays(dates[0], 1 - loadDays),

@@ -1,3 +1,3 @@
-import Page from '../../components/Page.js';
+import SquadScreen from '../../screens/coach/SquadScreen.js';
 
-export default { Squad: { component: Page } };
+export default { Squad: { component: SquadScreen } };

@@ -1,0 +1,1 @@
+export const fetchMatrix = (api, teamId) => api.get(`/teams/${teamId}/matrix`);
