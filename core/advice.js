@@ -1,4 +1,5 @@
 // What Home tells an athlete beside the score.
+import { dayNumber } from './days.js';
 import { checkInOn } from './history.js';
 import { itemsAtWorst, WELLNESS_ITEMS } from './readiness.js';
 import { againstUsual, checkInsUntilUsual, itemMostBelowUsual, usualReadiness } from './usual.js';
@@ -28,11 +29,22 @@ export const warningsOn = (history, date) => {
     const checkIn = checkInOn(history, date);
     const { ill, painArea, painSide } = checkIn;
     const items = itemsAtWorst(checkIn);
-    const loads = [workloadOn(history, date), lastNightsWorkload(history, date)];
+    const isHigh = workloadOn(history, date).zone === 'high_risk';
+    const lastNight = lastNightsWorkload(history, date)?.zone === 'high_risk';
     return [
         painArea && { code: 'pain', painArea, painSide },
         ill && { code: 'illness' },
         items.length > 0 && { code: 'lowest_answer', items },
-        loads.some((load) => load?.zone === 'high_risk') && { code: 'high_load' },
+        (isHigh || lastNight) && { code: 'high_load', lastNight },
     ].filter(Boolean);
 };
+
+/** A reply stays to the end of the day on which the phone first showed it, so none passes unread. */
+export const repliesToShow = (responses, firstShownOn, today) =>
+    responses.filter(
+        ({ reply, repliedAt }) => reply && (firstShownOn[repliedAt] ?? today) >= today,
+    );
+
+/** Whether the day has a log or a stated rest. */
+export const isDayKnown = ({ loads, restDays }, date) =>
+    [loads, restDays].some((days) => days.has(dayNumber(date)));

@@ -2,6 +2,7 @@
 import { addDays } from './days.js';
 import { reportIn } from './pain.js';
 import { itemsAtWorst } from './readiness.js';
+import { groupBy } from './statistics.js';
 import { answerAgainstUsual, isWellBelowUsual } from './usual.js';
 import { acwrOn, CHRONIC_DAYS, zoneOf } from './workload.js';
 
@@ -13,10 +14,17 @@ export const SPIKE_WINDOW_DAYS = CHRONIC_DAYS + 2;
 
 const isHigh = (acwr) => zoneOf(acwr) === 'high_risk';
 
-export const painReasons = ({ date, reports }) =>
-    reports
-        .filter((checkIn) => checkIn.date === date || !checkIn.seen)
-        .map((checkIn) => ({ code: 'pain', date: checkIn.date, ...reportIn(checkIn) }));
+/** The same pain on several days is one reason, with its latest date. */
+export const painReasons = ({ date, reports }) => {
+    if (reports.length === 0) return [];
+    const current = reports.filter((checkIn) => checkIn.date === date || !checkIn.seen);
+    const alike = groupBy(current, (checkIn) => JSON.stringify(reportIn(checkIn)));
+    return [...alike.values()].map(([latest]) => ({
+        code: 'pain',
+        date: latest.date,
+        ...reportIn(latest),
+    }));
+};
 
 const answerReasons = ({ date, history, checkIn }) =>
     itemsAtWorst(checkIn).map((item) => ({
@@ -39,7 +47,7 @@ const spikeReasons = ({ date, history, yesterday = addDays(date, -1) }) => {
 /**
  * Why a coach should talk to an athlete, most pressing first. `morning` holds the `date`, its daily
  * `checkIn` and `usual` (each may be null), the `history`, and `reports`: the last 7 days' check-ins
- * of any kind with pain or illness, each marked `seen` or not.
+ * of any kind with pain or illness, newest first, each marked `seen` or not.
  */
 export const attentionReasons = (morning) => [
     ...painReasons(morning),

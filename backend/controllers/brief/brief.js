@@ -27,6 +27,8 @@ export const getBrief = async (context, request) => {
         reminded: remindedOn.get(id) === today,
     });
 
+    const unseen = mornings.flatMap(unseenOf);
+    const withUnseen = new Set(unseen.map(({ athleteId }) => athleteId));
     const present = mornings
         .filter(({ checkIn }) => checkIn)
         .map(({ id, displayName, checkIn: { readiness, hasNote } }) => ({
@@ -34,6 +36,7 @@ export const getBrief = async (context, request) => {
             displayName,
             readiness,
             hasNote,
+            seen: !withUnseen.has(id),
         }));
     const flagged = mornings
         .filter(({ reasons }) => reasons.length > 0)
@@ -56,6 +59,6 @@ export const getBrief = async (context, request) => {
         present,
         attention: withAttention ? flagged : null,
         painReports: withAttention ? null : flagged,
-        unseen: mornings.flatMap(unseenOf),
+        unseen,
     };
 };

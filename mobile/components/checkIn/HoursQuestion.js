@@ -1,4 +1,5 @@
 import { RANGES } from '@plimsoll/core';
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -62,4 +63,4 @@ const HoursQuestion = ({ control }) => {
 
 const styles = StyleSheet.create({ slider: { flex: 1 }, clear: { margin: -12 } });
 
-export default HoursQuestion;
+export default memo(HoursQuestion);

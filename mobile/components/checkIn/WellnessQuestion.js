@@ -1,4 +1,5 @@
 import { RANGES } from '@plimsoll/core';
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -68,4 +69,4 @@ const styles = StyleSheet.create({
     word: { flex: 1, minHeight: TOUCH_SIZE, justifyContent: 'center' },
 });
 
-export default WellnessQuestion;
+export default memo(WellnessQuestion);

@@ -4,12 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { GAP, GUTTER, readinessTone } from '../../src/theme/index.js';
 import AppText from '../AppText.js';
 import Button from '../Button.js';
+import Callout from '../Callout.js';
 import Card from '../Card.js';
 import Column from '../Column.js';
 import LinkButton from '../LinkButton.js';
 import PendingBadge from '../PendingBadge.js';
 import ReadinessRing from '../ReadinessRing.js';
 import Row from '../Row.js';
+import { personalLine, warningLines } from './adviceWords.js';
+import CoachResponses from './CoachResponses.js';
 
 const ReadinessCard = ({ history, today }) => {
     const { t } = useTranslation();
@@ -28,6 +31,7 @@ const ReadinessCard = ({ history, today }) => {
                             <AppText variant="section" tone={readinessTone(checkIn.readiness)}>
                                 {t(`terms.guidance.${guidanceFor(checkIn.readiness)}`)}
                             </AppText>
+                            <AppText variant="detail">{personalLine(t, history, today)}</AppText>
                             <PendingBadge record={checkIn} />
                             <LinkButton label={t('home.readiness.edit')} onPress={handleOpen} />
                         </>
@@ -39,7 +43,14 @@ const ReadinessCard = ({ history, today }) => {
                     )}
                 </Column>
             </Row>
-            {!checkIn && <Button label={t('home.readiness.checkIn')} onPress={handleOpen} />}
+            {checkIn ? (
+                warningLines(t, history, today).map((warning) => (
+                    <Callout key={warning.icon} {...warning} />
+                ))
+            ) : (
+                <Button label={t('home.readiness.checkIn')} onPress={handleOpen} />
+            )}
+            <CoachResponses checkIn={checkIn} today={today} />
         </Card>
     );
 };

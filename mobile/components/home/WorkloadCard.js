@@ -1,18 +1,22 @@
 import {
     acwrOn,
+    CHRONIC_DAYS,
     daysUntilAcwr,
+    knownDays,
     lastNightsWorkload,
     percentFromAverage,
     stillDue,
     withPlanned,
     workloadOn,
 } from '@plimsoll/core';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAssignments, useRecordsProgress } from '../../src/hooks/useRecords.js';
 import { useIsOffline } from '../../src/hooks/useSync.js';
 import { formatRatio } from '../../src/i18n/format.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
+import LinkButton from '../LinkButton.js';
 import Row from '../Row.js';
 import Spinner from '../states/Spinner.js';
 import ZoneBadge from '../ZoneBadge.js';
@@ -43,12 +47,14 @@ const explain = (t, history, today, assignments) => {
             t('home.workload.afterWorkout', {
                 acwr: formatRatio(acwrOn(withPlanned(history, due), today)),
             }),
+        t('home.workload.known', { known: knownDays(history, today), days: CHRONIC_DAYS }),
         provisional && t('home.workload.provisional'),
     ].filter(Boolean);
 };
 
 const WorkloadCard = ({ history, today }) => {
     const { t } = useTranslation();
+    const navigation = useNavigation();
     const assignments = useAssignments();
     const { hasFetched } = useRecordsProgress(['logs']);
     const isOffline = useIsOffline();
@@ -72,6 +78,12 @@ const WorkloadCard = ({ history, today }) => {
                     {line}
                 </AppText>
             ))}
+            {acwr === null && hasFetched && !isOffline && (
+                <LinkButton
+                    label={t('home.workload.importHistory')}
+                    onPress={() => navigation.navigate('Import')}
+                />
+            )}
         </Card>
     );
 };

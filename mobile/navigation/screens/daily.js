@@ -1,5 +1,6 @@
 import AthleteHomeScreen from '../../screens/athlete/AthleteHomeScreen.js';
 import CheckInScreen from '../../screens/athlete/CheckInScreen.js';
+import RollCallScreen from '../../screens/coach/RollCallScreen.js';
 
 export default {
     AthleteHome: { component: AthleteHomeScreen },
@@ -7,4 +8,5 @@ export default {
         component: CheckInScreen,
         title: ({ kind = 'daily' }) => `terms.checkInKinds.${kind}`,
     },
+    RollCall: { component: RollCallScreen, title: 'brief.rollCall.title' },
 };

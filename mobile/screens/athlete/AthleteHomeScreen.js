@@ -1,4 +1,5 @@
 import Greeting from '../../components/home/Greeting.js';
+import NextAsk from '../../components/home/NextAsk.js';
 import ReadinessCard from '../../components/home/ReadinessCard.js';
 import WorkloadCard from '../../components/home/WorkloadCard.js';
 import Page from '../../components/Page.js';
@@ -13,6 +14,7 @@ const AthleteHomeScreen = () => {
         <Page isRefreshable>
             <Greeting today={today} />
             <ReadinessCard history={history} today={today} />
+            <NextAsk history={history} today={today} />
             <WorkloadCard history={history} today={today} />
             <TodaysTraining today={today} />
         </Page>

@@ -1,27 +1,22 @@
-import { dailyCheckInId, WELLNESS_ITEMS } from '@plimsoll/core';
+import { dailyCheckInId, PHONE_ONLY_FIELDS, WELLNESS_ITEMS } from '@plimsoll/core';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.js';
+import Audience from '../../components/checkIn/Audience.js';
+import CheckInExtras from '../../components/checkIn/CheckInExtras.js';
 import HoursQuestion from '../../components/checkIn/HoursQuestion.js';
+import OtherDayNote from '../../components/checkIn/OtherDayNote.js';
 import WellnessQuestion from '../../components/checkIn/WellnessQuestion.js';
-import Chip from '../../components/Chip.js';
-import TextField from '../../components/forms/TextField.js';
 import Page from '../../components/Page.js';
-import Row from '../../components/Row.js';
 import { useMe } from '../../src/context/appContexts.js';
 import { useRecordForm } from '../../src/hooks/useRecordForm.js';
 import { useRecord } from '../../src/hooks/useRecords.js';
 import { useToday } from '../../src/hooks/useToday.js';
 
-const UNANSWERED = {
-    sleep: null,
-    energy: null,
-    soreness: null,
-    mood: null,
-    hoursSlept: null,
-    notes: null,
-};
+const UNANSWERED = Object.fromEntries(
+    [...WELLNESS_ITEMS, ...PHONE_ONLY_FIELDS].map((field) => [field, null]),
+);
 
 const SaveButton = ({ control, onPress }) => {
     const { t } = useTranslation();
@@ -30,45 +25,42 @@ const SaveButton = ({ control, onPress }) => {
 };
 
 /** Params: `kind` and `date` (by default today's daily check-in), and `id` to edit a pre or post one. */
-const CheckInScreen = ({ route }) => {
+const CheckInScreen = ({ route: { params = {} } }) => {
     const { t } = useTranslation();
     const today = useToday();
-    const { id, kind = 'daily', date = today } = route.params ?? {};
+    // Midnight doesn't move a form that is open.
+    const [openedOn] = useState(today);
+    const { id, kind = 'daily', date = openedOn } = params;
     const me = useMe();
-    const record = useRecord('check-ins', id ?? (kind === 'daily' && dailyCheckInId(me.id, date)));
+    const dailyIdOn = (day) => kind === 'daily' && dailyCheckInId(me.id, day);
+    const record = useRecord('check-ins', id ?? dailyIdOn(date));
+    const todays = useRecord('check-ins', dailyIdOn(today));
     const { form, handleSave, handleDelete } = useRecordForm('check-ins', {
         blank: { date, kind, source: 'phone', ...UNANSWERED },
         record: record && { ...record, source: 'phone' },
     });
     const { control } = form;
-    const [hasNote, setHasNote] = useState(Boolean(form.getValues('notes')));
+    const [isEdit] = useState(Boolean(record));
 
+    const footer = (
+        <>
+            <OtherDayNote
+                control={control}
+                today={today}
+                canMove={!isEdit && !todays && date === openedOn}
+            />
+            <Audience />
+            <SaveButton control={control} onPress={handleSave} />
+        </>
+    );
     return (
-        <Page footer={<SaveButton control={control} onPress={handleSave} />}>
+        <Page footer={footer}>
             {WELLNESS_ITEMS.map((item) => (
                 <WellnessQuestion key={item} control={control} item={item} />
             ))}
             {kind === 'daily' && <HoursQuestion control={control} />}
-            {hasNote ? (
-                <TextField
-                    control={control}
-                    name="notes"
-                    label={t('checkIn.notes')}
-                    placeholder={t('checkIn.notesExample')}
-                    autoFocus={!form.getValues('notes')}
-                    isOptional
-                    multiline
-                />
-            ) : (
-                <Row isWrapping>
-                    <Chip
-                        icon="note-text-outline"
-                        label={t('checkIn.addNote')}
-                        onPress={() => setHasNote(true)}
-                    />
-                </Row>
-            )}
-            {record && (
+            <CheckInExtras form={form} />
+            {isEdit && (
                 <Button
                     variant="danger"
                     label={t('checkIn.delete')}

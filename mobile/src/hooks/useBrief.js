@@ -2,9 +2,10 @@ import { reportIn, startOfMonth } from '@plimsoll/core';
 import {
     fetchBrief,
     fetchRecentCheckIns,
-    fetchReplies,
     fetchResponses,
+    markAllSeen,
     saveResponse,
+    sendReminders,
 } from '../api/brief.js';
 import { useServerAction } from './useAction.js';
 import { useSnapshot } from './useSnapshot.js';
@@ -35,5 +36,8 @@ export const useRespond = (athleteId, checkIn, options) =>
         options,
     );
 
-/** What the athlete's coaches made of their recent check-ins. */
-export const useReplies = () => useSnapshot('replies', fetchReplies);
+export const useRemind = (teamId, options) =>
+    useServerAction((api) => sendReminders(api, teamId), options);
+
+export const useMarkAllSeen = (teamId, options) =>
+    useServerAction((api, unseen) => markAllSeen(api, teamId, unseen), options);

@@ -9,10 +9,21 @@ export default {
     reminding_zero: 'They have all had a reminder today.',
     reminding_one: 'Reminding {{count}} athlete.',
     reminding_other: 'Reminding {{count}} athletes.',
-    talkFirst: 'Talk to first',
-    locked: 'See who is well below their usual, or has a spike in load.',
-    allClear: 'Nobody stands out',
-    allClearHint: 'No pain or illness, low answers or load spikes so far today.',
+    attention: {
+        title: 'Talk to first',
+        nobody: {
+            title: 'Nobody stands out',
+            detail: 'No pain, illness, low answers or new load spikes so far today.',
+        },
+    },
+    painReports: {
+        title: 'Pain or illness',
+        nobody: {
+            title: 'None reported',
+            detail: 'A report shows here as soon as an athlete makes one.',
+        },
+    },
+    tooEarly: { title: 'No check-ins yet', detail: 'This fills in as your athletes check in.' },
     showMore: 'Show {{count}} more',
     markAllSeen: 'Mark all seen',
     markedSeen_one: '{{count}} check-in marked seen.',
@@ -20,7 +31,10 @@ export default {
     openProfile: 'Open profile',
     noCheckIn: 'No check-in yet today.',
     badges: {
-        lowest_answer: 'Answered 1',
+        sleep: 'Awful sleep',
+        energy: 'Drained',
+        soreness: 'Very sore',
+        mood: 'Very low mood',
         below_usual: 'Below usual',
         load_spike: 'Load spike',
     },
@@ -30,7 +44,7 @@ export default {
         belowUsual: 'Readiness {{value}}, usually {{usual}}.',
         answer: '{{item}} {{value}}.',
         answerAgainstUsual: '{{item}} {{value}}, usually {{usual}}.',
-        slept: 'Slept {{hours}} h.',
+        belowUsualWithSleep: 'Readiness {{value}}, usually {{usual}}. Slept {{hours}} h.',
         loadSpike: '7 days to yesterday: {{percent}}% above average.',
     },
     rollCall: {
@@ -42,7 +56,6 @@ export default {
         unlogged: "Yesterday's session not logged · {{count}}",
         present: 'Checked in · {{count}}',
         hasNote: 'Left a note',
-        unseen: 'Not seen yet',
     },
     response: {
         markSeen: 'Mark seen',

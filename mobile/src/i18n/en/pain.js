@@ -5,10 +5,8 @@ export default {
     both: 'Pain, unwell',
     feelsIll: 'Feels ill',
     imIll: 'I feel ill',
-    illness: 'Illness',
     where: 'Where does it hurt?',
     side: 'Which side?',
-    nothing: 'Nothing to report',
     change: 'Pain or illness: {{report}}',
     sides: { left: 'Left', right: 'Right', both: 'Both' },
     onSide: {
