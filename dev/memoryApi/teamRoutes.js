@@ -89,6 +89,10 @@ export const teamRoutes = {
         items: store.live('teams', user.id).map((team) => ({
             ...team,
             athleteCount: activeMemberships(store, 'teamId', team.id).length,
+            athleteIds: activeMemberships(store, 'teamId', team.id).map(
+                ({ athleteId }) => athleteId,
+            ),
+            sessionsToday: 0,
             readOnly: false,
         })),
     }),

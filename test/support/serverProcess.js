@@ -37,5 +37,5 @@ export const startServerProcess = async (settings) => {
         child.kill('SIGTERM');
         return ended;
     };
-    return { url, output, stop };
+    return { url, output, stop, kill: () => child.kill('SIGKILL') };
 };
