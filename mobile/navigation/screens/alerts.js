@@ -1,1 +1,3 @@
-export default {};
+import AlertsScreen from '../../screens/coach/AlertsScreen.js';
+
+export default { Alerts: { component: AlertsScreen, title: 'alerts.title' } };

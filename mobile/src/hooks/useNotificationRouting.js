@@ -1,1 +1,62 @@
-export const useNotificationRouting = () => {};
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { dayOnDevice } from '@plimsoll/core';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { shallow } from 'zustand/shallow';
+import { useMe, useServices, useStores } from '../context/appContexts.js';
+import { NOTIFICATION_TARGETS } from './notificationTargets.js';
+import { useReportFailure } from './useAction.js';
+import { usePush } from './usePush.js';
+import { useRole } from './useRole.js';
+import { useRefreshAll } from './useSync.js';
+
+const show = (navigation, { role, screen, params, isTab }) => {
+    if (isTab) {
+        navigation.navigate(role, {
+            screen: `${screen}Tab`,
+            params: { screen, params, pop: true },
+        });
+        return;
+    }
+    const current = navigation.getCurrentRoute();
+    const isShowing = current?.name === screen && shallow({ ...current.params }, { ...params });
+    // On top of whatever is open, so that a half-filled form is still there after Back.
+    if (!isShowing) navigation.dispatch(StackActions.push(screen, params));
+};
+
+/** Opens the screen that a tapped notification is about, in the role that it belongs to. */
+export const useNotificationRouting = () => {
+    const navigation = useNavigation();
+    const { notifications } = useServices();
+    const { clock } = useStores();
+    const { roles } = useMe();
+    const [role, chooseRole] = useRole();
+    const push = usePush();
+    const refreshAll = useRefreshAll();
+    const reportFailure = useReportFailure();
+    const awaited = useRef(null);
+
+    const handleState = useEffectEvent(() => {
+        const [{ name: shownRole, params }] = navigation.getRootState().routes;
+        if (params?.leavingFor) {
+            awaited.current = params.leavingFor;
+            chooseRole(params.leavingFor.role).catch(reportFailure);
+        } else if (awaited.current?.role === shownRole) {
+            const target = awaited.current;
+            awaited.current = null;
+            show(navigation, target);
+        }
+    });
+
+    const handleTap = useEffectEvent((data = {}) => {
+        const target = NOTIFICATION_TARGETS[data.type]?.(data, dayOnDevice(clock.now()));
+        if (!roles.includes(target?.role)) return;
+        refreshAll();
+        if (target.role === role) show(navigation, target);
+        // Switching drops this role's screens. A reset first lets one with unsaved changes object.
+        else navigation.reset({ routes: [{ name: role, params: { leavingFor: target } }] });
+    });
+
+    useEffect(() => navigation.addListener('state', () => handleState()), [navigation]);
+    useEffect(() => notifications.onPress((data) => handleTap(data)), [notifications]);
+    useEffect(() => push?.onMessage(({ tapped, data }) => tapped && handleTap(data)), [push]);
+};

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { usePrompts } from '../../src/context/appContexts.js';
+import { useAction } from '../../src/hooks/useAction.js';
+import { useSetAlertState } from '../../src/hooks/useAlerts.js';
+import Chip from '../Chip.js';
+import Row from '../Row.js';
+
+const AlertActions = ({ alert }) => {
+    const { t } = useTranslation();
+    const { confirm, notify } = usePrompts();
+    const setState = useSetAlertState(alert);
+    const acknowledge = useAction(() => setState('acknowledged'));
+    const resolve = useAction(async () => {
+        const isSure = await confirm({
+            title: t('alerts.resolveQuestion.title'),
+            message: t('alerts.resolveQuestion.message', { name: alert.athleteName }),
+            action: t('alerts.resolve'),
+            tone: 'violet',
+        });
+        if (!isSure) return;
+        await setState('resolved');
+        notify(t('alerts.resolved'));
+    });
+
+    return (
+        <Row align="stretch">
+            {alert.state === 'open' && (
+                <Chip
+                    isFilling
+                    isChosen
+                    icon="eye-check-outline"
+                    label={t('alerts.acknowledge')}
+                    onPress={acknowledge.run}
+                />
+            )}
+            <Chip isFilling icon="check" label={t('alerts.resolve')} onPress={resolve.run} />
+        </Row>
+    );
+};
+
+export default AlertActions;

@@ -1,0 +1,1 @@
+export const fetchAlerts = (api) => api.get('/alerts');
