@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { formatDate, joinDetails, NO_FIGURE } from '../../src/i18n/format.js';
 import { readinessTone } from '../../src/theme/index.js';
 import AppText from '../AppText.js';
-import Badge from '../Badge.js';
 import Card from '../Card.js';
+import PainBadge from '../checkIn/PainBadge.js';
+import { describeReport } from '../checkIn/painWords.js';
 import Disc from '../Disc.js';
 import ListRow from '../ListRow.js';
 import AvailabilityBadge from './AvailabilityBadge.js';
@@ -35,13 +36,10 @@ const RosterRow = ({ member }) => {
           )
         : t('roster.noCheckIn');
     const reportLine =
-        report &&
-        report.date !== date &&
-        t('roster.reported', { when: whenText(t, report.date, date) });
+        report && joinDetails(describeReport(t, report), whenText(t, report.date, date));
     const badges = (
         <>
-            {report?.painArea && <Badge label={t('roster.pain')} tone="bad" />}
-            {report?.ill && <Badge label={t('roster.ill')} tone="bad" />}
+            <PainBadge checkIn={report} />
             <AvailabilityBadge availability={availability} />
             {readOnly && <ReadOnlyBadge />}
         </>
