@@ -3,6 +3,7 @@ import { useAlertNotifications } from '../src/hooks/useAlertNotifications.js';
 import { useBillingUpdates } from '../src/hooks/useBillingUpdates.js';
 import { useDailyReminders } from '../src/hooks/useDailyReminders.js';
 import { useForgetDeparted } from '../src/hooks/useForgetDeparted.js';
+import { useSaveJournalDrafts } from '../src/hooks/useJournalDrafts.js';
 import { useKeepInSync } from '../src/hooks/useKeepInSync.js';
 import { useNotificationRouting } from '../src/hooks/useNotificationRouting.js';
 import { useRestTimerCues } from '../src/hooks/useRestTimerCues.js';
@@ -11,6 +12,7 @@ import { useWatchLink } from '../src/hooks/useWatchLink.js';
 const AthleteWork = () => {
     useDailyReminders();
     useRestTimerCues();
+    useSaveJournalDrafts();
     return null;
 };
 

@@ -88,7 +88,7 @@
  * @property {{ text: string, hint: string, background: string, link: string }} colors
  * @property {(body: object) => void} onChange After every edit.
  * @property {(active: Format[]) => void} onFormatsChange The formats at the cursor.
- * @property {{ current: { toggle: (format: Format) => void } }} ref
+ * @property {{ current: { toggle: (format: Format) => void, undo: () => void } }} ref
  */
 
 /**
