@@ -11,6 +11,7 @@ import Choices from '../Choices.js';
 import Column from '../Column.js';
 import Labelled from '../forms/Labelled.js';
 import SectionHeading from '../SectionHeading.js';
+import SnapshotGate from '../states/SnapshotGate.js';
 
 const Membership = ({ team, athleteId, displayName, isOnlyTeam }) => {
     const { t } = useTranslation();
@@ -38,6 +39,7 @@ const Membership = ({ team, athleteId, displayName, isOnlyTeam }) => {
         if (isSure) remove.run({ ...membership, status: 'removed' });
     };
 
+    if (!roster.data) return <SnapshotGate snapshot={roster} />;
     if (!member || roster.error) return null;
     const label = t('roster.availability');
     return (

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import MorningBrief from '../../components/brief/MorningBrief.js';
 import Page from '../../components/Page.js';
 import PlanWarning from '../../components/plans/PlanWarning.js';
 import UsageLine from '../../components/plans/UsageLine.js';
@@ -21,6 +22,7 @@ const CoachHomeScreen = () => {
                 {({ hasAssigned }, { isStale }) => (
                     <Page isRefreshable>
                         <PlanWarning />
+                        {team?.athleteCount > 0 && <MorningBrief team={team} />}
                         {hasAthletes && team.athleteCount === 0 && <EmptyTeamCard team={team} />}
                         <FirstSteps
                             team={team}
