@@ -1,0 +1,64 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY, endingOn, loadsAt, times } from '@plimsoll/test/support/histories.js';
+import { personalReading, repliesToShow, warningsOn } from './advice.js';
+import { addDays } from './days.js';
+import { buildHistory } from './history.js';
+import { readinessOf } from './readiness.js';
+
+const answered = (fields) => {
+    const checkIn = { kind: 'daily', sleep: 4, energy: 4, soreness: 3, mood: 4, ...fields };
+    return { ...checkIn, readiness: readinessOf(checkIn) };
+};
+
+const historyWith = (today, { earlier = 0, loads = [] } = {}) =>
+    buildHistory({
+        checkIns: endingOn(DAY, [...times(earlier, {}), today], answered),
+        logs: endingOn(DAY, loads, (load) => ({ load })),
+    });
+
+test('the reading names the usual, and the item that fell', () => {
+    assert.deepEqual(personalReading(historyWith({ sleep: 2 }, { earlier: 14 }), DAY), {
+        usual: 69,
+        standing: 'below',
+        checkInsToGo: 0,
+        drop: { item: 'sleep', value: 2, usual: 4 },
+        lowestItem: 'sleep',
+    });
+});
+
+test('before there is a usual, the reading counts down to it and compares nothing', () => {
+    const readings = [0, 13].map((earlier) =>
+        personalReading(historyWith({ sleep: 3 }, { earlier }), DAY),
+    );
+    const nothing = { usual: null, standing: null, drop: null, lowestItem: null };
+    assert.deepEqual(readings, [
+        { ...nothing, checkInsToGo: 14 },
+        { ...nothing, checkInsToGo: 1 },
+    ]);
+});
+
+test('pain, illness, an answer of 1 and a high ACWR each speak up at a readiness of 75', () => {
+    const today = { sleep: 5, energy: 5, soreness: 1, mood: 5, ill: true, painArea: 'knee' };
+    assert.deepEqual(
+        warningsOn(historyWith(today, { loads: loadsAt(1501) }), DAY).map(({ code }) => code),
+        ['pain', 'illness', 'lowest_answer', 'high_load'],
+    );
+    assert.deepEqual(warningsOn(historyWith({}, { loads: loadsAt(1500) }), DAY), []);
+});
+
+test('an ACWR that was above 1.5 last night still speaks up before training', () => {
+    const loads = [...times(21, 300), 3000, ...times(6, 300), null];
+    assert.deepEqual(warningsOn(historyWith({}, { loads }), DAY), [
+        { code: 'high_load', lastNight: true },
+    ]);
+});
+
+test('a reply waits for the athlete, and leaves the day after it was first shown', () => {
+    const reply = { reply: 'Go easy.', repliedAt: '2027-01-09T18:00:00.000Z' };
+    const responses = [reply, { reply: null, repliedAt: null }];
+    const shown = { [reply.repliedAt]: DAY };
+    assert.deepEqual(repliesToShow(responses, {}, DAY), [reply]);
+    assert.deepEqual(repliesToShow(responses, shown, DAY), [reply]);
+    assert.deepEqual(repliesToShow(responses, shown, addDays(DAY, 1)), []);
+});
