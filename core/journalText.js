@@ -22,7 +22,9 @@ const searchableTextOf = (entry) => {
     return searchableTexts.get(entry);
 };
 
-export const isBlankEntry = ({ body, tags }) => tags.length === 0 && !/\S/.test(plainText(body));
+export const isBlankBody = (body) => !/\S/.test(plainText(body));
+
+export const isBlankEntry = ({ body, tags }) => tags.length === 0 && isBlankBody(body);
 
 export const searchTermsIn = (query) => wordsIn(searchable(query).replace(/(^|\s)#+/g, ' '));
 

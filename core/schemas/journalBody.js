@@ -3,6 +3,17 @@ import * as z from 'zod';
 import { LIMITS } from '../limits.js';
 import { isStorableText } from '../text.js';
 
+/** What the toolbar switches, each by the name of its mark or node. */
+export const JOURNAL_FORMATS = [
+    'heading',
+    'bold',
+    'italic',
+    'underline',
+    'bulletList',
+    'orderedList',
+    'blockquote',
+];
+
 const NODE_ATTRIBUTES = new Map([
     ['paragraph', []],
     ['text', []],

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
@@ -6,7 +7,14 @@ import { useShallow } from 'zustand/react/shallow';
 import { usePrompts, useStores, useWorkspace } from '../context/appContexts.js';
 import { createJournalDrafts, draftsAmong } from '../stores/journalDrafts.js';
 
-export const useJournalDrafts = () => useStore(useWorkspace().local.store, useShallow(draftsAmong));
+/** A covered screen is given none, or it would render again at each key pressed in the editor. */
+export const useJournalDrafts = () => {
+    const isFocused = useIsFocused();
+    return useStore(
+        useWorkspace().local.store,
+        useShallow((values) => (isFocused ? draftsAmong(values) : [])),
+    );
+};
 
 export const useDraftKeeper = () => {
     const { t } = useTranslation();

@@ -1,4 +1,5 @@
 import { CoreEditorActionType, RichText, useEditorBridge } from '@10play/tentap-editor';
+import { isBlankBody } from '@plimsoll/core';
 import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { activeFormats, toggleFormat, withAllowedLinks } from './editorFormats.js';
 import { createBridges, labelScript, pageCss } from './editorPage.js';
@@ -11,6 +12,7 @@ const RichTextEditor = ({ initialBody, label, colors, onChange, onFormatsChange,
     const editor = useEditorBridge({
         bridgeExtensions: useMemo(() => createBridges(css), [css]),
         initialContent: page.body,
+        autofocus: isBlankBody(page.body),
         disableColorHighlight: true,
         theme: { webview: { backgroundColor: colors.background } },
         onChange: async () => {
@@ -19,7 +21,10 @@ const RichTextEditor = ({ initialBody, label, colors, onChange, onFormatsChange,
         },
     });
 
-    useImperativeHandle(ref, () => ({ toggle: (format) => toggleFormat(editor, format) }));
+    useImperativeHandle(ref, () => ({
+        toggle: (format) => toggleFormat(editor, format),
+        undo: () => editor.undo(),
+    }));
 
     const restyle = useEffectEvent(() => editor.injectCSS(css));
     useEffect(() => restyle(), [css]);

@@ -87,6 +87,12 @@ test.each(['bold', 'italic', 'underline', 'heading', 'bulletList', 'orderedList'
     },
 );
 
+test('undo reaches the page', () => {
+    props.ref.current.undo();
+
+    expect(mockActions.at(-1).type).toBe('undo');
+});
+
 test('a pasted heading of another level shows as a heading, and switches off in one tap', async () => {
     await pageSays('stateUpdate', { isBoldActive: true, isItalicActive: false, headingLevel: 4 });
     props.ref.current.toggle('heading');

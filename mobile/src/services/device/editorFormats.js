@@ -1,6 +1,6 @@
 import { isAllowedLink } from '@plimsoll/core';
 
-const HEADING_LEVEL = 2;
+export const HEADING_LEVEL = 2;
 
 /** For each of the toolbar's formats: its field in tentap's state, and how to switch it. */
 const FORMATS = {

@@ -13,26 +13,12 @@ import {
     StrikeBridge,
     UnderlineBridge,
 } from '@10play/tentap-editor';
+import { editorCss } from './editorCss.js';
 
-export const pageCss = ({ text, hint, background, link }) => `
-    body {
-        background: ${background};
-        color: ${text};
-        font: 16px sans-serif;
-        font: -apple-system-body;
-        line-height: 1.5;
-    }
-    a { color: ${link}; }
-    blockquote { border-left: 3px solid ${hint}; margin-left: 0; padding-left: 12px; }
-    p { margin: 0 0 8px; }
-    .ProseMirror { box-sizing: border-box; padding: 16px; }
-    .is-editor-empty:first-child::before {
-        color: ${hint};
-        content: var(--label);
-        float: left;
-        height: 0;
-        pointer-events: none;
-    }
+// iOS's own body font follows the user's text size.
+export const pageCss = (colors) => `
+    body { background: ${colors.background}; font: 16px sans-serif; font: -apple-system-body; }
+    ${editorCss(colors)}
 `;
 
 /** Only the nodes and marks that the server accepts, so that a paste can bring no other. */

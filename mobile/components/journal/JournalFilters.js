@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import AppText from '../AppText.js';
+import SearchBox from '../forms/SearchBox.js';
+import Icon from '../Icon.js';
+import Row from '../Row.js';
+import TagFilter from './TagFilter.js';
+
+/** `search` is what `useJournalSearch` gives. */
+const JournalFilters = ({ search: { count, found, query, setQuery, tags, tag, chooseTag } }) => {
+    const { t } = useTranslation();
+    const tally = found.length === count ? 'journal.count' : 'journal.found';
+    return (
+        <>
+            <SearchBox label={t('journal.search')} value={query} onChange={setQuery} />
+            {tags.length > 0 && <TagFilter tags={tags} chosenKey={tag?.key} onChoose={chooseTag} />}
+            <Row isSpread isWrapping>
+                <AppText variant="detail" aria-live="polite">
+                    {t(tally, { count, found: found.length })}
+                </AppText>
+                <Row gap={4}>
+                    <Icon name="lock-outline" size={14} />
+                    <AppText variant="detail">{t('journal.private')}</AppText>
+                </Row>
+            </Row>
+        </>
+    );
+};
+
+export default JournalFilters;

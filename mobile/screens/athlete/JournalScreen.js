@@ -1,0 +1,80 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button.js';
+import Column from '../../components/Column.js';
+import EntryCard from '../../components/journal/EntryCard.js';
+import JournalFilters from '../../components/journal/JournalFilters.js';
+import ListPage from '../../components/ListPage.js';
+import SectionHeading from '../../components/SectionHeading.js';
+import EmptyState from '../../components/states/EmptyState.js';
+import RecordsGate from '../../components/states/RecordsGate.js';
+import { useJournalSearch } from '../../src/hooks/useJournalSearch.js';
+import { formatDate } from '../../src/i18n/format.js';
+import { JOURNAL } from '../../src/stores/journalDrafts.js';
+import { GAP } from '../../src/theme/index.js';
+
+const monthOf = (entry) => entry && !entry.isDraft && entry.date.slice(0, 7);
+
+const NothingFound = ({ search: { count, setQuery, chooseTag } }) => {
+    const { t } = useTranslation();
+    if (count === 0)
+        return (
+            <EmptyState icon="notebook-outline" {...t('journal.empty', { returnObjects: true })} />
+        );
+
+    const { action, ...words } = t('journal.noMatch', { returnObjects: true });
+    const handleReset = () => {
+        setQuery('');
+        chooseTag('');
+    };
+    return (
+        <EmptyState
+            icon="magnify"
+            {...words}
+            action={{ label: action, variant: 'outline', onPress: handleReset }}
+        />
+    );
+};
+
+const JournalScreen = ({ navigation }) => {
+    const { t } = useTranslation();
+    const search = useJournalSearch();
+    const { count, found, terms } = search;
+    const handleOpen = useCallback(
+        (id) => navigation.navigate('JournalEditor', { id }),
+        [navigation],
+    );
+
+    const renderEntry = ({ item, index }) => (
+        <Column gap={GAP}>
+            {!item.isDraft && monthOf(item) !== monthOf(found[index - 1]) && (
+                <SectionHeading title={formatDate(item.date, 'month')} />
+            )}
+            <EntryCard entry={item} terms={terms} onOpen={handleOpen} />
+        </Column>
+    );
+
+    return (
+        <RecordsGate collections={[JOURNAL]}>
+            <ListPage
+                header={count > 0 && <JournalFilters search={search} />}
+                data={found}
+                renderItem={renderEntry}
+                // Each key pressed in the search box draws every mounted card again.
+                initialNumToRender={6}
+                windowSize={3}
+                keyboardDismissMode="on-drag"
+                empty={<NothingFound search={search} />}
+                footer={
+                    <Button
+                        icon="pencil-outline"
+                        label={t('journal.newEntry')}
+                        onPress={() => handleOpen()}
+                    />
+                }
+            />
+        </RecordsGate>
+    );
+};
+
+export default JournalScreen;

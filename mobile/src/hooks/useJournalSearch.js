@@ -1,0 +1,36 @@
+import { earliestFirst, journalSearchOver, searchTermsIn, tagsInUse } from '@plimsoll/core';
+import { useMemo, useState } from 'react';
+import { JOURNAL } from '../stores/journalDrafts.js';
+import { useJournalDrafts } from './useJournalDrafts.js';
+import { useNewestFirst } from './useRecords.js';
+
+/** Newest first, beneath any drafts that couldn't be saved. */
+const useEntries = () => {
+    const saved = useNewestFirst(JOURNAL);
+    const drafts = useJournalDrafts();
+    return useMemo(
+        () => [
+            ...drafts
+                .map((draft) => ({ ...draft, isDraft: true }))
+                .sort((a, b) => earliestFirst(b, a)),
+            ...saved.filter(({ id }) => !drafts.some((draft) => draft.id === id)),
+        ],
+        [saved, drafts],
+    );
+};
+
+export const useJournalSearch = () => {
+    const entries = useEntries();
+    const [query, setQuery] = useState('');
+    const [tagKey, chooseTag] = useState('');
+    const search = useMemo(() => journalSearchOver(entries), [entries]);
+    const tags = useMemo(() => tagsInUse(entries), [entries]);
+    const terms = useMemo(() => searchTermsIn(query), [query]);
+    // A tag that has left its last entry filters nothing.
+    const tag = tags.find(({ key }) => key === tagKey);
+    const found = useMemo(
+        () => search(terms).filter((entry) => !tag || tag.entries.has(entry)),
+        [search, terms, tag],
+    );
+    return { count: entries.length, found, query, setQuery, terms, tags, tag, chooseTag };
+};
