@@ -1,4 +1,5 @@
 import { groupBy } from './statistics.js';
+import { foldText } from './text.js';
 
 /** What a results sheet prints in place of a mark. */
 export const NO_MARK_STATUSES = [
@@ -17,6 +18,9 @@ export const NO_MARK_STATUSES = [
 
 /** "100m" and "100 M" are one event. */
 export const eventKey = (event) => event.toLowerCase().replace(/\s/g, '');
+
+export const eventMatches = (event, search) =>
+    eventKey(foldText(event)).includes(eventKey(foldText(search)));
 
 export const resultGroupKey = ({ event, unit }) => `${eventKey(event)} ${eventKey(unit)}`;
 
@@ -45,11 +49,10 @@ const settleGroup = (group) => {
 export const settlePersonalRecords = (results) =>
     [...groupBy(results, resultGroupKey).values()].flatMap(settleGroup);
 
-/** The direction that an athlete's other results give this event and unit, if there are any. */
-export const settledBetterIs = (results, result) => {
+/** The direction that `others` give this event and unit, if any of them has both. */
+export const settledBetterIs = (others, result) => {
     const key = resultGroupKey(result);
-    return results.find((other) => other.id !== result.id && resultGroupKey(other) === key)
-        ?.betterIs;
+    return others.find((other) => resultGroupKey(other) === key)?.betterIs;
 };
 
 /** By how much `value` is better than the record's: negative where it is worse. */

@@ -68,6 +68,7 @@ export const saveEvent = ({ transaction, clock }, { user, params: { id, eventId 
 export const deleteEvent = ({ transaction }, { user, params: { id, eventId } }) =>
     transaction(async (db) => {
         await lockUsers(db, [user.id]);
-        await requireCompetition(db, user, id);
+        const competition = await requireCompetition(db, user, id);
         await eraseEvent(db, id, eventId);
+        return sheetOf(db, competition);
     });

@@ -18,7 +18,8 @@ const refitOneAthlete = (stored, entries, { now, reversedId }) => {
         const entry = entries.get(result.entryId);
         const moved = fitToEntry(result, entry, now);
         const { betterIs } = moved.entryId && entry.eventId === reversedId ? entry : result;
-        return { ...moved, betterIs: settledBetterIs(stored, moved) ?? betterIs };
+        const others = stored.filter((other) => other !== result);
+        return { ...moved, betterIs: settledBetterIs(others, moved) ?? betterIs };
     });
     const settled = new Map(settlePersonalRecords(fitted).map((result) => [result.id, result]));
     return fitted

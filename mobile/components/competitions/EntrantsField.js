@@ -1,0 +1,105 @@
+import { foldText, formatMark } from '@plimsoll/core';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { usePrompts } from '../../src/context/appContexts.js';
+import AppText from '../AppText.js';
+import Labelled from '../forms/Labelled.js';
+import SearchBox from '../forms/SearchBox.js';
+import Icon from '../Icon.js';
+import ListRow from '../ListRow.js';
+import RowGroup from '../RowGroup.js';
+import SectionHeading from '../SectionHeading.js';
+import AvailabilityBadge from '../teams/AvailabilityBadge.js';
+import ReadOnlyBadge from '../teams/ReadOnlyBadge.js';
+
+const SEARCH_FROM = 16;
+
+const EntrantRow = ({ athlete, entry, isEntered, onToggle }) => {
+    const { t } = useTranslation();
+    const { offerUpgrade } = usePrompts();
+    const { displayName, availability, readOnly } = athlete;
+    const mark = entry && formatMark(entry);
+    return (
+        <ListRow
+            role="checkbox"
+            aria-checked={isEntered}
+            aria-label={displayName}
+            leading={
+                <Icon
+                    name={isEntered ? 'checkbox-marked' : 'checkbox-blank-outline'}
+                    tone={isEntered ? 'violet' : 'faint'}
+                />
+            }
+            title={displayName}
+            titleVariant="strong"
+            badge={readOnly ? <ReadOnlyBadge /> : <AvailabilityBadge availability={availability} />}
+            detail={mark && (isEntered ? mark : t('competitions.event.keepsResult', { mark }))}
+            endIcon={null}
+            onPress={readOnly && !isEntered ? () => offerUpgrade({ limit: 'athletes' }) : onToggle}
+        />
+    );
+};
+
+/** Who of the team's `athletes` is in an event. `entries` are those that it has now. */
+const EntrantsField = ({ control, athletes, entries }) => {
+    const { t } = useTranslation();
+    const { field, fieldState } = useController({ control, name: 'athleteIds' });
+    const [search, setSearch] = useState('');
+    const entered = new Set(field.value);
+    const shown = athletes.filter(({ displayName }) =>
+        foldText(displayName).includes(foldText(search.trim())),
+    );
+
+    const handleToggle = (id) =>
+        field.onChange(
+            entered.has(id) ? field.value.filter((other) => other !== id) : [...entered, id],
+        );
+    const able = athletes.filter(
+        ({ readOnly, availability }) => !readOnly && availability !== 'out',
+    );
+    const action =
+        entered.size > 0
+            ? { label: t('competitions.event.nobody'), onPress: () => field.onChange([]) }
+            : {
+                  label: t('competitions.event.everyone'),
+                  onPress: () => field.onChange(able.map(({ id }) => id)),
+              };
+
+    return (
+        <>
+            <Labelled error={fieldState.error}>
+                <SectionHeading
+                    title={t('competitions.event.entered', { count: entered.size })}
+                    action={athletes.length > 0 && action}
+                />
+            </Labelled>
+            {athletes.length >= SEARCH_FROM && (
+                <SearchBox
+                    label={t('competitions.event.search')}
+                    value={search}
+                    onChange={setSearch}
+                />
+            )}
+            {shown.length === 0 ? (
+                <AppText tone="soft">
+                    {t(`competitions.event.${search ? 'noMatch' : 'noAthletes'}`)}
+                </AppText>
+            ) : (
+                <RowGroup>
+                    {shown.map((athlete) => (
+                        <EntrantRow
+                            key={athlete.id}
+                            athlete={athlete}
+                            entry={entries.find(({ athleteId }) => athleteId === athlete.id)}
+                            isEntered={entered.has(athlete.id)}
+                            onToggle={() => handleToggle(athlete.id)}
+                        />
+                    ))}
+                </RowGroup>
+            )}
+        </>
+    );
+};
+
+export default EntrantsField;

@@ -1,0 +1,52 @@
+import { markExamples } from '@plimsoll/core';
+import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../src/i18n/format.js';
+import { SMALL_GAP } from '../../src/theme/index.js';
+import AppText from '../AppText.js';
+import Column from '../Column.js';
+import { eventTitle } from '../results/wording.js';
+import RowGroup from '../RowGroup.js';
+import SectionHeading from '../SectionHeading.js';
+import MarkRow from './MarkRow.js';
+
+/** `boxFor(id)` gives the props of an entry's box, where marks can be typed. */
+const EventCard = ({ event, lines = [], drafts, boxFor, onEdit }) => {
+    const { t } = useTranslation();
+    const title = eventTitle(event);
+    const edit = {
+        label: t('common.edit'),
+        'aria-label': t('competitions.event.editNamed', { event: title }),
+        onPress: onEdit,
+    };
+    const summary = joinDetails(
+        t('terms.athleteCount', { count: lines.length }),
+        boxFor &&
+            t('competitions.sheet.typeLike', {
+                example: markExamples(event.unit).slice(0, 2).join(', '),
+            }),
+    );
+    return (
+        <Column gap={SMALL_GAP} role="group" aria-label={title}>
+            <Column>
+                <SectionHeading title={title} action={onEdit && edit} />
+                <AppText variant="detail">
+                    {lines.length > 0 ? summary : t('competitions.noEntries')}
+                </AppText>
+            </Column>
+            {lines.length > 0 && (
+                <RowGroup>
+                    {lines.map((line) => (
+                        <MarkRow
+                            key={line.id}
+                            line={line}
+                            drafts={drafts}
+                            box={boxFor && boxFor(line.id)}
+                        />
+                    ))}
+                </RowGroup>
+            )}
+        </Column>
+    );
+};
+
+export default EventCard;

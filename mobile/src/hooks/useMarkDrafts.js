@@ -1,0 +1,72 @@
+/**
+ * What a coach has typed on a meet's sheet and not yet saved, by entry. It is kept outside the rows,
+ * which a long list unmounts. A readable mark is queued when its box or the screen is left; an
+ * unreadable one stays, and leaving asks first.
+ */
+import { formatMark, markText, parseMark } from '@plimsoll/core';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createStore, useStore } from 'zustand';
+import { usePrompts, useWorkspace } from '../context/appContexts.js';
+import { useReportFailure } from './useAction.js';
+import { competitionKey } from './useCompetitions.js';
+import { useLeaveGuard } from './useLeaveGuard.js';
+
+const isUnreadable = (draft) => Boolean(draft?.text.trim() && draft.mark.error);
+
+export const useMarkDrafts = (competitionId, lines) => {
+    const { t } = useTranslation();
+    const { writer } = useWorkspace();
+    const { confirm } = usePrompts();
+    const reportFailure = useReportFailure();
+    const [store] = useState(() => createStore(() => ({})));
+    useLeaveGuard(useStore(store, (drafts) => Object.values(drafts).some(isUnreadable)));
+
+    const queueDraft = async (line, { mark, label }) => {
+        const { id, date, unit, displayName: name } = line;
+        if (markText({ ...mark, unit }) === markText(line)) return;
+        const options = {
+            snapshot: competitionKey(competitionId),
+            version: line.updatedAt && line,
+        };
+        if (!mark.error) {
+            // The label and date are for the Sync screen, should the server refuse the mark.
+            const shown = t('competitions.sheet.queued', {
+                label,
+                mark: formatMark({ ...mark, unit }),
+            });
+            await writer.save('entry-results', { ...mark, id, unit, date, label: shown }, options);
+        } else if (
+            await confirm(t('competitions.sheet.clearQuestion', { returnObjects: true, name }))
+        ) {
+            await writer.remove('entry-results', id, options);
+        }
+    };
+
+    const commit = async (line) => {
+        const typed = store.getState()[line.id];
+        if (!typed || typed.isSaving) return;
+        const put = (draft) => store.setState({ [line.id]: draft });
+        if (isUnreadable(typed)) return put({ ...typed, error: typed.mark.error });
+
+        const saving = { ...typed, isSaving: true };
+        put(saving);
+        const left = await queueDraft(line, typed).catch((failure) => {
+            reportFailure(failure);
+            return typed;
+        });
+        if (store.getState()[line.id] === saving) put(left);
+    };
+
+    const commitReadable = useEffectEvent(() => {
+        for (const line of lines) if (!store.getState()[line.id]?.mark.error) commit(line);
+    });
+    useEffect(() => () => commitReadable(), []);
+
+    return {
+        store,
+        commit,
+        type: ({ id, unit }, label, text) =>
+            store.setState({ [id]: { text, label, mark: parseMark(text, unit) } }),
+    };
+};
