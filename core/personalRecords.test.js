@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { settlePersonalRecords } from './personalRecords.js';
+import {
+    groupResults,
+    progressionOf,
+    settlePersonalRecords,
+    takesRecord,
+} from './personalRecords.js';
 
 const SPRINT = { event: '100m', unit: 's', betterIs: 'lower', date: '2027-01-10', isPr: false };
 
@@ -64,4 +69,42 @@ test('settling is the same in any order, and a second time changes nothing', () 
         }),
         { seed: 5 },
     );
+});
+
+test('events are grouped most recent first, each with the marks that were a PR in their day', () => {
+    const [sprint, jump] = groupResults(
+        settled(
+            { value: 6.1, date: '2026-07-01', event: 'Long jump', unit: 'm', betterIs: 'higher' },
+            { value: 11, date: '2026-08-01' },
+            { value: 11.2, date: '2026-05-01' },
+            { value: 11.4, date: '2026-06-01' },
+            { value: 11, date: '2026-09-01' },
+            { value: null, date: '2026-10-01', event: '100 M' },
+        ),
+    );
+    assert.deepEqual(
+        [sprint.event, sprint.results.length, sprint.best.id, jump.best.id],
+        ['100 M', 5, 1, 0],
+    );
+    assert.deepEqual(
+        progressionOf(sprint.marks).map(({ id }) => id),
+        [2, 1],
+    );
+});
+
+test('a mark is foretold to take the PR exactly when it does', () => {
+    const mark = fc.record({
+        value: fc.option(fc.nat(2)),
+        date: fc.constantFrom('2026-05-01', '2026-06-01'),
+    });
+    const property = fc.property(
+        fc.array(mark, { minLength: 1 }),
+        fc.constantFrom('higher', 'lower'),
+        (marks, betterIs) => {
+            const all = marks.map((fields) => ({ ...fields, betterIs }));
+            const record = settled(...all.slice(0, -1)).find(({ isPr }) => isPr);
+            assert.equal(takesRecord(all.at(-1), record), settled(...all).at(-1).isPr);
+        },
+    );
+    fc.assert(property, { seed: 7, numRuns: 500 });
 });

@@ -12,7 +12,9 @@ const markFor = ({ displayName, event, betterIs, record }) => {
     const { usual, noMark } = PROGRAMME.find((one) => one.event === event);
     const random = randomFrom(`${displayName} ${event}`);
     if (random.chance(0.06)) return { status: noMark };
-    const shortfall = (0.006 + random.wobble(0.025)) * (betterIs === 'lower' ? 1 : -1);
+    const shortfall =
+        ((random.chance(0.25) ? -0.012 : 0.018) + random.wobble(0.009)) *
+        (betterIs === 'lower' ? 1 : -1);
     return { value: Number(((record?.value ?? usual) * (1 + shortfall)).toFixed(2)) };
 };
 

@@ -1,4 +1,5 @@
 import { daysBetween } from '@plimsoll/core';
+import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDate, formatDay, joinDetails } from '../../src/i18n/format.js';
@@ -11,7 +12,7 @@ const COUNT_DOWN_DAYS = 30;
 const DateTile = ({ date, tone }) => (
     <View aria-hidden style={[styles.tile, { backgroundColor: tintOf(usePalette(), tone) }]}>
         <AppText variant="label" tone={tone} allowFontScaling={false}>
-            {formatDate(date, 'monthName')}
+            {moment(date).format('MMM')}
         </AppText>
         <AppText variant="stat" tone={tone} allowFontScaling={false} style={styles.day}>
             {formatDate(date, 'dayNumber')}

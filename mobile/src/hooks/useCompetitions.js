@@ -9,7 +9,7 @@ import {
     storeEvent,
 } from '../api/competitions.js';
 import { useWorkspace } from '../context/appContexts.js';
-import { useAction, useServerAction } from './useAction.js';
+import { useAction } from './useAction.js';
 import { usePlan } from './usePlan.js';
 import { useSnapshot } from './useSnapshot.js';
 import { useToday } from './useToday.js';
@@ -55,4 +55,8 @@ export const useSaveEvent = (options) => useCompetitionChange(storeEvent, option
 
 export const useDeleteEvent = (options) => useCompetitionChange(eraseEvent, options);
 
-export const useDeleteCompetition = (options) => useServerAction(eraseCompetition, options);
+// No refresh: it would put "not found" on the screens that are sliding away.
+export const useDeleteCompetition = (options) => {
+    const { api } = useWorkspace();
+    return useAction((id) => eraseCompetition(api, id), options);
+};

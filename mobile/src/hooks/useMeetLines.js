@@ -9,10 +9,10 @@ const settleRounds = (lines) => {
     let holder = lines.find(({ isPr, value }) => isPr && value === record?.value);
     for (const line of lines) {
         if (!takesRecord(line, record)) continue;
-        record = { ...line, betterIs: (record ?? line).betterIs };
+        record = { value: line.value, date: line.date, betterIs: (record ?? line).betterIs };
         holder = line;
     }
-    return lines.map((line) => ({ ...line, isPr: line === holder }));
+    return lines.map((line) => ({ ...line, record, isPr: line === holder }));
 };
 
 /** A competition's entries, with the marks that are still on this phone laid over them. */
