@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatNumber, formatRatio, NO_FIGURE } from '../../src/i18n/format.js';
 import ChartCard from '../charts/ChartCard.js';
@@ -30,4 +31,4 @@ const WeekFigures = ({ week: { total, change, monotony, strain } }) => {
     );
 };
 
-export default WeekFigures;
+export default memo(WeekFigures);
