@@ -3,6 +3,7 @@ import { dayInUtc, MS_PER_DAY } from '../days.js';
 import { LIMITS, RANGES } from '../limits.js';
 import { SESSION_TYPES } from '../load.js';
 import { NO_MARK_STATUSES } from '../personalRecords.js';
+import { LARGEST_MARK } from '../marks.js';
 import { BODY_AREAS, BODY_SIDES } from '../pain.js';
 import { CHECK_IN_KINDS } from '../readiness.js';
 import {
@@ -19,8 +20,6 @@ import {
     wholeNumber,
 } from './fields.js';
 import { journalBody } from './journalBody.js';
-
-const LARGEST_MARK = 1_000_000_000;
 
 export const exerciseSchema = fieldsOf({
     name: requiredText('Name the exercise.'),

@@ -12,6 +12,7 @@ export const STARTING_CONTROLS = {
     platformAccount: demoAddress('sam'),
     pushToken: undefined,
     pushesSeen: 0,
+    tappedPush: null,
     scheduled: [],
     shown: [],
     sharedText: null,

@@ -26,6 +26,7 @@ const Chip = ({ label, icon, isChosen = false, isFilling, role, ...props }) => {
 const stylesFor = (palette) => ({
     chip: {
         minHeight: TOUCH_SIZE,
+        minWidth: TOUCH_SIZE,
         maxWidth: '100%',
         paddingHorizontal: 14,
         flexDirection: 'row',

@@ -1,3 +1,4 @@
+import MeetsOnDevice from '../components/competitions/MeetsOnDevice.js';
 import { useMe, useServices } from '../src/context/appContexts.js';
 import { useAlertNotifications } from '../src/hooks/useAlertNotifications.js';
 import { useBillingUpdates } from '../src/hooks/useBillingUpdates.js';
@@ -6,11 +7,16 @@ import { useForgetDeparted } from '../src/hooks/useForgetDeparted.js';
 import { useSaveJournalDrafts } from '../src/hooks/useJournalDrafts.js';
 import { useKeepInSync } from '../src/hooks/useKeepInSync.js';
 import { useNotificationRouting } from '../src/hooks/useNotificationRouting.js';
+import { usePushMessages } from '../src/hooks/usePushMessages.js';
 import { useRestTimerCues } from '../src/hooks/useRestTimerCues.js';
+import { useEntries } from '../src/hooks/useResults.js';
+import { useAthletePermission, useCoachPermission } from '../src/hooks/useTimelyPermission.js';
 import { useWatchLink } from '../src/hooks/useWatchLink.js';
 
 const AthleteWork = () => {
+    useAthletePermission();
     useDailyReminders();
+    useEntries();
     useRestTimerCues();
     useSaveJournalDrafts();
     return null;
@@ -24,8 +30,9 @@ const WatchWork = () => {
 const CoachWork = () => {
     useAlertNotifications();
     useBillingUpdates();
+    useCoachPermission();
     useForgetDeparted();
-    return null;
+    return <MeetsOnDevice />;
 };
 
 /** What goes on for a signed-in user whichever screen, and whichever of their roles, is showing. */
@@ -34,6 +41,7 @@ const BackgroundWork = () => {
     const { watchLink } = useServices();
     useKeepInSync();
     useNotificationRouting();
+    usePushMessages();
     return (
         <>
             {roles.includes('athlete') && <AthleteWork />}
