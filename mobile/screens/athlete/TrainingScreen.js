@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.js';
 import Page from '../../components/Page.js';
@@ -12,17 +11,16 @@ import { useRecords } from '../../src/hooks/useRecords.js';
 import { useToday } from '../../src/hooks/useToday.js';
 import { formatDay } from '../../src/i18n/format.js';
 
-const TrainingScreen = ({ navigation }) => {
+/** Params: the chosen `date`. Today is left unset, so that the choice moves on at midnight. */
+const TrainingScreen = ({ route, navigation }) => {
     const { t } = useTranslation();
     const today = useToday();
-    // Null stands for today, so that the choice moves on at midnight.
-    const [chosen, setChosen] = useState(null);
-    const date = chosen ?? today;
+    const date = route.params?.date ?? today;
     const hasCome = date <= today;
     const isRestDay = useRecords('rest-days').some((restDay) => restDay.date === date);
     const whyEmpty = isRestDay ? 'restDay' : 'nothingLogged';
 
-    const handleChoose = (day) => setChosen(day === today ? null : day);
+    const handleChoose = (day) => navigation.setParams({ date: day === today ? undefined : day });
     const backToToday = { label: t('training.backToToday'), onPress: () => handleChoose(today) };
 
     const buttons = (
