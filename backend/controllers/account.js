@@ -1,5 +1,5 @@
 import { DEFAULT_NOTIFICATIONS } from '@plimsoll/core';
-import { enqueueJobs } from '../models/jobs.js';
+import { dropJobsAbout, enqueueJobs } from '../models/jobs.js';
 import { findPlan, listCountedIds } from '../models/plans.js';
 import { eraseUser, findUser, lockUsers, updateUser } from '../models/users.js';
 import { withdrawComingSessions } from './coachings.js';
@@ -29,5 +29,6 @@ export const deleteAccount = ({ transaction, clock }, { user }) =>
             const { externalCustomerId, receipt } = plan;
             await enqueueJobs(db, 'cancelSubscription', [{ externalCustomerId, receipt }]);
         }
+        await dropJobsAbout(db, user.id);
         await eraseUser(db, presentUser(await findUser(db, user.id)));
     });

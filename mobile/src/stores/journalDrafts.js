@@ -14,8 +14,8 @@ export const JOURNAL = 'journal-entries';
 const PREFIX = 'journalDraft/';
 const BLANK = { body: { type: 'doc', content: [{ type: 'paragraph' }] }, tags: [] };
 
-// The editor and the app's background work may both ask for a save at once.
-const inTurn = takeTurns();
+// One line of saves for each sign-in: the editor and the background work may ask at once.
+const turns = new WeakMap();
 
 const fingerprintOf = (entry) =>
     isLive(entry) ? uuidV5(JSON.stringify([entry.id, entry.body]), uuidV5.URL) : null;
@@ -34,6 +34,8 @@ export const draftsAmong = (values) =>
     Object.keys(values).flatMap((name) => (name.startsWith(PREFIX) && values[name]) || []);
 
 export const createJournalDrafts = ({ local, cache, view, queue, writer, clock, onCopied }) => {
+    if (!turns.has(local)) turns.set(local, takeTurns());
+    const inTurn = turns.get(local);
     const find = (id) => local.get(PREFIX + id);
     const keep = (draft) => local.set(PREFIX + draft.id, draft);
     const drop = (id) => local.set(PREFIX + id, undefined);
