@@ -1,30 +1,35 @@
+import { matrixGroupOf } from '@plimsoll/core';
 import { useTranslation } from 'react-i18next';
-import { RISK_TONES } from '../../src/theme/index.js';
+import { Divider } from 'react-native-paper';
 import AppText from '../AppText.js';
+import Badge from '../Badge.js';
 import Card from '../Card.js';
 import WorkloadNote from '../history/WorkloadNote.js';
+import { groupLook } from '../matrix/groupLook.js';
+import RiskReasons from '../matrix/RiskReasons.js';
 import Row from '../Row.js';
 import ZoneBadge from '../ZoneBadge.js';
-import { Divider } from 'react-native-paper';
 
 /** The athlete's group in the matrix and why, then their workload zone. */
 const RiskCard = ({ athlete }) => {
     const { t } = useTranslation();
-    const { risk, silent, zone } = athlete;
-    // Silence must never look like health.
-    const isUnknown = silent && risk === 'low';
-    const tone = isUnknown ? 'faint' : RISK_TONES[risk];
+    const { name, tone } = groupLook(t, matrixGroupOf(athlete));
+    const isLoadAReason = athlete.riskReasons.some(({ code }) => code.startsWith('acwr'));
     return (
         <Card stripe={tone} role="group" aria-label={t('athleteProfile.risk.title')}>
-            <AppText variant="row" tone={tone} role="heading">
-                {t(`athleteProfile.risk.${isUnknown ? 'unknown' : risk}`)}
-            </AppText>
+            <Row isSpread isWrapping>
+                <AppText variant="label" role="heading">
+                    {t('athleteProfile.risk.title')}
+                </AppText>
+                <Badge label={name} tone={tone} />
+            </Row>
+            <RiskReasons athlete={athlete} />
             <Divider />
             <Row isSpread isWrapping>
                 <AppText variant="label">{t('athleteProfile.risk.zone')}</AppText>
-                <ZoneBadge zone={zone} />
+                <ZoneBadge zone={athlete.zone} />
             </Row>
-            <WorkloadNote overview={athlete} />
+            <WorkloadNote overview={athlete} isAlreadyWorded={isLoadAReason} />
         </Card>
     );
 };

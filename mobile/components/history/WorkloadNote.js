@@ -5,12 +5,13 @@ import AppText from '../AppText.js';
 const DIRECTIONS = { '-1': 'below', 0: 'level', 1: 'above' };
 
 /** An ACWR in plain words that suit any day and any reader, and how complete its days are. */
-const WorkloadNote = ({ overview: { acwr, provisional, knownDays } }) => {
+const WorkloadNote = ({ overview: { acwr, provisional, knownDays }, isAlreadyWorded }) => {
     const { t } = useTranslation();
     if (acwr === null) return <AppText variant="detail">{t('history.acwr.none')}</AppText>;
     const percent = percentFromAverage(acwr);
     const lines = [
-        t(`history.acwr.${DIRECTIONS[Math.sign(percent)]}`, { percent: Math.abs(percent) }),
+        !isAlreadyWorded &&
+            t(`history.acwr.${DIRECTIONS[Math.sign(percent)]}`, { percent: Math.abs(percent) }),
         t('history.acwr.known', { known: knownDays, days: CHRONIC_DAYS }),
         provisional && t('history.acwr.provisional'),
     ];

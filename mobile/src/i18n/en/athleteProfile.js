@@ -1,14 +1,7 @@
 export default {
     weekLoad: '7-day load',
     sections: { trends: 'Trends', activity: 'Activity', results: 'Results', manage: 'Manage' },
-    risk: {
-        title: 'Risk group',
-        high: 'High risk',
-        moderate: 'Moderate risk',
-        low: 'Low risk',
-        unknown: 'No recent check-in',
-        zone: 'Workload zone',
-    },
+    risk: { title: 'Risk group', zone: 'Workload zone' },
     showEarlier: 'Show earlier days',
     results: 'Latest results and PRs',
     noTrends: 'There is no check-in or session in the last {{days}} days.',
