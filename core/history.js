@@ -11,7 +11,7 @@
 import { dayNumber } from './days.js';
 import { plannedLoadOf } from './load.js';
 
-const addLoad = (loads, day, load) => loads.set(day, (loads.get(day) ?? 0) + load);
+export const addLoad = (loads, day, load) => loads.set(day, (loads.get(day) ?? 0) + load);
 
 export const buildHistory = ({ logs = [], checkIns = [], restDays = [] }) => {
     const history = {

@@ -53,7 +53,9 @@ const rowOf = (athlete, lastColumn, yesterday) => {
  */
 export const matrixOf = (athletes, date) => {
     const days = lastDays(date, MATRIX_DAYS);
-    const rows = athletes.map((athlete) => rowOf(athlete, date, addDays(athlete.date, -1)));
+    const yesterdays = {};
+    const dayBefore = (day) => (yesterdays[day] ??= addDays(day, -1));
+    const rows = athletes.map((athlete) => rowOf(athlete, date, dayBefore(athlete.date)));
     const scoresIn = (column) => rows.map(({ readiness }) => readiness[column]);
     return {
         days,

@@ -1,6 +1,5 @@
 import { addDays, dayNumber } from './days.js';
-import { dailyLoads, loadOn, overDays } from './history.js';
-import { sum } from './statistics.js';
+import { loadOn, overDays } from './history.js';
 
 export const ACUTE_DAYS = 7;
 export const CHRONIC_DAYS = 28;
@@ -22,9 +21,15 @@ const daysSinceFirstLog = ({ firstLogDay }, date) =>
 export const daysUntilAcwr = (history, date) =>
     Math.max(0, DAYS_BEFORE_ACWR - daysSinceFirstLog(history, date));
 
-export const loadSums = (history, date) => {
-    const loads = dailyLoads(history, date, CHRONIC_DAYS);
-    return { sum7: sum(loads.slice(-ACUTE_DAYS)), sum28: sum(loads) };
+export const loadSums = ({ loads }, date) => {
+    const last = dayNumber(date);
+    const sums = { sum7: 0, sum28: 0 };
+    for (let daysAgo = 0; daysAgo < CHRONIC_DAYS; daysAgo += 1) {
+        const load = loads.get(last - daysAgo) ?? 0;
+        sums.sum28 += load;
+        if (daysAgo < ACUTE_DAYS) sums.sum7 += load;
+    }
+    return sums;
 };
 
 // One division of whole numbers: a ratio of two means can slip across a zone's edge.

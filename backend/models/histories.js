@@ -1,34 +1,35 @@
-import { addDays } from '@plimsoll/core';
+import { addDays, addLoad } from '@plimsoll/core';
 import { sql } from 'drizzle-orm';
 import { prepared } from '../database/prepared.js';
 import { checkIns, logs } from '../database/schema/records.js';
 
 const dayNumberOf = (date) => sql`(${date} - date '1970-01-01')`;
 
-const windowOf = (table, from) => sql`${table} where ${table.ownerId} = athlete.id
+const windowOf = (table, figure, from) => sql`
+    select json_agg(${dayNumberOf(table.date)}) days, json_agg(${figure}) figures
+    from ${table} where ${table.ownerId} = athlete.id
     and ${table.date} between ${sql.placeholder(from)} and ${sql.placeholder('to')}`;
 
-const pairsOf = (date, value) =>
-    sql`coalesce(json_agg(array[${dayNumberOf(date)}, ${value}]), '[]')`;
+const earliestLog = sql`(select min(${logs.date}) from ${logs} where ${logs.ownerId} = athlete.id)`;
 
-// One aggregate per athlete: a row per record costs several times more to send and to read.
+const windows = sql`unnest(${sql.placeholder('ids')}::uuid[]) athlete(id),
+    lateral (${windowOf(logs, logs.load, 'loadsFrom')}) logged,
+    lateral (${windowOf(checkIns, checkIns.readiness, 'checkInsFrom')}
+        and ${checkIns.kind} = 'daily') checked`;
+
+// One value of flat lists: a row, or even a pair, per record costs far more to send and to read.
+const asLists = sql`json_agg(json_build_array(athlete.id, ${dayNumberOf(earliestLog)},
+    logged.days, logged.figures, checked.days, checked.figures))`;
+
 const selectWindows = prepared('read histories', (db) =>
-    db
-        .select({
-            id: sql`athlete.id`,
-            firstLogDay: sql`(select ${dayNumberOf(sql`min(${logs.date})`)} from ${logs} where ${logs.ownerId} = athlete.id)`,
-            loads: sql`(select ${pairsOf(logs.date, logs.load)} from ${windowOf(logs, 'loadsFrom')})`,
-            scores: sql`(select ${pairsOf(checkIns.date, checkIns.readiness)}
-                from ${windowOf(checkIns, 'checkInsFrom')} and ${checkIns.kind} = 'daily')`,
-        })
-        .from(sql`unnest(${sql.placeholder('ids')}::uuid[]) athlete(id)`),
+    db.select({ rows: asLists }).from(windows),
 );
 
-const toHistory = ({ firstLogDay, loads, scores }) => {
+const toEntry = ([id, firstLogDay, logDays, loads, checkInDays, scores]) => {
     const history = { firstLogDay, loads: new Map(), checkIns: new Map(), restDays: new Set() };
-    for (const [day, load] of loads) history.loads.set(day, (history.loads.get(day) ?? 0) + load);
-    for (const [day, readiness] of scores) history.checkIns.set(day, { readiness });
-    return history;
+    logDays?.forEach((day, index) => addLoad(history.loads, day, loads[index]));
+    checkInDays?.forEach((day, index) => history.checkIns.set(day, { readiness: scores[index] }));
+    return [id, history];
 };
 
 /**
@@ -39,11 +40,11 @@ const toHistory = ({ firstLogDay, loads, scores }) => {
 export const readHistories = async (db, athletes, { loadDays, checkInDays, date }) => {
     if (athletes.length === 0) return new Map();
     const dates = [...new Set(athletes.map((one) => one.date)), date].filter(Boolean).sort();
-    const rows = await selectWindows(db, {
+    const [{ rows }] = await selectWindows(db, {
         ids: [...new Set(athletes.map(({ id }) => id))],
         loadsFrom: addDays(dates[0], 1 - loadDays),
         checkInsFrom: addDays(dates[0], 1 - checkInDays),
         to: dates.at(-1),
     });
-    return new Map(rows.map((row) => [row.id, toHistory(row)]));
+    return new Map(rows.map(toEntry));
 };
