@@ -24,18 +24,18 @@ const outcomeOf = (assignments) => {
     };
 };
 
+/** Once some have done a session, its planned load is theirs, so that like is set beside like. */
 const sessionOf = (batch, assignments) => {
     const [{ batchId, date, name, plannedRpe, plannedMinutes }] = assignments;
+    const plan = { id: batchId, date, name, plannedRpe, plannedMinutes, ...batch };
     const outcome = outcomeOf(assignments);
     // Those who had done a session before it moved stay on its old day.
-    const movedTo = batch && batch.date !== date ? batch.date : null;
+    const movedTo = plan.date === date ? null : plan.date;
     return {
-        id: batchId,
-        name,
-        plannedRpe,
-        plannedMinutes,
-        ...batch,
+        ...plan,
         ...outcome,
+        plannedLoad:
+            mean(withStatus(assignments, 'done').map(plannedLoadOf)) ?? plannedLoadOf(plan),
         date,
         movedTo,
         isOpen: !movedTo && outcome.done < outcome.total,

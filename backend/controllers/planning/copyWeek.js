@@ -1,4 +1,4 @@
-import { addDays, groupBy, startOfWeek } from '@plimsoll/core';
+import { addDays, dayInZone, groupBy, startOfWeek } from '@plimsoll/core';
 import { listLiveBatchesFrom } from '../../models/assignmentBatches.js';
 import { listAssignmentsBy } from '../../models/assignments.js';
 import { listCountedIds } from '../../models/plans.js';
@@ -9,7 +9,7 @@ import { idsOf, sharesOf } from './recipients.js';
 const slotOf = ({ templateId, date }, athleteId) => `${templateId} ${date} ${athleteId}`;
 
 /** `batches` and `assignments` start a week before `monday`. */
-const planCopies = ({ batches, assignments, teamId, athleteIds, monday }) => {
+const planCopies = ({ batches, assignments, teamId, athleteIds, monday, today }) => {
     const followed = new Set(
         batches.filter(({ date }) => date >= monday).map(({ followsId }) => followsId),
     );
@@ -27,7 +27,7 @@ const planCopies = ({ batches, assignments, teamId, athleteIds, monday }) => {
             const free = wanted.filter((id) => !taken.has(slotOf(copy, id)));
             return { ...copy, shares: sharesOf(source, free, held) };
         })
-        .filter(({ shares }) => shares.length > 0);
+        .filter(({ date, shares }) => date >= today && shares.length > 0);
 };
 
 export const copyLastWeek = ({ transaction, clock }, { user, params: { id: teamId }, body }) =>
@@ -49,6 +49,7 @@ export const copyLastWeek = ({ transaction, clock }, { user, params: { id: teamI
             teamId,
             athleteIds,
             monday,
+            today: dayInZone(now, user.timeZone),
         });
 
         const usedTemplateIds = (await listCountedIds(db, coachId, 'templates')).filter((id) =>

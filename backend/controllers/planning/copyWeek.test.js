@@ -31,6 +31,16 @@ test("a copy takes Monday to Sunday once, with athletes' own figures and one not
     );
 });
 
+test('a copy in midweek leaves the past days empty', async () => {
+    const { coach, team, assign } = await newPlanningSquad(server);
+    for (const days of [-8, -7]) await assign({ date: inDays(days) });
+    const { items } = await coach.post(`/teams/${team.id}/copy-week`, { date: inDays(0) });
+    assert.deepEqual(
+        items.map(({ date }) => date),
+        [inDays(0)],
+    );
+});
+
 test('a session that repeats is not doubled, even after its next week moved', async () => {
     const squad = await newPlanningSquad(server);
     await squad.assign({ weeks: 2 });

@@ -22,7 +22,10 @@ const AssignForm = ({ team, members, templates, start, today }) => {
     const [adjusted, setAdjusted] = useState(null);
 
     const shown = searchAthletes(recipients, query);
-    const hasAll = shown.every(({ isChosen, readOnly }) => isChosen || readOnly);
+    const unchosen = shown.filter(
+        (one) => !one.isChosen && !one.readOnly && one.availability !== 'out',
+    );
+    const hasAll = unchosen.length === 0;
     const handleAdjusted = (own) => {
         changeRecipients([adjusted], {
             own,
@@ -48,7 +51,8 @@ const AssignForm = ({ team, members, templates, start, today }) => {
                 })}
                 action={{
                     label: t(hasAll ? 'none' : 'all'),
-                    onPress: () => changeRecipients(shown, { isChosen: !hasAll }),
+                    onPress: () =>
+                        changeRecipients(hasAll ? shown : unchosen, { isChosen: !hasAll }),
                 }}
             />
             <PaidGate feature="impact">

@@ -17,9 +17,9 @@ const WeekActions = ({ teamId, monday, today }) => {
     });
 
     const handleCopy = async () => {
-        const weeks = { from: weekRangeText(addDays(monday, -7)), to: weekRangeText(monday) };
+        const from = weekRangeText(addDays(monday, -7));
         const question = {
-            title: t('copy.title', weeks),
+            title: t('copy.title', { from }),
             message: t('copy.message'),
             action: t('copy.confirm'),
             tone: 'violet',

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { usePlannedWeek } from '../../src/hooks/usePlannedWeek.js';
 import { useTeams } from '../../src/hooks/useTeams.js';
 import { useToday } from '../../src/hooks/useToday.js';
-import { GAP, GUTTER } from '../../src/theme/index.js';
+import { GAP, GUTTER, SMALL_GAP } from '../../src/theme/index.js';
 import ListPage from '../ListPage.js';
 import EmptyState from '../states/EmptyState.js';
 import SnapshotGate from '../states/SnapshotGate.js';
@@ -66,7 +66,7 @@ const WeekPlan = ({ teamId }) => {
 };
 
 const styles = StyleSheet.create({
-    stepper: { paddingLeft: GUTTER, paddingRight: 6, paddingTop: GAP, paddingBottom: 4 },
+    stepper: { paddingLeft: GUTTER, paddingRight: 6, paddingTop: GAP, paddingBottom: SMALL_GAP },
 });
 
 export default WeekPlan;

@@ -29,13 +29,13 @@ export default {
     },
     copy: {
         action: 'Copy last week',
-        title: 'Copy {{from}} into {{to}}?',
+        title: 'Copy from {{from}}?',
         message:
-            "Each session keeps its weekday, its notes and athletes' own figures. Sessions that are already here aren't doubled, and athletes marked out get none.",
+            "Each session keeps its weekday, its notes and athletes' own figures. Nothing is doubled, and past days and athletes marked out are passed over.",
         confirm: 'Copy sessions',
         done_one: 'Copied {{count}} session.',
         done_other: 'Copied {{count}} sessions.',
-        nothing: "The week before has nothing that isn't here already.",
+        nothing: 'The week before has nothing more to copy.',
     },
     session: {
         title: 'Planned session',
