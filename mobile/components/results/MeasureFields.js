@@ -11,7 +11,8 @@ const OWN = '';
 const CHOSEN = { shouldDirty: true, shouldTouch: true };
 
 /** An event's unit and direction. `earlier` are the events that already have one. */
-const MeasureFields = ({ form: { control, setValue, clearErrors }, earlier, reversalHint }) => {
+const MeasureFields = ({ form, earlier, reversalHint }) => {
+    const { control, setValue, clearErrors, getFieldState } = form;
     const { t } = useTranslation();
     const [event, betterIs] = useWatch({ control, name: ['event', 'betterIs'] });
     const { field, fieldState } = useController({ control, name: 'unit' });
@@ -22,7 +23,8 @@ const MeasureFields = ({ form: { control, setValue, clearErrors }, earlier, reve
 
     const handleUnit = (unit) => {
         setValue('unit', unit, CHOSEN);
-        setValue('betterIs', settledIn(unit) ?? defaultBetterIs(unit));
+        const usual = getFieldState('betterIs').isTouched ? betterIs : defaultBetterIs(unit);
+        setValue('betterIs', settledIn(unit) ?? usual);
         clearErrors(['unit', 'mark']);
     };
     const handleChoice = (unit) => {

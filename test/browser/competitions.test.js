@@ -1,0 +1,129 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { appForTests } from '../support/browserTests.js';
+import { aMeet, SPRINT } from '../support/meets.js';
+import { waitUntil } from '../support/waitUntil.js';
+import { onServer } from '../sync/samples.js';
+
+const { server, open } = await appForTests();
+
+const openMeet = async (phone) => {
+    await phone.openTab('Compete');
+    await phone.tap(/Winter Open/);
+    await phone.see('Tom Berg');
+};
+
+test('a Free coach upgrades, plans a meet that the athlete sees, and deletes it', async () => {
+    const coach = await server.newCoach();
+    const athlete = await server.newAthlete({ team: await coach.createTeam() });
+    const phone = await open(coach);
+    await phone.openTab('Compete');
+    await phone.sheet.tap('Upgrade to Pro');
+    await phone.tap('New competition');
+    await phone.fill('Name', 'Nationals');
+    await phone.tap('Date: Today');
+    await phone.pick('2027-01-23');
+    await phone.tap('Save competition');
+
+    await phone.tap('Add event');
+    await phone.fill('Event', 'Long jump');
+    await phone.tap('Ingrid Dahl');
+    await phone.goOffline();
+    await phone.tap('Save event');
+    await phone.see(/Can't reach Plimsoll/);
+    await phone.goOnline();
+    await phone.tap('Save event');
+    await phone.within('Long jump').see('No PR yet');
+    assert.deepEqual(
+        (await athlete.get('/entries')).items.map(({ unit, betterIs }) => [unit, betterIs]),
+        [['m', 'higher']],
+    );
+
+    const ingrids = await open(athlete);
+    await ingrids.openTab('Results');
+    await ingrids.see(/Sat, in 11 days\s+Long jump/);
+
+    await phone.tap('Edit competition');
+    await phone.tap('Delete competition');
+    await phone.sheet.tap('Delete');
+    await phone.see('No competitions yet');
+    await ingrids.bringToFront();
+    await ingrids.seeNo('Nationals');
+});
+
+test('a whole meet is typed without signal, survives a restart, and reaches the athletes', async () => {
+    const { coach, ingrid, tom, path, lineOf } = await aMeet(server);
+    for (const athlete of [ingrid, tom])
+        await athlete.write('results', { ...SPRINT, date: '2026-02-01', value: 7.6 });
+    const phone = await open(coach);
+    await openMeet(phone);
+    await phone.goOffline();
+    await phone.see(/Keep typing/);
+    await phone.seeNo('Add event');
+
+    const { keyboard } = phone.page;
+    await phone.fill('Ingrid Dahl, 60 m', '7,52');
+    await keyboard.press('Enter');
+    await keyboard.type('7.6.1');
+    await keyboard.press('Enter');
+    await phone.within('Ingrid Dahl').see('PR');
+    await phone.within('Tom Berg').see(/Type a time, such as/);
+    await phone.tap('Back');
+    await phone.sheet.tap('Keep editing');
+    assert.equal(await phone.field('Tom Berg, 60 m').inputValue(), '7.6.1');
+    await phone.fill('Tom Berg, 60 m', '7.61');
+    await phone.tap('Back');
+    await phone.see('2 changes waiting');
+
+    await phone.restart();
+    await openMeet(phone);
+    await phone.see('Results: 2/2');
+    await phone.see('PRs: 1');
+    assert.equal((await lineOf(ingrid)).value, null);
+    await phone.goOnline();
+    await phone.seeNo('Not sent yet');
+    assert.deepEqual(
+        (await coach.get(path)).entries.map(({ value, isPr }) => [value, isPr]),
+        [
+            [7.52, true],
+            [7.61, false],
+        ],
+    );
+});
+
+test("emptying a mark's box asks before it deletes the athlete's result", async () => {
+    const { coach, ingrid, coachTypes } = await aMeet(server);
+    await coachTypes(ingrid, { value: 7.52 });
+    const phone = await open(coach);
+    await openMeet(phone);
+    const box = phone.field('Ingrid Dahl, 60 m');
+    const emptyAnd = async (answer) => {
+        await box.fill('');
+        await box.press('Enter');
+        await phone.sheet.tap(answer);
+    };
+
+    await emptyAnd('Cancel');
+    await waitUntil(async () => (await box.inputValue()) === '7.52');
+    await emptyAnd('Delete');
+    await phone.within('Ingrid Dahl').see('No PR yet');
+    assert.deepEqual(await onServer(ingrid, 'results'), []);
+});
+
+test('a mark for an athlete who left meanwhile is refused and kept, and the next one arrives', async () => {
+    const { coach, team, ingrid, tom, lineOf } = await aMeet(server);
+    const phone = await open(coach);
+    await openMeet(phone);
+    await phone.goOffline();
+    await phone.fill('Ingrid Dahl, 60 m', '7.52');
+    await phone.fill('Tom Berg, 60 m', 'dq');
+    await phone.tap('Back');
+    await phone.tap('2 changes waiting');
+    await ingrid.put(`/teams/${team.id}/members/${ingrid.id}`, { status: 'removed' });
+
+    await phone.goOnline();
+    await phone.see('That entry was not found.');
+    await phone.see(/Ingrid Dahl, 60 m: 7\.52 s/);
+    await waitUntil(async () => (await lineOf(tom)).status === 'DQ');
+    assert.deepEqual(await onServer(ingrid, 'results'), []);
+});
