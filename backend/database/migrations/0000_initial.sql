@@ -377,6 +377,7 @@ CREATE INDEX "assignments_batch_id_index" ON "assignments" USING btree ("batch_i
 CREATE INDEX "templates_owner_id_change_number_id_index" ON "templates" USING btree ("owner_id","change_number","id");--> statement-breakpoint
 CREATE INDEX "check_ins_owner_id_change_number_id_index" ON "check_ins" USING btree ("owner_id","change_number","id");--> statement-breakpoint
 CREATE INDEX "check_ins_owner_id_date_kind_readiness_index" ON "check_ins" USING btree ("owner_id","date","kind","readiness");--> statement-breakpoint
+CREATE INDEX "check_ins_reports" ON "check_ins" USING btree ("owner_id","date") WHERE "check_ins"."ill" or "check_ins"."pain_area" is not null;--> statement-breakpoint
 CREATE INDEX "journal_entries_owner_id_change_number_id_index" ON "journal_entries" USING btree ("owner_id","change_number","id");--> statement-breakpoint
 CREATE INDEX "logs_owner_id_change_number_id_index" ON "logs" USING btree ("owner_id","change_number","id");--> statement-breakpoint
 CREATE INDEX "logs_owner_id_date_load_index" ON "logs" USING btree ("owner_id","date","load");--> statement-breakpoint

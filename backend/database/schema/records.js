@@ -70,7 +70,12 @@ export const checkIns = recordTable('check_ins', {
         importId: uuid(),
     },
     // With the figure in the index, a team's window is read without visiting the rows.
-    indexes: (table) => [index().on(table.ownerId, table.date, table.kind, table.readiness)],
+    indexes: (table) => [
+        index().on(table.ownerId, table.date, table.kind, table.readiness),
+        index('check_ins_reports')
+            .on(table.ownerId, table.date)
+            .where(sql`${table.ill} or ${table.painArea} is not null`),
+    ],
 });
 
 export const logs = recordTable('logs', {
