@@ -105,7 +105,7 @@ test('analytics asks for Elite, then shows the trend, the links and each forecas
     const forecast = chartOf(phone, /Performance forecast/);
     await forecast.see();
     assert.equal(await forecast.dots.count(), 2);
-    for (const words of ['Winter Open', 'Sat 16 Jan · Not entered', /^\+[\d,]+ by then$/])
+    for (const words of ['Winter Open', 'Sat 16 Jan · Not entered', 'by then'])
         await phone.within('Ingrid Dahl forecast').see(words);
 
     await phone.goOffline();

@@ -30,9 +30,12 @@ const Competition = ({ competition: { name, date, athleteIds }, athleteId, chang
                     )}
                 </AppText>
             </Column>
-            <AppText variant="detail">
-                {t('analytics.forecast.byThen', { change: withSign(change) })}
-            </AppText>
+            <Column align="flex-end">
+                <AppText variant="detailStrong" tone="ink">
+                    {withSign(change)}
+                </AppText>
+                <AppText variant="caption">{t('analytics.forecast.byThen')}</AppText>
+            </Column>
         </Row>
     );
 };

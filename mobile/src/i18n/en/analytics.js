@@ -47,10 +47,10 @@ export default {
         title: 'Performance forecast',
         search: 'Find an athlete',
         peak_zero: 'Highest today',
-        peak: 'Highest on {{day}}',
+        peak: 'Peaks {{day}}',
         change: 'in 14 days',
         noLogs: 'No forecast until they log a session',
-        byThen: '{{change}} by then',
+        byThen: 'by then',
         notEntered: 'Not entered',
     },
 };
