@@ -27,6 +27,8 @@ export const startDevServer = async ({ databaseUrl, port, clock = Date.now, part
         MAIL_FROM: 'plimsoll@plimsoll.example',
         OPERATOR_EMAIL: 'operator@plimsoll.example',
         PORT: port,
+        // Several tests' servers share one PostgreSQL.
+        DATABASE_CONNECTIONS: 5,
     });
     const service = await startService({
         settings: { ...settings, issuers: standIns.issuer.issuers },
