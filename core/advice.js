@@ -5,6 +5,9 @@ import { itemsAtWorst, WELLNESS_ITEMS } from './readiness.js';
 import { againstUsual, checkInsUntilUsual, itemMostBelowUsual, usualReadiness } from './usual.js';
 import { lastNightsWorkload, workloadOn } from './workload.js';
 
+// Pain here can't be trained around, as a sore calf can.
+const URGENT_AREAS = ['head', 'neck', 'chest'];
+
 const onlyLowestItem = (checkIn) => {
     const lowest = Math.min(...WELLNESS_ITEMS.map((item) => checkIn[item]));
     const items = WELLNESS_ITEMS.filter((item) => checkIn[item] === lowest);
@@ -32,7 +35,7 @@ export const warningsOn = (history, date) => {
     const isHigh = workloadOn(history, date).zone === 'high_risk';
     const lastNight = lastNightsWorkload(history, date)?.zone === 'high_risk';
     return [
-        painArea && { code: 'pain', painArea, painSide },
+        painArea && { code: 'pain', painArea, painSide, isUrgent: URGENT_AREAS.includes(painArea) },
         ill && { code: 'illness' },
         items.length > 0 && { code: 'lowest_answer', items },
         (isHigh || lastNight) && { code: 'high_load', lastNight },

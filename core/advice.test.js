@@ -47,6 +47,11 @@ test('pain, illness, an answer of 1 and a high ACWR each speak up at a readiness
     assert.deepEqual(warningsOn(historyWith({}, { loads: loadsAt(1500) }), DAY), []);
 });
 
+test('pain in the head, neck or chest is not one to train around', () => {
+    const isUrgent = (painArea) => warningsOn(historyWith({ painArea }), DAY)[0].isUrgent;
+    assert.deepEqual(['head', 'neck', 'chest', 'calf'].map(isUrgent), [true, true, true, false]);
+});
+
 test('an ACWR that was above 1.5 last night still speaks up before training', () => {
     const loads = [...times(21, 300), 3000, ...times(6, 300), null];
     assert.deepEqual(warningsOn(historyWith({}, { loads }), DAY), [

@@ -60,5 +60,3 @@ const rankOf = ({ reasons: [{ code }] }) => ATTENTION_REASONS.indexOf(code);
 /** Orders `{ reasons }` by their first reason, and then by how many they have. */
 export const mostPressingFirst = (a, b) =>
     rankOf(a) - rankOf(b) || b.reasons.length - a.reasons.length;
-
-export * from './advice.js';

@@ -36,11 +36,12 @@ const AttentionList = ({ teamId, brief, isStale }) => {
     const athletes = brief[list];
     const title = t(`brief.${list}.title`);
     const count = Math.min(SHOWN_PER_TAP, athletes.length - shown);
+    const canMarkSeen = !isStale && (brief.attention || athletes.length > 0);
     const seenIds = new Set(brief.present.filter(({ seen }) => seen).map(({ id }) => id));
 
     return (
         <>
-            <SeenHeading title={title} teamId={teamId} unseen={isStale ? [] : brief.unseen} />
+            <SeenHeading title={title} teamId={teamId} unseen={canMarkSeen ? brief.unseen : []} />
             <Column role="group" aria-label={title} gap={SMALL_GAP}>
                 {athletes.slice(0, shown).map((athlete) => (
                     <AttentionRow

@@ -7,7 +7,10 @@ const WARNINGS = {
     pain: {
         icon: 'bandage',
         tone: 'bad',
-        values: (t, pain) => ({ place: describeReport(t, pain).toLowerCase() }),
+        values: (t, pain) => ({
+            place: describeReport(t, pain).toLowerCase(),
+            context: pain.isUrgent ? 'urgent' : undefined,
+        }),
     },
     illness: { icon: 'thermometer', tone: 'bad' },
     lowest_answer: {

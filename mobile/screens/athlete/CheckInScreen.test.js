@@ -31,3 +31,17 @@ test('a check-in that the disk refuses says so, and keeps its answers', async ()
     expect(screen.getAllByRole('radio', { checked: true })).toHaveLength(4);
     expect(app.stored('check-ins')).toEqual([]);
 });
+
+test('pain is saved with its side, and Home then offers the reminder and asks about yesterday', async () => {
+    const app = await renderApp();
+    const pain = ['Pain or illness', 'Head', 'Left', 'Done'];
+    for (const name of ['Check in', ...ANSWERS, ...pain, 'Save check-in']) await app.tap(name);
+    expect(
+        await screen.findByText('Pain: head, left side. Have it looked at before you train.'),
+    ).toBeOnTheScreen();
+
+    for (const name of ['Remind me', 'Rested']) await app.tap(name);
+    await waitFor(() => expect(app.stored('rest-days')).toHaveLength(1));
+    expect(app.stored('check-ins')).toMatchObject([{ painArea: 'head', painSide: 'left' }]);
+    expect(app.controls.getState().scheduled).toHaveLength(27);
+});

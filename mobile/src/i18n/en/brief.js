@@ -2,7 +2,7 @@ export default {
     checkedIn: '{{checkedIn}} of {{total}} checked in',
     everyone: 'Everyone is in.',
     missing: 'Missing: {{names}}',
-    unlogged: "Yesterday's session not logged: {{names}}",
+    unlogged: 'Not logged yesterday: {{names}}',
     names: { last: '{{names}} and {{last}}', more: '{{count}} more' },
     remind: 'Remind',
     reminded: 'Reminded',

@@ -24,6 +24,7 @@ export default {
     },
     warnings: {
         pain: 'Pain: {{place}}. Leave out what hurts, and have it looked at if it lasts.',
+        pain_urgent: 'Pain: {{place}}. Have it looked at before you train.',
         illness: "You feel ill. Put rest first, and don't train with a fever.",
         lowest_answer_one:
             '{{items}} is at 1. Go gently today, and tell someone you trust if it stays there.',

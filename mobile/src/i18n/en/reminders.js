@@ -1,6 +1,6 @@
 export default {
     title: 'Daily reminder',
-    hint: "Only on days when you haven't checked in yet.",
+    hint: "Only if you haven't checked in yet.",
     message: { title: 'How are you today?', body: 'Your check-in takes a few seconds.' },
     time: 'Time',
     changeTime: 'Reminder time: {{time}}',
