@@ -9,9 +9,9 @@ export const AVAILABILITIES = ['available', 'modified', 'out'];
 export const formatInviteCode = (code) => `${code.slice(0, 4)}-${code.slice(4)}`;
 
 export const inviteSchema = fieldsOf({
-    code: requiredText('Enter the invite code.').transform((typed) =>
-        typed.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase(),
-    ),
+    code: requiredText('Enter the invite code.')
+        .transform((typed) => typed.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase())
+        .refine((code) => /^[A-Z\d]+$/.test(code), 'A code has only letters and digits.'),
 });
 
 export const teamSchema = fieldsOf({ name: requiredText('Name the team.') });

@@ -26,6 +26,8 @@ test('acceptance check 5: a free coach who wants a second team gets the upgrade 
     await phone.sheet.see('The Free plan has room for 1 team.');
     await phone.sheet.tap('Compare plans');
     await phone.sheet.see('Templates: Free 5, Pro 100, Elite No limit');
+    // A feature without words would show its key.
+    assert.equal(await phone.text(/plans\.features/).count(), 0);
     await phone.sheet.tap('Close');
     assert.deepEqual(await teamNamesOf(coach), ['Seniors']);
 });
@@ -90,14 +92,22 @@ test('a bought plan renews, falls past due, is cancelled, and expires leaving a 
     await phone.see('Rename team');
 });
 
-test('restoring says when the store has no purchase, and brings back one that it has', async () => {
+test('a paid screen says what it offers, and opens once a purchase is restored from its sheet', async () => {
     const coach = await server.newCoach();
-    const phone = await openPlans(coach);
-    await phone.tap('Restore purchase');
+    await server.newAthlete({ team: await coach.createTeam() });
+    const phone = await open(coach);
+    await phone.openTab('Squad');
+    await phone.tap('Matrix');
+    await phone.sheet.see('This needs the Pro plan.');
+    await phone.sheet.tap('Restore purchase');
     await phone.see('The store has no purchase to restore.');
+    await phone.sheet.tap('Close');
+    await phone.see('Seven days of readiness for every athlete');
+
     await phone.setControls({ receipt: server.appStore.buy({ tier: 'pro', period: 'month' }) });
-    await phone.tap('Restore purchase');
-    await phone.see('Billed monthly. Renews on 11 Feb 2027.');
+    await phone.tap('Unlock with Pro');
+    await phone.sheet.tap('Restore purchase');
+    await phone.tap(/^Ingrid Dahl/);
     assert.equal(await tierOf(coach), 'pro');
 });
 

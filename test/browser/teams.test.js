@@ -9,7 +9,7 @@ const { server, open } = await appForTests();
 
 const teamsOf = async (coach) => (await coach.get('/teams')).items;
 
-test('a new coach makes a team and shares its code, and a new athlete joins while onboarding', async () => {
+test('a new coach makes a team and shares its code, and an athlete joins while onboarding, then leaves', async () => {
     const coach = await server.newCoach();
     const phone = await open(coach);
     await phone.tap('Create your first team');
@@ -32,6 +32,9 @@ test('a new coach makes a team and shares its code, and a new athlete joins whil
     await athlete.fill('Display name', 'Zoë Müller');
     await athlete.fill('Sport', 'Javelin');
     await athlete.tap('Continue');
+    await athlete.fill('Invite code', '..');
+    await athlete.tap('Find team');
+    await athlete.see('A code has only letters and digits.');
     await athlete.fill('Invite code', oldCode);
     await athlete.tap('Find team');
     await athlete.see('No team has that code. Check it with your coach.');
@@ -46,7 +49,15 @@ test('a new coach makes a team and shares its code, and a new athlete joins whil
     await phone.tap('Close');
     await phone.bringToFront();
     await phone.see('Free · 1 of 1 team · 1 of 8 athletes');
-    await phone.control(/Assign a session/).waitFor();
+    await phone.control(/^Assign a session/).waitFor();
+
+    await athlete.tap('Settings');
+    await athlete.tap(/^Teams/);
+    await athlete.tap('Leave Throwers');
+    await athlete.sheet.see(/^Marit Solheim will no longer see your records/);
+    await athlete.sheet.tap('Leave team');
+    await athlete.see("You're not on a team");
+    assert.equal((await teamsOf(coach))[0].athleteCount, 0);
 });
 
 test("acceptance check 6: the ninth athlete to enter a free team's code is told that it is full", async () => {
@@ -88,6 +99,9 @@ test('a coach switches, renames and deletes teams, and a failed save keeps the n
     await phone.goOnline();
     await phone.tap('Save');
     await phone.see('Under 17s');
+    await phone.tap('See the squad');
+    await phone.see('No athletes yet');
+    await phone.openTab('Home');
 
     await phone.tap('Delete team');
     await phone.within('Delete Under 17s?').tap('Delete team');

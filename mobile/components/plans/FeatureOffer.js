@@ -31,8 +31,15 @@ const FeatureOffer = ({ feature, isOffline }) => {
         offerUpgrade({ feature });
     }, [feature, isFocused, isOffline, offerUpgrade]);
 
+    const unlock = (
+        <Button
+            icon="lock-open-variant-outline"
+            label={t('plans.unlock', { tier: tierName(tier) })}
+            onPress={() => offerUpgrade({ feature })}
+        />
+    );
     return (
-        <Page isRefreshable>
+        <Page isRefreshable footer={unlock}>
             <Column gap={20} style={styles.offer}>
                 <Column gap={SMALL_GAP} align="center">
                     <Disc icon={FEATURE_ICONS[feature]} size={72} />
@@ -47,11 +54,6 @@ const FeatureOffer = ({ feature, isOffline }) => {
                 <Card style={styles.points}>
                     <PointList points={points} icon="check" tone="violet" />
                 </Card>
-                <Button
-                    icon="lock-open-variant-outline"
-                    label={t('plans.unlock', { tier: tierName(tier) })}
-                    onPress={() => offerUpgrade({ feature })}
-                />
             </Column>
         </Page>
     );

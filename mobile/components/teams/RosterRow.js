@@ -2,12 +2,14 @@ import { daysBetween } from '@plimsoll/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { formatDate, joinDetails, NO_FIGURE } from '../../src/i18n/format.js';
 import { readinessTone } from '../../src/theme/index.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
 import PainBadge from '../checkIn/PainBadge.js';
 import { describeReport } from '../checkIn/painWords.js';
+import Column from '../Column.js';
 import Disc from '../Disc.js';
 import ListRow from '../ListRow.js';
 import AvailabilityBadge from './AvailabilityBadge.js';
@@ -20,6 +22,25 @@ const whenText = (t, date, today) => {
     const count = daysBetween(date, today);
     if (count > COUNTED_DAYS) return t('roster.when.on', { date: formatDate(date, 'withYear') });
     return t(`roster.when.${['today', 'yesterday'][count] ?? 'daysAgo'}`, { count });
+};
+
+const Score = ({ readiness }) => {
+    const { t } = useTranslation();
+    if (readiness === null) {
+        return (
+            <AppText tone="faint" aria-hidden>
+                {NO_FIGURE}
+            </AppText>
+        );
+    }
+    return (
+        <Column align="center" style={styles.score}>
+            <AppText variant="caption">{t('terms.readiness')}</AppText>
+            <AppText variant="stat" tone={readinessTone(readiness)}>
+                {readiness}
+            </AppText>
+        </Column>
+    );
 };
 
 const RosterRow = ({ member }) => {
@@ -44,16 +65,6 @@ const RosterRow = ({ member }) => {
             {readOnly && <ReadOnlyBadge />}
         </>
     );
-    const score = (
-        <AppText
-            variant="stat"
-            tone={readinessTone(readiness)}
-            aria-hidden={readiness === null}
-            aria-label={t('roster.readiness', { readiness })}
-        >
-            {readiness ?? NO_FIGURE}
-        </AppText>
-    );
 
     return (
         <Card isFlush stripe={report ? 'bad' : undefined}>
@@ -62,11 +73,16 @@ const RosterRow = ({ member }) => {
                 title={displayName}
                 badge={badges}
                 detail={[checkInLine, reportLine].filter(Boolean).join('\n')}
-                trailing={score}
+                trailing={<Score readiness={readiness} />}
                 onPress={() => navigation.navigate('AthleteProfile', { athleteId: id })}
             />
         </Card>
     );
 };
+
+// The caption is read first, and drawn beneath.
+const styles = StyleSheet.create({
+    score: { flexDirection: 'column-reverse', marginHorizontal: -6 },
+});
 
 export default memo(RosterRow);

@@ -39,7 +39,7 @@ const TeamPage = ({ team, isStale, onChoose }) => {
     const handleDelete = async () => {
         if (await confirm(t('teams.delete', { returnObjects: true, ...names }))) erase.run(team.id);
     };
-    const handleRoster = () => {
+    const handleSquad = () => {
         onChoose(team.id);
         navigation.navigate('SquadTab', { screen: 'Squad', pop: true });
     };
@@ -60,8 +60,8 @@ const TeamPage = ({ team, isStale, onChoose }) => {
             <RowGroup>
                 <ActionRow
                     icon="account-group-outline"
-                    title={t('teams.roster')}
-                    onPress={handleRoster}
+                    title={t('teams.squad')}
+                    onPress={handleSquad}
                 />
                 {canChange && (
                     <ActionRow

@@ -16,7 +16,6 @@ export default {
     },
     checkedIn: 'Checked in {{when}}',
     noCheckIn: 'No check-in yet',
-    readiness: 'Readiness {{readiness}}',
     readinessThen: 'was {{readiness}}',
     readOnly_one: "{{count}} athlete is above your plan's limits, and can't be given sessions.",
     readOnly_other: "{{count}} athletes are above your plan's limits, and can't be given sessions.",

@@ -15,7 +15,7 @@ export default {
     sessionsToday_zero: 'no session today',
     sessionsToday_one: '{{count}} session today',
     sessionsToday_other: '{{count}} sessions today',
-    roster: 'Roster',
+    squad: 'See the squad',
     import: 'Import a spreadsheet',
     gone: { title: 'This team is gone', hint: 'It was deleted.' },
     delete: {
