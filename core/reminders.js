@@ -1,5 +1,4 @@
 import { addDays, dayOnDevice, dayRange, timeOnDevice } from './days.js';
-import { checkInOn } from './history.js';
 
 export const DEFAULT_REMINDER_TIME = '07:30';
 
@@ -10,10 +9,11 @@ export const REMINDER_DAYS = 28;
  * `{ date, at }` for each coming day whose check-in is still to do. Each day has a time of its own,
  * so the reminder stays at `clockTime` when the clocks change.
  */
-export const comingReminders = (history, clockTime, now) => {
+export const comingReminders = (checkIns, clockTime, now) => {
     const today = dayOnDevice(now);
+    const done = checkIns.filter(({ date, kind }) => date >= today && kind === 'daily');
     return dayRange(today, addDays(today, REMINDER_DAYS - 1))
-        .filter((date) => !checkInOn(history, date))
+        .filter((date) => !done.some((checkIn) => checkIn.date === date))
         .map((date) => ({ date, at: timeOnDevice(date, clockTime) }))
         .filter(({ at }) => at > now);
 };

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { buildHistory } from './history.js';
 import { comingReminders } from './reminders.js';
 
 const ZONES = ['Europe/London', 'America/Santiago', 'Australia/Lord_Howe', 'Asia/Kolkata'];
@@ -16,7 +15,7 @@ test('in any zone and season, every reminder is at 07:00 on its own day, and non
             timeStyle: 'short',
         });
         const holds = (now) => {
-            const reminders = comingReminders(buildHistory({}), '07:00', now);
+            const reminders = comingReminders([], '07:00', now);
             assert.equal(reminders.length, wallClock.format(now).slice(-5) < '07:00' ? 28 : 27);
             for (const { date, at } of reminders) {
                 assert.equal(wallClock.format(at), `${date} 07:00`);
@@ -30,10 +29,7 @@ test('in any zone and season, every reminder is at 07:00 on its own day, and non
 test('only a daily check-in takes its day off the list', () => {
     process.env.TZ = 'UTC';
     const firstAfter = (kind) =>
-        comingReminders(
-            buildHistory({ checkIns: [{ kind, date: '2027-01-12' }] }),
-            '07:00',
-            Date.parse('2027-01-12T06:30Z'),
-        )[0].date;
+        comingReminders([{ kind, date: '2027-01-12' }], '07:00', Date.parse('2027-01-12T06:30Z'))[0]
+            .date;
     assert.deepEqual(['daily', 'pre'].map(firstAfter), ['2027-01-13', '2027-01-12']);
 });

@@ -1,5 +1,4 @@
 import { lt, sql } from 'drizzle-orm';
-import { isAnyOf } from '../database/prepared.js';
 import { reminders } from '../database/schema/brief.js';
 
 /** Takes the day's one reminder for each `{ id, date }`, and answers the ids that still had it. */
@@ -15,11 +14,4 @@ export const claimReminders = async (db, athletes) => {
         })
         .returning({ id: reminders.athleteId });
     return new Set(claimed.map(({ id }) => id));
-};
-
-/** A Map from athletes' ids to the last day on which they were reminded. */
-export const readReminderDays = async (db, ids) => {
-    if (ids.length === 0) return new Map();
-    const rows = await db.select().from(reminders).where(isAnyOf(reminders.athleteId, ids));
-    return new Map(rows.map(({ athleteId, date }) => [athleteId, date]));
 };

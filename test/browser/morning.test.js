@@ -57,6 +57,22 @@ test("a check-in at 06:30 stops that day's 07:00 reminder, and leaves the next",
     assert.deepEqual((await phone.readControls()).shown, []);
 });
 
+test('Settings explains a reminder that is blocked, moves it, and turns it off', async () => {
+    const phone = await open(await server.newAthlete(), {
+        controls: { permissionAnswer: 'denied' },
+    });
+    await acceptReminder(phone);
+    await phone.see(/^Notifications are off\. Allow them in Settings/);
+    await phone.tap('Settings');
+    await phone.see(/the reminder can't reach you/);
+
+    await phone.tap('Reminder time: 07:00');
+    await phone.pick('18:45');
+    await expectReminders(phone, `${inDays(1)}T18:45Z`, `${inDays(2)}T18:45Z`);
+    await phone.tap('Daily reminder');
+    await waitUntil(async () => (await phone.readControls()).scheduled.length === 0);
+});
+
 test('Home compares with the usual, then asks about yesterday, and "Rested" makes it known', async () => {
     const athlete = await server.newAthlete();
     await trainSteadily(athlete, 2);

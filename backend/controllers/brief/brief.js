@@ -1,5 +1,4 @@
 import { hasFeature, mostPressingFirst, reportIn } from '@plimsoll/core';
-import { readReminderDays } from '../../models/reminders.js';
 import { openTeamView } from '../teams.js';
 import { owesSomething, readMornings } from './mornings.js';
 
@@ -11,22 +10,14 @@ const unseenOf = ({ id: athleteId, checkIn, reports }) => {
     return unseen.map((one) => ({ athleteId, checkInId: one.id, report: reportIn(one) }));
 };
 
+const asOwing = ({ id, displayName, reminded }) => ({ id, displayName, reminded });
+
 export const getBrief = async (context, request) => {
     const { user } = request;
     const { date, members } = await openTeamView(context, request);
     const withAttention = hasFeature(user.tier, 'attention');
     const mornings = await readMornings(context.db, members, { coachId: user.id, withAttention });
     const owing = mornings.filter(owesSomething);
-    const remindedOn = await readReminderDays(
-        context.db,
-        owing.map(({ id }) => id),
-    );
-    const asOwing = ({ id, displayName, date: today }) => ({
-        id,
-        displayName,
-        reminded: remindedOn.get(id) === today,
-    });
-
     const unseen = mornings.flatMap(unseenOf);
     const withUnseen = new Set(unseen.map(({ athleteId }) => athleteId));
     const present = mornings

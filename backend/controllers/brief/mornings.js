@@ -11,13 +11,12 @@ import {
 } from '@plimsoll/core';
 import { readHistories } from '../../models/histories.js';
 import {
-    listDailyCheckIns,
-    listEarlierAnswers,
-    listReports,
-    listUnloggedSessions,
+    readDailyCheckIns,
+    readEarlierAnswers,
+    readReminded,
+    readReports,
+    readUnloggedSessions,
 } from '../../models/mornings.js';
-
-const byAthlete = async (query) => groupBy(await query, ({ athleteId }) => athleteId);
 
 const withSeen = ({ isMarked, seenReport, ...checkIn }) => ({
     ...checkIn,
@@ -25,23 +24,25 @@ const withSeen = ({ isMarked, seenReport, ...checkIn }) => ({
 });
 
 // "Soreness 1, usually 4" takes every earlier answer, so those are read for the few who need them.
-const addEarlierAnswers = async (db, date, checkIns, histories) => {
+const readAnswersBehind = (db, date, checkIns) => {
     const ids = [...checkIns.keys()].filter((id) => itemsAtWorst(checkIns.get(id)[0]).length > 0);
-    if (ids.length === 0) return;
-    for (const [id, earlier] of await byAthlete(listEarlierAnswers(db, { ids, date })))
-        histories.get(id).checkIns = buildHistory({ checkIns: earlier }).checkIns;
+    return ids.length > 0 ? readEarlierAnswers(db, { ids, date }) : new Map();
 };
 
 const readOneDay = async (db, members, { coachId, date, withAttention }) => {
     const scope = { coachId, date, ids: members.map(({ id }) => id) };
-    const [checkIns, reports, unlogged, histories] = await Promise.all([
-        byAthlete(listDailyCheckIns(db, scope)),
-        byAthlete(listReports(db, scope)),
-        byAthlete(listUnloggedSessions(db, scope)),
+    const daily = readDailyCheckIns(db, scope);
+    const [checkIns, histories, answers, reports, unlogged, reminded] = await Promise.all([
+        daily,
         withAttention &&
             readHistories(db, members, { loadDays: SPIKE_WINDOW_DAYS, checkInDays: 0 }),
+        withAttention ? daily.then((read) => readAnswersBehind(db, date, read)) : new Map(),
+        readReports(db, scope),
+        readUnloggedSessions(db, scope),
+        readReminded(db, scope),
     ]);
-    if (withAttention) await addEarlierAnswers(db, date, checkIns, histories);
+    for (const [id, earlier] of answers)
+        histories.get(id).checkIns = buildHistory({ checkIns: earlier }).checkIns;
 
     const yesterday = addDays(date, -1);
     return members.map(({ id, displayName }) => {
@@ -51,6 +52,7 @@ const readOneDay = async (db, members, { coachId, date, withAttention }) => {
             displayName,
             date,
             yesterday,
+            reminded: reminded.has(id),
             checkIn,
             usual: checkIn && usualOf(checkIn.earlierScores),
             history: histories && histories.get(id),

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Chip from '../Chip.js';
 import TextField from '../forms/TextField.js';
@@ -6,7 +6,7 @@ import Row from '../Row.js';
 import PainField from './PainField.js';
 
 /** Pain or illness and the note, which stay out of the way until they are wanted. */
-const CheckInExtras = ({ form: { control, getValues } }) => {
+const CheckInExtras = ({ control, getValues }) => {
     const { t } = useTranslation();
     const [hasNote, setHasNote] = useState(Boolean(getValues('notes')));
     return (
@@ -36,4 +36,4 @@ const CheckInExtras = ({ form: { control, getValues } }) => {
     );
 };
 
-export default CheckInExtras;
+export default memo(CheckInExtras);

@@ -1,3 +1,4 @@
+import { useDeferredValue, useMemo } from 'react';
 import Greeting from '../../components/home/Greeting.js';
 import NextAsk from '../../components/home/NextAsk.js';
 import ReadinessCard from '../../components/home/ReadinessCard.js';
@@ -10,13 +11,23 @@ import { useToday } from '../../src/hooks/useToday.js';
 const AthleteHomeScreen = () => {
     const today = useToday();
     const history = useHistory();
+    // After a save, readiness is drawn first and the rest a moment later.
+    const deferred = useDeferredValue(history);
+    const beneath = useMemo(
+        () => (
+            <>
+                <NextAsk history={deferred} today={today} />
+                <WorkloadCard history={deferred} today={today} />
+                <TodaysTraining today={today} />
+            </>
+        ),
+        [deferred, today],
+    );
     return (
         <Page isRefreshable>
             <Greeting today={today} />
             <ReadinessCard history={history} today={today} />
-            <NextAsk history={history} today={today} />
-            <WorkloadCard history={history} today={today} />
-            <TodaysTraining today={today} />
+            {beneath}
         </Page>
     );
 };

@@ -59,7 +59,7 @@ const CheckInScreen = ({ route: { params = {} } }) => {
                 <WellnessQuestion key={item} control={control} item={item} />
             ))}
             {kind === 'daily' && <HoursQuestion control={control} />}
-            <CheckInExtras form={form} />
+            <CheckInExtras control={control} getValues={form.getValues} />
             {isEdit && (
                 <Button
                     variant="danger"

@@ -1,10 +1,10 @@
 import { addDays, comingReminders, dayRange, REMINDER_DAYS } from '@plimsoll/core';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices, useStores } from '../context/appContexts.js';
 import { useForeground } from './useForeground.js';
 import { useNotificationPermission } from './useNotificationPermission.js';
-import { useHistory } from './useRecords.js';
+import { useRecords } from './useRecords.js';
 import { useReminderSetting } from './useReminderSetting.js';
 import { useToday } from './useToday.js';
 
@@ -26,7 +26,8 @@ export const useDailyReminders = () => {
     const { session } = useStores();
     const { isOn, time } = useReminderSetting();
     const { permission, isPunctual } = useNotificationPermission();
-    const history = useHistory();
+    // Deferred, so that a saved check-in reaches the screen first.
+    const checkIns = useDeferredValue(useRecords('check-ins'));
     const today = useToday();
     const held = useRef(null);
 
@@ -50,7 +51,7 @@ export const useDailyReminders = () => {
     };
 
     // Notifications go by the device's own clock, even where that is wrong.
-    const update = () => hold(isOn ? comingReminders(history, time, Date.now()) : []);
+    const update = () => hold(isOn ? comingReminders(checkIns, time, Date.now()) : []);
     const handleChange = useEffectEvent(update);
 
     // Android also unmounts an app that is merely closed, whose reminders must stay.
@@ -64,7 +65,7 @@ export const useDailyReminders = () => {
     }, [permission, isPunctual]);
     useEffect(() => {
         if (permission) handleChange();
-    }, [permission, isPunctual, isOn, time, history, today]);
+    }, [permission, isPunctual, isOn, time, checkIns, today]);
     useEffect(() => () => handleUnmount(), []);
     useForeground(update);
 };
