@@ -34,6 +34,12 @@ export const journalSearchOver = (entries) => {
     return (terms) => entries.filter((_, at) => terms.every((term) => texts[at].includes(term)));
 };
 
+// Folded in one go, which costs a fraction of folding each word.
+const firstMatchIn = (words, terms) =>
+    searchable(words.join(' '))
+        .split(' ')
+        .findIndex((word) => terms.some((term) => word.includes(term)));
+
 /** Neighbouring words that match, or don't, become one run. */
 const runsOf = (words, matches) => {
     const runs = [];
@@ -57,7 +63,8 @@ export const previewOfEntry = ({ body }, terms = []) => {
     // A single Latin letter is in most words, and marking those says nothing.
     const telling = terms.filter((term) => !/^[a-z]$/.test(term));
     const matches = (word) => telling.some((term) => searchable(word).includes(term));
-    const start = Math.max(0, rest.findIndex(matches) - WORDS_BEFORE_MATCH);
+    const firstMatch = telling.length > 0 ? firstMatchIn(rest, telling) : 0;
+    const start = Math.max(0, firstMatch - WORDS_BEFORE_MATCH);
     const excerpt = rest.slice(start, start + EXCERPT_WORDS);
     if (start + EXCERPT_WORDS < rest.length) excerpt.push('…');
     if (start > 0) excerpt.unshift('…');

@@ -1,4 +1,4 @@
-import { previewOfEntry } from '@plimsoll/core';
+import { previewOfEntry, timeOnDevice } from '@plimsoll/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,11 +16,12 @@ import MarkedText, { textOfRuns } from './MarkedText.js';
 const EntryCard = ({ entry, terms, onOpen }) => {
     const { t } = useTranslation();
     const styles = useStyles(stylesFor);
-    const { id, date, isDraft, pending } = entry;
+    const { id, isDraft, pending } = entry;
+    const noon = timeOnDevice(entry.date, '12:00');
     const { title, excerpt } = previewOfEntry(entry, terms);
     const tags = formatTags(...entry.tags);
     const spoken = joinDetails(
-        formatDate(date, 'full'),
+        formatDate(noon, 'full'),
         textOfRuns(title),
         textOfRuns(excerpt),
         tags,
@@ -33,10 +34,10 @@ const EntryCard = ({ entry, terms, onOpen }) => {
             <Card stripe={isDraft ? 'caution' : undefined} style={styles.card}>
                 <View style={styles.date}>
                     <AppText variant="label" tone="violet">
-                        {formatDate(date, 'dayName')}
+                        {formatDate(noon, 'dayName')}
                     </AppText>
                     <AppText variant="stat" tone="violet">
-                        {formatDate(date, 'dayNumber')}
+                        {formatDate(noon, 'dayNumber')}
                     </AppText>
                 </View>
                 <Column isFilling gap={4}>

@@ -60,9 +60,10 @@ const JournalScreen = ({ navigation }) => {
                 header={count > 0 && <JournalFilters search={search} />}
                 data={found}
                 renderItem={renderEntry}
-                // Each key pressed in the search box draws every mounted card again.
-                initialNumToRender={6}
-                windowSize={3}
+                // Each key pressed in the search box refills the cards, so few are mounted, by place.
+                keyExtractor={(_entry, index) => String(index)}
+                initialNumToRender={5}
+                windowSize={terms.length > 0 ? 2 : 3}
                 keyboardDismissMode="on-drag"
                 empty={<NothingFound search={search} />}
                 footer={
