@@ -4,6 +4,7 @@ import { Circle } from 'react-native-svg';
 import { formatNumber } from '../../src/i18n/format.js';
 import { fillOf, FONTS, usePalette } from '../../src/theme/index.js';
 import { axisFor, barRows, isLone, keyOf, lineRows } from './chartRows.js';
+import { leanRenderer } from './leanRenderer.js';
 import { slotWidth, Y_LABEL_WIDTH } from './plotArea.js';
 
 const DASHES = [3, 4];
@@ -74,6 +75,7 @@ const Plot = ({ dates, series, isBars, domain, band, rules = [], marks = [], wid
         <LineChart
             data={isBars ? barRows(series) : lineRows(series)}
             xKey="x"
+            renderer={leanRenderer}
             series={series.map(strokeOf)}
             width={width}
             height={height}

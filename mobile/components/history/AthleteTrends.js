@@ -11,12 +11,13 @@ const UpperCharts = memo((chart) => (
     <>
         <ReadinessTrend {...chart} />
         <LoadTrend {...chart} />
-        {chart.trends.acwr && <WorkloadTrend {...chart} />}
     </>
 ));
 
 const LowerCharts = memo((chart) => (
     <>
+        {chart.trends.acwr && <WorkloadTrend {...chart} />}
+        <WeekFigures week={chart.overview.week} />
         {chart.overview.forecast && <FitnessTrend {...chart} />}
         <WellnessTrend {...chart} />
     </>
@@ -33,7 +34,6 @@ const AthleteTrends = ({ overview, range, today, viewer, onPickDay }) => {
     return (
         <>
             <UpperCharts {...shown} today={today} viewer={viewer} onPickDay={onPickDay} />
-            <WeekFigures week={overview.week} />
             <LowerCharts {...shownLater} onPickDay={onPickDay} />
         </>
     );
