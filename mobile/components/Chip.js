@@ -40,7 +40,7 @@ const stylesFor = (palette) => ({
     },
     chosen: { borderColor: palette.violet, backgroundColor: tintOf(palette, 'violet') },
     filling: { flex: 1, paddingHorizontal: 4 },
-    label: { flexShrink: 1 },
+    label: { flexShrink: 1, minWidth: 0 },
 });
 
 export default Chip;
