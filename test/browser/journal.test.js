@@ -125,6 +125,7 @@ test('an entry that is too large is refused in words, and stays until it is cut 
     await write(phone, text);
     await phone.see(/^An entry can hold at most 200 KB.*Your text stays/);
     await phone.tap('Back');
+    await phone.see('An entry can hold at most 200 KB. Split it in two.');
     await phone.see('Not saved');
     await phone.tap('Settings');
     await phone.tap('Sign out');

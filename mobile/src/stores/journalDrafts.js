@@ -5,7 +5,7 @@
  * A draft is `{ id, date, body, tags, basedOn, replaces? }`. `basedOn` is the fingerprint of the
  * text that it grew from, and `replaces` names the refused write that it puts right.
  */
-import { isBlankEntry, isLive, parseOrRefuse, recordSchema } from '@plimsoll/core';
+import { isBlankEntry, isLive, recordSchema, Refusal } from '@plimsoll/core';
 import { v4 as newId, v5 as uuidV5 } from 'uuid';
 import { takeTurns } from './takeTurns.js';
 
@@ -22,13 +22,9 @@ const fingerprintOf = (entry) =>
 
 const nameOf = ({ write }) => `${write.id} ${write.updatedAt}`;
 
-const draftOf = ({ id, date, body, tags }, base) => ({
-    id,
-    date,
-    body,
-    tags,
-    basedOn: fingerprintOf(base),
-});
+const fieldsOf = ({ id, date, body, tags }) => ({ id, date, body, tags });
+
+const draftOf = (entry, base) => ({ ...fieldsOf(entry), basedOn: fingerprintOf(base) });
 
 export const draftsAmong = (values) =>
     Object.keys(values).flatMap((name) => (name.startsWith(PREFIX) && values[name]) || []);
@@ -40,7 +36,8 @@ export const createJournalDrafts = ({ local, cache, view, queue, writer, clock, 
     const keep = (draft) => local.set(PREFIX + draft.id, draft);
     const drop = (id) => local.set(PREFIX + id, undefined);
     const stored = (id) => view.versionOf(JOURNAL, id);
-    const schema = () => recordSchema(JOURNAL, clock.now());
+    const problemWith = (draft) =>
+        recordSchema(JOURNAL, clock.now()).safeParse(draft).error?.issues[0].message;
 
     const reopen = (refused) => {
         const { write } = refused;
@@ -60,7 +57,7 @@ export const createJournalDrafts = ({ local, cache, view, queue, writer, clock, 
         const entry = stored(draft.id);
         const id = fingerprintOf(entry);
         if ([null, draft.basedOn, fingerprintOf(draft)].includes(id)) return;
-        await writer.save(JOURNAL, { id, date: entry.date, body: entry.body, tags: entry.tags });
+        await writer.save(JOURNAL, { ...fieldsOf(entry), id });
         onCopied();
     };
 
@@ -68,11 +65,12 @@ export const createJournalDrafts = ({ local, cache, view, queue, writer, clock, 
         await cache.loadAll();
         const draft = find(id);
         if (!draft || isBlankEntry(draft)) return drop(id);
-        const fields = { ...parseOrRefuse(schema(), draft), id };
+        const problem = problemWith(draft);
+        if (problem) throw new Refusal('invalid', problem);
         await copyUnseenText(draft);
-        await writer.save(JOURNAL, fields).catch((failure) => {
+        await writer.save(JOURNAL, fieldsOf(draft)).catch((failure) => {
             // With a full disk, the server is the only place where the text can outlast the app.
-            writer.saveOnline(JOURNAL, fields).catch(() => {});
+            writer.saveOnline(JOURNAL, fieldsOf(draft)).catch(() => {});
             throw failure;
         });
         await dismissRefused(draft);
@@ -84,6 +82,7 @@ export const createJournalDrafts = ({ local, cache, view, queue, writer, clock, 
 
     return {
         keep,
+        problemWith,
 
         /** Rejects, and leaves the draft, if it breaks a rule or the disk is full. */
         save: saveInTurn,
@@ -105,8 +104,6 @@ export const createJournalDrafts = ({ local, cache, view, queue, writer, clock, 
                 fingerprintOf(entry) === fingerprintOf(before) ? draftOf(entry, entry) : before;
             return { ...before, ...changes, basedOn: (find(before.id) ?? rebased()).basedOn };
         },
-
-        problemWith: (draft) => schema().safeParse(draft).error?.issues[0].message,
 
         remove: (draft) =>
             inTurn(async () => {
