@@ -3,20 +3,23 @@ import { isAnyOf } from '../database/prepared.js';
 import { results } from '../database/schema/records.js';
 import { collections, currentChangeNumber } from './records.js';
 
-const selectOf = async (db, athleteIds, condition) => {
-    const rows = await db
-        .select()
-        .from(results)
-        .where(and(isAnyOf(results.ownerId, athleteIds), condition));
-    return rows.map(collections.results.toRecord);
-};
+const selectWhere = async (db, ...conditions) =>
+    (
+        await db
+            .select()
+            .from(results)
+            .where(and(...conditions))
+    ).map(collections.results.toRecord);
 
-export const listResultsOf = (db, athleteIds) => selectOf(db, athleteIds, not(results.deleted));
+export const listResultsOf = (db, athleteIds) =>
+    selectWhere(db, isAnyOf(results.ownerId, athleteIds), not(results.deleted));
 
 export const listPersonalRecordsOf = (db, athleteIds) =>
-    selectOf(db, athleteIds, sql`${results.isPr}`);
+    selectWhere(db, isAnyOf(results.ownerId, athleteIds), sql`${results.isPr}`);
 
-/** Stores what the server derives for results of locked athletes: their standing and their entry's facts. */
+export const listResultsFor = (db, entryIds) => selectWhere(db, isAnyOf(results.entryId, entryIds));
+
+/** Stores what the server derives for locked athletes' results, in one statement. */
 export const amendResults = async (db, changed) => {
     if (changed.length === 0) return;
     await db

@@ -56,8 +56,15 @@ test('a whole meet is typed without signal, survives a restart, and reaches the 
     for (const athlete of [ingrid, tom])
         await athlete.write('results', { ...SPRINT, date: '2026-02-01', value: 7.6 });
     const phone = await open(coach);
-    await openMeet(phone);
+    // The app fetches the week's meets by itself, before their tab is ever opened.
+    const fetched = phone.page.waitForEvent('requestfinished', (request) =>
+        request.url().endsWith(path),
+    );
+    await phone.see('Teams');
+    await phone.bringToFront();
+    await fetched;
     await phone.goOffline();
+    await openMeet(phone);
     await phone.see(/Keep typing/);
     await phone.seeNo('Add event');
 

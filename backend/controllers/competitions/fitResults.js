@@ -1,6 +1,6 @@
 import { groupBy, latestRecordDate, settledBetterIs, settlePersonalRecords } from '@plimsoll/core';
 import { listEntries } from '../../models/entries.js';
-import { amendResults, listResultsOf } from '../../models/results.js';
+import { amendResults, listResultsFor, listResultsOf } from '../../models/results.js';
 
 export const hasBegun = ({ date }, now) => date <= latestRecordDate(now);
 
@@ -9,6 +9,8 @@ export const fitToEntry = (result, entry, now) =>
     result.unit === entry.unit && hasBegun(entry, now)
         ? { ...result, event: entry.event, date: entry.date }
         : { ...result, entryId: null };
+
+const athleteOf = ({ athleteId }) => athleteId;
 
 const differ = (a, b) => Object.keys(a).some((field) => a[field] !== b[field]);
 
@@ -32,13 +34,18 @@ const refitOneAthlete = (stored, entries, { now, reversedId }) => {
  * `change.reversedId` is an event whose direction changed.
  */
 export const refitResults = async (db, competitionId, change) => {
-    const withResults = (await listEntries(db, competitionId)).filter(({ resultId }) => resultId);
-    const entries = new Map(withResults.map((entry) => [entry.id, entry]));
-    const results = await listResultsOf(
-        db,
-        withResults.map(({ athleteId }) => athleteId),
+    const entries = new Map(
+        (await listEntries(db, competitionId)).map((entry) => [entry.id, entry]),
     );
-    const byAthlete = [...groupBy(results, ({ athleteId }) => athleteId).values()];
+    const misfits = (await listResultsFor(db, [...entries.keys()])).filter((result) => {
+        const entry = entries.get(result.entryId);
+        return (
+            entry.eventId === change.reversedId ||
+            differ(result, fitToEntry(result, entry, change.now))
+        );
+    });
+    const results = await listResultsOf(db, misfits.map(athleteOf));
+    const byAthlete = [...groupBy(results, athleteOf).values()];
     await amendResults(
         db,
         byAthlete.flatMap((stored) => refitOneAthlete(stored, entries, change)),

@@ -27,7 +27,7 @@ const TeamCompetitions = ({ team }) => {
     const navigation = useNavigation();
     const today = useToday();
     const { offerUpgrade } = usePrompts();
-    const { snapshot, showEarlier } = useCompetitions(team.id);
+    const { snapshot, earlier } = useCompetitions(team.id);
     const create = {
         label: t('competitions.new'),
         icon: team.readOnly ? 'lock-outline' : 'plus',
@@ -57,11 +57,11 @@ const TeamCompetitions = ({ team }) => {
                         />
                     }
                     ListFooterComponent={
-                        more && showEarlier && !isStale ? (
+                        more && earlier && !isStale ? (
                             <Button
                                 variant="quiet"
                                 label={t('competitions.showEarlier')}
-                                onPress={showEarlier}
+                                {...earlier}
                             />
                         ) : null
                     }

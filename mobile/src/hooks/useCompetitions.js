@@ -1,5 +1,5 @@
 import { addDays, LIMITS } from '@plimsoll/core';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import {
     eraseCompetition,
     eraseEvent,
@@ -17,15 +17,15 @@ import { useToday } from './useToday.js';
 export const competitionKey = (id) => `competition/${id}`;
 
 export const useCompetitions = (teamId) => {
-    const { snapshots } = useWorkspace();
-    const [limit, setLimit] = useState();
-    const snapshot = useSnapshot(`competitions/${teamId}`, (api) =>
-        fetchCompetitions(api, { teamId, limit }),
+    const [wantsAll, setWantsAll] = useState(false);
+    const latest = useSnapshot(`competitions/${teamId}`, (api) =>
+        fetchCompetitions(api, { teamId }),
     );
-    useEffect(() => {
-        if (limit) snapshots.invalidate();
-    }, [limit, snapshots]);
-    return { snapshot, showEarlier: limit ? null : () => setLimit(LIMITS.pageSize) };
+    const all = useSnapshot(wantsAll && `competitions/${teamId}/all`, (api) =>
+        fetchCompetitions(api, { teamId, limit: LIMITS.pageSize }),
+    );
+    if (all.data) return { snapshot: all };
+    return { snapshot: latest, earlier: { isBusy: wantsAll, onPress: () => setWantsAll(true) } };
 };
 
 /** Those of all the coach's teams, from yesterday to as far ahead as a snapshot is kept. */
