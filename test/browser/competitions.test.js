@@ -52,17 +52,16 @@ test('a Free coach upgrades, plans a meet that the athlete sees, and deletes it'
 });
 
 test('a whole meet is typed without signal, survives a restart, and reaches the athletes', async () => {
-    const { coach, ingrid, tom, path, lineOf } = await aMeet(server);
+    const { coach, team, ingrid, tom, path, entryId, lineOf } = await aMeet(server);
     for (const athlete of [ingrid, tom])
         await athlete.write('results', { ...SPRINT, date: '2026-02-01', value: 7.6 });
     const phone = await open(coach);
     // The app fetches the week's meets by itself, before their tab is ever opened.
-    const fetched = phone.page.waitForEvent('requestfinished', (request) =>
-        request.url().endsWith(path),
-    );
-    await phone.see('Teams');
-    await phone.bringToFront();
-    await fetched;
+    await phone.see('Sprint group');
+    await waitUntil(async () => {
+        const disk = JSON.stringify(await phone.page.context().storageState({ indexedDB: true }));
+        return disk.includes(entryId(tom)) && disk.includes(`competitions/${team.id}`);
+    });
     await phone.goOffline();
     await openMeet(phone);
     await phone.see(/Keep typing/);

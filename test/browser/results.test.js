@@ -82,5 +82,5 @@ test("an athlete's result reaches the coach's sheet, typed from the entry or as 
     await toms.fill('Result', 'dnf');
     await save(toms);
     await toms.see('60 m: No mark yet');
-    assert.equal((await lineOf(tom)).status, 'DNF');
+    await waitUntil(async () => (await lineOf(tom)).status === 'DNF');
 });
