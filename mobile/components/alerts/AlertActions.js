@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { usePrompts } from '../../src/context/appContexts.js';
 import { useAction } from '../../src/hooks/useAction.js';
 import { useSetAlertState } from '../../src/hooks/useAlerts.js';
-import Chip from '../Chip.js';
+import Button from '../Button.js';
 import Row from '../Row.js';
 
 const AlertActions = ({ alert }) => {
     const { t } = useTranslation();
     const { confirm, notify } = usePrompts();
+    const isOpen = alert.state === 'open';
     const setState = useSetAlertState(alert);
     const acknowledge = useAction(() => setState('acknowledged'));
     const resolve = useAction(async () => {
@@ -24,16 +25,20 @@ const AlertActions = ({ alert }) => {
 
     return (
         <Row align="stretch">
-            {alert.state === 'open' && (
-                <Chip
+            {isOpen && (
+                <Button
                     isFilling
-                    isChosen
-                    icon="eye-check-outline"
+                    variant="outline"
                     label={t('alerts.acknowledge')}
                     onPress={acknowledge.run}
                 />
             )}
-            <Chip isFilling icon="check" label={t('alerts.resolve')} onPress={resolve.run} />
+            <Button
+                isFilling={!isOpen}
+                variant="outline"
+                label={t('alerts.resolve')}
+                onPress={resolve.run}
+            />
         </Row>
     );
 };

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatRatio, joinDetails, NO_FIGURE } from '../../src/i18n/format.js';
+import { formatRatio, NO_FIGURE } from '../../src/i18n/format.js';
 import { FONTS, TOUCH_SIZE } from '../../src/theme/index.js';
 import AppText from '../AppText.js';
 import Row from '../Row.js';
@@ -22,7 +22,7 @@ const MatrixRow = ({ athlete, dayNames }) => {
     const navigation = useNavigation();
     const { id, displayName, readiness, acwr, zone } = athlete;
     const workload = zone
-        ? joinDetails(formatRatio(acwr), zoneName(t, zone))
+        ? t('matrix.workload', { acwr: formatRatio(acwr), zone: zoneName(t, zone) })
         : t('terms.acwrValue', { value: NO_FIGURE });
     const leading = (
         <>

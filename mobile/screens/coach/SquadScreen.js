@@ -39,7 +39,7 @@ const Squad = ({ team }) => {
 const SquadScreen = () => <TeamGate>{(team) => <Squad team={team} />}</TeamGate>;
 
 const styles = StyleSheet.create({
-    views: { paddingHorizontal: GUTTER, paddingTop: GAP, paddingBottom: 4 },
+    views: { paddingHorizontal: GUTTER, paddingTop: GAP, paddingBottom: 6 },
 });
 
 export default SquadScreen;

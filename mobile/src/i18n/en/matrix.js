@@ -1,7 +1,8 @@
 export default {
     views: { label: 'View', roster: 'Roster', matrix: 'Matrix' },
     silent: 'No recent check-in',
-    columns: { athlete: 'Athlete', workload: 'ACWR · zone' },
+    columns: { athlete: 'Athlete', workload: 'ACWR, zone' },
+    workload: '{{acwr}} {{zone}}',
     lastNight: 'Last night {{acwr}} ({{zone}})',
     provisional: 'Provisional ACWR',
     ahead: 'Already {{date}} there: readiness {{readiness}}',
