@@ -1,11 +1,12 @@
-import { and, between, desc, eq, gte, not, sql } from 'drizzle-orm';
-import { firstRow } from '../database/prepared.js';
+import { and, between, desc, eq, exists, gte, not, sql } from 'drizzle-orm';
+import { firstRow, isAnyOf } from '../database/prepared.js';
 import { users } from '../database/schema/accounts.js';
 import { responses } from '../database/schema/brief.js';
 import { checkIns } from '../database/schema/records.js';
 
 const { athleteId, coachId, checkInId, date, report, seenAt, reply, repliedAt } = responses;
 const RESPONSE = { checkInId, date, report, seenAt, reply, repliedAt };
+const itsCheckIn = and(eq(checkIns.ownerId, athleteId), eq(checkIns.id, checkInId));
 
 /** Of these `{ athleteId, checkInId }`, the check-ins that exist, each with its `date`. */
 export const findCheckInDates = (db, wanted) => {
@@ -51,6 +52,15 @@ export const storeReply = (db, key, fields) =>
 export const eraseResponsesTo = (db, ownerId, id) =>
     db.delete(responses).where(and(eq(athleteId, ownerId), eq(checkInId, id)));
 
+/** After these athletes' check-ins were deleted in bulk. */
+export const eraseOrphanedResponses = (db, athleteIds) => {
+    const tombstone = db
+        .select({ id: checkIns.id })
+        .from(checkIns)
+        .where(and(itsCheckIn, checkIns.deleted));
+    return db.delete(responses).where(and(isAnyOf(athleteId, athleteIds), exists(tombstone)));
+};
+
 export const listResponsesBy = (db, pair, from, to) =>
     db
         .select(RESPONSE)
@@ -65,6 +75,6 @@ export const listResponsesTo = (db, ownerId, since) =>
         .select({ ...RESPONSE, coachId, coachName: users.displayName })
         .from(responses)
         .innerJoin(users, eq(users.id, coachId))
-        .innerJoin(checkIns, and(eq(checkIns.ownerId, athleteId), eq(checkIns.id, checkInId)))
+        .innerJoin(checkIns, itsCheckIn)
         .where(and(eq(athleteId, ownerId), gte(seenAt, since), not(checkIns.deleted)))
         .orderBy(desc(seenAt));

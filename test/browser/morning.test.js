@@ -64,7 +64,7 @@ test('Settings explains a reminder that is blocked, moves it, and turns it off',
     await acceptReminder(phone);
     await phone.see(/^Notifications are off\. Allow them in Settings/);
     await phone.tap('Settings');
-    await phone.see(/the reminder can't reach you/);
+    await phone.see('Open system settings');
 
     await phone.tap('Reminder time: 07:00');
     await phone.pick('18:45');

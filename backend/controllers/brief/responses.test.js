@@ -5,6 +5,10 @@ import { assertRefused } from '@plimsoll/test/support/assertRefused.js';
 import { HAMSTRING, listenForPushes, newBriefSquad } from '@plimsoll/test/support/brief.js';
 import { atOnce } from '@plimsoll/test/support/samples.js';
 import { serverForTests } from '@plimsoll/test/support/testServer.js';
+import { eq } from 'drizzle-orm';
+import { checkIns } from '../../database/schema/records.js';
+import { collections } from '../../models/records.js';
+import { eraseOrphanedResponses } from '../../models/responses.js';
 
 const server = await serverForTests();
 
@@ -95,6 +99,16 @@ for (const [what, erase] of Object.entries({
         assert.equal(await rowsAbout(squad.athlete), 0);
     });
 }
+
+test('after a delete in bulk, only the responses to check-ins that remain are kept', async () => {
+    const { athlete, respond } = await newBriefSquad(server);
+    const [kept, buried] = [await athlete.checkIn(), await athlete.checkIn({ kind: 'pre' })];
+    await respond(kept, { reply: 'Kept' });
+    await respond(buried, { reply: 'Buried' });
+    await collections['check-ins'].bury(server.context.db, eq(checkIns.id, buried.id));
+    await eraseOrphanedResponses(server.context.db, [athlete.id]);
+    assert.deepEqual([await repliesTo(athlete), await rowsAbout(athlete)], [['Kept'], 1]);
+});
 
 test("a coach can't read, mark or answer the check-ins of another's athlete", async () => {
     const [{ athlete }, stranger] = await atOnce(2, () => newBriefSquad(server));

@@ -8,21 +8,15 @@ import RowGroup from '../RowGroup.js';
 import SwitchRow from '../SwitchRow.js';
 import ReminderTime from './ReminderTime.js';
 
-const obstacleIn = ({ permission, isPunctual, ask, openSettings, openAlarmSettings }) => {
-    if (permission === 'denied') return { name: 'blocked', remove: openSettings };
-    if (permission === 'undetermined') return { name: 'blocked', remove: ask };
-    return isPunctual ? null : { name: 'mayBeLate', remove: openAlarmSettings };
-};
-
 /** A card of its own, for athletes. */
 const ReminderSettings = () => {
     const { t } = useTranslation();
     const { isOn, change } = useReminderSetting();
-    const system = useNotificationPermission();
-    const obstacle = isOn && obstacleIn(system);
+    const { permission, isPunctual, ask, openAlarmSettings } = useNotificationPermission();
+    const mayBeLate = isOn && permission === 'granted' && !isPunctual;
     const { run: handleChange } = useAction(async (isWanted) => {
         await change({ isOn: isWanted });
-        if (isWanted) await system.ask();
+        if (isWanted) await ask();
     });
 
     return (
@@ -42,12 +36,12 @@ const ReminderSettings = () => {
                     />
                 )}
             </RowGroup>
-            {obstacle && (
+            {mayBeLate && (
                 <Callout
-                    icon="bell-off-outline"
+                    icon="clock-alert-outline"
                     tone="caution"
-                    text={t(`reminders.${obstacle.name}`)}
-                    action={{ label: t('reminders.allow'), onPress: obstacle.remove }}
+                    text={t('reminders.mayBeLate')}
+                    action={{ label: t('reminders.allow'), onPress: openAlarmSettings }}
                 />
             )}
         </>

@@ -4,7 +4,6 @@ export default {
     message: { title: 'How are you today?', body: 'Your check-in takes a few seconds.' },
     time: 'Time',
     changeTime: 'Reminder time: {{time}}',
-    blocked: "Notifications are off for Plimsoll, so the reminder can't reach you.",
     mayBeLate: 'Your phone may deliver it late unless you allow alarms.',
     allow: 'Allow',
     offer: {
