@@ -3,6 +3,8 @@ import { test } from 'node:test';
 import { JOURNAL_FORMATS } from '@plimsoll/core';
 import { signInByEmail } from '../support/athleteSteps.js';
 import { appForTests } from '../support/browserTests.js';
+import { inDays } from '../support/planning.js';
+import { atOnce } from '../support/samples.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { anEntry, onServer, textOf } from '../sync/samples.js';
 
@@ -93,6 +95,20 @@ test('search and the tag filter narrow the list, and an entry found is edited an
     await phone.sheet.tap('Delete');
     await phone.see('2 entries');
     await serverGets(athlete, 'Café in Tromsø', 'Sauna');
+});
+
+test('scrolling reaches the oldest of many matches', async () => {
+    const athlete = await server.newAthlete();
+    await atOnce(12, (index) =>
+        athlete.write('journal-entries', anEntry(`Run ${index}`, { date: inDays(-index) })),
+    );
+    const phone = await openJournal(athlete);
+    await phone.fill('Search your journal', 'run');
+    await phone.control(/Run 0$/).hover();
+    await waitUntil(async () => {
+        await phone.page.mouse.wheel(0, 300);
+        return phone.control(/Run 11$/).isVisible();
+    });
 });
 
 test('text outlasts another tab, a killed app and a 401', async () => {

@@ -39,7 +39,7 @@ const NothingFound = ({ search: { count, setQuery, chooseTag } }) => {
 const JournalScreen = ({ navigation }) => {
     const { t } = useTranslation();
     const search = useJournalSearch();
-    const { count, found, terms } = search;
+    const { count, shown, showMore, terms } = search;
     const handleOpen = useCallback(
         (id) => navigation.navigate('JournalEditor', { id }),
         [navigation],
@@ -47,7 +47,7 @@ const JournalScreen = ({ navigation }) => {
 
     const renderEntry = ({ item, index }) => (
         <Column gap={GAP}>
-            {!item.isDraft && monthOf(item) !== monthOf(found[index - 1]) && (
+            {!item.isDraft && monthOf(item) !== monthOf(shown[index - 1]) && (
                 <SectionHeading title={formatDate(item.date, 'month')} />
             )}
             <EntryCard entry={item} terms={terms} onOpen={handleOpen} />
@@ -58,12 +58,13 @@ const JournalScreen = ({ navigation }) => {
         <RecordsGate collections={[JOURNAL]}>
             <ListPage
                 header={count > 0 && <JournalFilters search={search} />}
-                data={found}
+                data={shown}
+                onEndReached={showMore}
+                onEndReachedThreshold={0.1}
                 renderItem={renderEntry}
-                // Each key pressed in the search box refills the cards, so few are mounted, by place.
-                keyExtractor={(_entry, index) => String(index)}
+                // Each key pressed in the search box draws every mounted card again.
                 initialNumToRender={5}
-                windowSize={terms.length > 0 ? 2 : 3}
+                windowSize={3}
                 keyboardDismissMode="on-drag"
                 empty={<NothingFound search={search} />}
                 footer={

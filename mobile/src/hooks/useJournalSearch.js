@@ -4,6 +4,9 @@ import { JOURNAL } from '../stores/journalDrafts.js';
 import { useJournalDrafts } from './useJournalDrafts.js';
 import { useNewestFirst } from './useRecords.js';
 
+const FIRST_SHOWN = 5;
+const MORE_SHOWN = 100;
+
 /** Newest first, beneath any drafts that couldn't be saved. */
 const useEntries = () => {
     const saved = useNewestFirst(JOURNAL);
@@ -19,6 +22,16 @@ const useEntries = () => {
     );
 };
 
+// Drawing cards is most of a search's time, so it shows one screenful until that is scrolled.
+const useShown = (found, terms) => {
+    const [more, setMore] = useState({});
+    const limit = more.terms === terms ? more.limit : FIRST_SHOWN;
+    const shown = terms.length > 0 ? found.slice(0, limit) : found;
+    const showMore = () =>
+        shown.length < found.length && setMore({ terms, limit: limit + MORE_SHOWN });
+    return { shown, showMore };
+};
+
 export const useJournalSearch = () => {
     const entries = useEntries();
     const [query, setQuery] = useState('');
@@ -32,5 +45,15 @@ export const useJournalSearch = () => {
         () => search(terms).filter((entry) => !tag || tag.entries.has(entry)),
         [search, terms, tag],
     );
-    return { count: entries.length, found, query, setQuery, terms, tags, tag, chooseTag };
+    return {
+        count: entries.length,
+        found,
+        query,
+        setQuery,
+        terms,
+        tags,
+        tag,
+        chooseTag,
+        ...useShown(found, terms),
+    };
 };
