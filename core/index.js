@@ -9,6 +9,7 @@ export * from './exercises.js';
 export * from './fitness.js';
 export * from './history.js';
 export * from './impact.js';
+export * from './imported.js';
 export * from './journalTags.js';
 export * from './journalText.js';
 export * from './limits.js';

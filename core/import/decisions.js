@@ -18,6 +18,7 @@ const TOPICS = new Set([
     'unit',
     'clock',
     'type',
+    'status',
     'sessionDay',
     'unreadable',
 ]);

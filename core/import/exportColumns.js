@@ -30,6 +30,15 @@ export const LOAD_EXPORT_COLUMNS = [
     column('load'),
 ];
 
+/** The same for results, which are not read back. */
+export const RESULTS_EXPORT_COLUMNS = [
+    ...['athlete', 'date', 'event', 'mark', 'value', 'unit', 'status'].map((key) => column(key)),
+    column('betterIs', 'Better is'),
+    column('isPr', 'PR'),
+    column('competition'),
+    column('round'),
+];
+
 /** csv-stringify's other options: `stringify(records, { ...EXPORT_CSV_OPTIONS, columns })`. */
 export const EXPORT_CSV_OPTIONS = {
     header: true,

@@ -1,1 +1,35 @@
-export {};
+import * as z from 'zod';
+import { LIMITS } from '../limits.js';
+import { dateField, fieldsOf, freeText, idField, oneOf, wholeNumber } from './fields.js';
+
+const LONGEST_FILE_NAME = 255;
+const MOST_CHOICES = 10_000;
+
+export const EXPORT_KINDS = ['wellness', 'results', 'load'];
+
+export const exportQuery = fieldsOf({
+    kind: oneOf(EXPORT_KINDS),
+    from: dateField,
+    to: dateField,
+}).refine(({ from, to }) => from <= to, {
+    path: ['to'],
+    error: "The end can't be before the start.",
+});
+
+export const importSchema = fieldsOf({
+    text: z.string("Give the file's text."),
+    teamId: idField.nullish(),
+    fileName: freeText(LONGEST_FILE_NAME).nullish(),
+    choices: z
+        .record(z.string(), z.string("Answer with one of the question's options."))
+        .refine((choices) => Object.keys(choices).length <= MOST_CHOICES, 'Too many answers.')
+        .nullish(),
+});
+
+/** `rows` cuts the preview's three long lists short. */
+export const previewQuery = fieldsOf({
+    rows: z.coerce
+        .number('Give a number of rows.')
+        .pipe(wholeNumber({ min: 0, max: LIMITS.importRows }))
+        .optional(),
+});

@@ -2,6 +2,7 @@ import { parseAnswer } from '../cells/answer.js';
 import { parseDuration } from '../cells/duration.js';
 import { parseYesNo, parseKind, parsePainArea, parsePainSide } from '../cells/keywords.js';
 import { parseNumber } from '../cells/number.js';
+import { mentionsStatus } from '../cells/status.js';
 import { tidy, toWords } from '../cells/text.js';
 import { splitTimeOfDay } from '../cells/timeOfDay.js';
 import { HINT } from './headerRules.js';
@@ -14,6 +15,8 @@ const isRating = (cell) => {
     const answer = parseAnswer(cell);
     return answer !== null && !(answer.number > HIGHEST_RATING);
 };
+
+const isTick = (cell) => parseYesNo(cell) !== null || toWords(cell) === '';
 
 const readableBy = (parse) => (cell) => parse(cell) !== null;
 const some = (test) => (samples) => samples.some(test);
@@ -35,6 +38,7 @@ const valueChecks = (parseStamp) => ({
     painArea: some(parsePainArea),
     painSide: some(parsePainSide),
     type: most((cell) => parseNumber(cell) === null),
+    status: (samples) => samples.some(mentionsStatus) || samples.every(isTick),
     answeredAt: most((cell) => parseStamp(cell) ?? splitTimeOfDay(tidy(cell))),
 });
 
@@ -71,6 +75,7 @@ export const createRanker = (columns, fields, parseStamp) => {
         if (filled.length > 0) return filled;
         if (field === 'date')
             return columns.filter(looksDated).map((column) => ({ column, rank: HINT }));
+        if (field === 'status') return [];
         // An empty column is better than none: its rows are then told what they lack.
         return named.filter(({ rank }) => rank > HINT);
     };

@@ -41,5 +41,6 @@ export const decideContents = (hasColumn, decide) => {
         'invalid',
         'Sessions need date, RPE and duration columns. Check-ins need a date and the four items: ' +
             `sleep, energy, soreness and mood. ${notFound(absent)}`,
+        { contentsOptions: CONTENTS_OPTIONS },
     );
 };

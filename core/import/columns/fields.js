@@ -15,6 +15,7 @@ export const FIELD_LABELS = {
     hoursSlept: 'hours slept',
     kind: 'kind of check-in',
     type: 'session type',
+    status: 'session status',
     ill: 'illness',
     painArea: 'pain area',
     painSide: 'pain side',
@@ -29,4 +30,7 @@ export const CHECK_IN_FIELDS = {
     optional: ['hoursSlept', 'kind', 'ill', 'painArea', 'painSide', 'notes', 'answeredAt'],
 };
 
-export const LOG_FIELDS = { required: ['rpe', 'minutes'], optional: ['wholeHours', 'type'] };
+export const LOG_FIELDS = {
+    required: ['rpe', 'minutes'],
+    optional: ['wholeHours', 'type', 'status'],
+};

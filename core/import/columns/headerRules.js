@@ -1,3 +1,5 @@
+import { DONE, NOT_DONE } from '../cells/status.js';
+
 // How surely a header names a field. A HINT is never taken without asking.
 export const HINT = 1;
 const FALLBACK = 2;
@@ -151,6 +153,15 @@ export const HEADER_RULES = {
             [SURE, is('(?:(?:session|workout|activity|training|event) ?)?(?:type|typ|tipo)')],
             [SURE, has('(?:type|kind) of (?:session|training|workout|activity)')],
             [LIKELY, is('kind|session|activity|activity names?|category|event')],
+        ],
+    },
+    status: {
+        mayNameThePlan: true,
+        ranks: [
+            [SURE, is('(?:(?:session|workout|training|activity|completion) ?)?(?:status|state)')],
+            [SURE, is(`(?:(?:is|was|session|workout) )?(?:${DONE}|${NOT_DONE})|attendance`)],
+            [SURE, is(`(?:${DONE}|${NOT_DONE}) (?:or |vs? )?(?:${DONE}|${NOT_DONE})`)],
+            [LIKELY, has('status|statut|estado|outcome')],
         ],
     },
     ill: { ranks: [[SURE, has('ill|illness|sick|unwell')]] },

@@ -1,3 +1,4 @@
+import { NO_COLUMN } from '../../imported.js';
 import { Refusal } from '../../refusal.js';
 import { remember } from '../remember.js';
 import { cellOf } from '../table/column.js';
@@ -7,7 +8,6 @@ import { decideContents } from './contents.js';
 import { FIELD_LABELS, SHARED_FIELDS } from './fields.js';
 import { HINT } from './headerRules.js';
 
-const NO_COLUMN = 'No column';
 const FIELDS = Object.keys(FIELD_LABELS);
 
 const keyOf = (field) => `column:${field}`;

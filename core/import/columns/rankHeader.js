@@ -4,9 +4,10 @@ import { DERIVED, HEADER_RULES, HINT } from './headerRules.js';
 
 /** How surely a header, in words, names the field. 0 if it doesn't. */
 export const rankHeader = (field, words) => {
-    const { not, ranks } = HEADER_RULES[field];
+    const { not, ranks, mayNameThePlan } = HEADER_RULES[field];
     const [rank = 0] = ranks.find(([, pattern]) => pattern.test(words)) ?? [];
-    return rank === 0 || DERIVED.test(words) || not?.test(words) ? 0 : rank;
+    if (rank === 0 || not?.test(words)) return 0;
+    return !mayNameThePlan && DERIVED.test(words) ? 0 : rank;
 };
 
 /** Makes the function that counts the different fields a row names, a cell counting for one. */

@@ -1,3 +1,4 @@
+import { SKIP_NAME } from '../../imported.js';
 import { Refusal } from '../../refusal.js';
 import { unescapeFormula } from '../cells/text.js';
 import { memberLabels, nameKey } from '../names.js';
@@ -6,7 +7,6 @@ import { remember } from '../remember.js';
 import { cellOf } from '../table/column.js';
 import { quote } from '../wording.js';
 
-const SKIP = 'Skip these rows';
 const ALL_MINE = 'All of these are me';
 
 // Until the question about a name is answered, its rows are shown but belong to nobody.
@@ -50,7 +50,7 @@ const teamRows = (names, { members, decide }) => {
         return () => byLabel.get(owner) ?? unmatched('');
     }
 
-    const options = [...everyone, SKIP];
+    const options = [...everyone, SKIP_NAME];
     const labelsLike = remember(() => []);
     for (const { id, displayName } of members)
         labelsLike(nameKey(displayName)).push(labels.get(id));

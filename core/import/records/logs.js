@@ -3,6 +3,7 @@ import { LOG_FIELDS } from '../columns/fields.js';
 import { createMinutesReader } from '../readers/minutes.js';
 import { createRpeReader } from '../readers/rpe.js';
 import { createTypeReader } from '../readers/sessionType.js';
+import { createNotDoneReader } from '../readers/status.js';
 import { readRecords } from './readRecords.js';
 
 const DAY_BEFORE = "The day before the row's date";
@@ -23,13 +24,19 @@ const decideDayShift = ({ mapping, decide }) => {
 };
 
 export const readLogs = (sheet) => {
+    const ruleOut = createNotDoneReader(sheet);
+    // The figures of a session that never took place are no evidence of a scale or a unit.
+    const done = { ...sheet, rows: sheet.rows.filter((row) => !ruleOut(row)) };
     const readers = {
-        rpe: createRpeReader(sheet),
-        minutes: createMinutesReader(sheet),
-        type: createTypeReader(sheet),
+        rpe: createRpeReader(done),
+        minutes: createMinutesReader(done),
+        type: createTypeReader(done),
     };
     const dayShift = decideDayShift(sheet);
-    const read = readRecords({ noun: 'Session', group: LOG_FIELDS, readers, dayShift }, sheet);
+    const read = readRecords(
+        { noun: 'Session', group: LOG_FIELDS, readers, dayShift, ruleOut },
+        sheet,
+    );
     for (const log of read.records) log.load = loadOf(log);
     return read;
 };

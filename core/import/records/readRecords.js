@@ -6,7 +6,7 @@ import { cellOf } from '../table/column.js';
  * Reads one kind of record from every row, with a reader for each field: `{ records, skipped }`.
  * Where a file holds check-ins and sessions, a row may fill only one group of fields.
  */
-export const readRecords = ({ noun, group, readers, dayShift = 0 }, sheet) => {
+export const readRecords = ({ noun, group, readers, dayShift = 0, ruleOut }, sheet) => {
     const { rows, groups, mapping, athleteOf, dayOf } = sheet;
     const fields = Object.entries(readers);
     const otherGroup = groups.find((other) => other !== group);
@@ -16,6 +16,8 @@ export const readRecords = ({ noun, group, readers, dayShift = 0 }, sheet) => {
     const readRow = (row) => {
         const athlete = athleteOf(row);
         if (isProblem(athlete)) return athlete;
+        const objection = ruleOut?.(row);
+        if (objection) return objection;
         const date = dayOf(row, athlete.timeZone, dayShift);
         if (isProblem(date)) return date;
         const record = { line: row.line, athlete: athlete.name, athleteId: athlete.id, date };

@@ -1,3 +1,4 @@
+import { importTooLarge } from '../../imported.js';
 import { LIMITS } from '../../limits.js';
 import { Refusal } from '../../refusal.js';
 import { tidy } from '../cells/text.js';
@@ -12,13 +13,10 @@ const MAX_HEADER_LENGTH = 400;
 const UNIT =
     /^[([]?(?:(?:h+|hrs?|hours?|m+|mins?|minutes?|s|secs?|seconds?)(?::mm|:ss)*[)\].]?$|[016] ?(?:-|to) ?\d+(?![\d/.-])|\d+ ?=)/;
 
-const tooLarge = (limit) =>
-    new Refusal('too_large', `An import can have at most ${limit}. Split the file and try again.`);
-
 const checkText = (text) => {
     const limit = LIMITS.importBytes;
     if (text.length > limit || new TextEncoder().encode(text).length > limit) {
-        throw tooLarge(`${Math.floor(limit / 1e6)} MB`);
+        throw importTooLarge();
     }
     if (WORKBOOK_OR_BINARY.test(text)) {
         throw new Refusal('invalid', 'This file can\'t be read as text. Save it as "CSV UTF-8".');
@@ -28,10 +26,10 @@ const checkText = (text) => {
 const splitRows = (text, layout) => {
     const [above, rows] = [[], []];
     eachRow(text, layout, (row) => {
-        if (row.line > MAX_LINES) throw tooLarge(`${MAX_LINES.toLocaleString('en')} lines`);
+        if (row.line > MAX_LINES) throw importTooLarge(`${MAX_LINES.toLocaleString('en')} lines`);
         const width = row.cells.findLastIndex(isFilled) + 1;
         if (width === 0) return;
-        if (width > MAX_COLUMNS) throw tooLarge(`${MAX_COLUMNS} columns`);
+        if (width > MAX_COLUMNS) throw importTooLarge(`${MAX_COLUMNS} columns`);
         if (row.hasBadQuote && row.lineCount > 1) {
             throw new Refusal(
                 'invalid',
@@ -39,7 +37,7 @@ const splitRows = (text, layout) => {
             );
         }
         if (rows.length === LIMITS.importRows) {
-            throw tooLarge(`${LIMITS.importRows.toLocaleString('en')} rows`);
+            throw importTooLarge(`${LIMITS.importRows.toLocaleString('en')} rows`);
         }
         (row.line > layout.line ? rows : above).push(row);
     });
