@@ -29,6 +29,8 @@ const LISTS = {
     entries: 'entries',
     episodes: null,
     identities: 'signIns',
+    import_athletes: null,
+    imports: 'imports',
     journal_entries: 'journalEntries',
     logs: 'logs',
     memberships: 'memberships',

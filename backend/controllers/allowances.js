@@ -20,4 +20,6 @@ export const codesPerNetwork = hourlyAllowance(
     'Too many codes were asked for from this network.',
 );
 
+export const largeBodiesPerUser = hourlyAllowance('large', 200, 'Too many large files were sent.');
+
 export const wrongInvitesPerUser = hourlyAllowance('invite', 20, 'Too many wrong invite codes.');

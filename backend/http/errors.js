@@ -1,17 +1,9 @@
 import { Refusal } from '@plimsoll/core';
 import { isDatabaseOutage } from '../database/connect.js';
 
-const BYTES_PER_MB = 1024 * 1024;
-
 // Express and its body parser mark the caller's mistakes with a status.
 const callersMistake = (error) => {
     if (error instanceof Refusal) return error;
-    if (error.status === 413) {
-        return new Refusal(
-            'too_large',
-            `A request can hold at most ${error.limit / BYTES_PER_MB} MB.`,
-        );
-    }
     const isUnreadable = error.status >= 400 && error.status < 500;
     return isUnreadable
         ? new Refusal('invalid', "The request's address or JSON can't be read.")

@@ -4,15 +4,15 @@
  *   access       'public', 'user', 'watch' (a user, also with a watch token) or 'coach'
  *   feature      a paid feature that the coach's plan must have
  *   params, query, body   zod schemas; `body` may be a function of the time
- *   bodyBytes    the largest body, where it is not the usual one
+ *   bodyLimit    `{ bytes, refuse() }`, where a body may be larger than usual
  *   handle(context, { user, session, params, query, body, network })
- * `handle` returns the JSON to send, nothing for 204, or `{ fileName, stream }` for a download.
+ * `handle` returns the JSON to send (a value, or its bytes in a Buffer), nothing for 204, or
+ * `{ fileName, stream }` for a download.
  */
 import { pipeline } from 'node:stream/promises';
-import { promisify } from 'node:util';
-import { hasFeature, LIMITS, needsUpgrade, parseOrRefuse, Refusal } from '@plimsoll/core';
-import express from 'express';
+import { hasFeature, needsUpgrade, parseOrRefuse, Refusal } from '@plimsoll/core';
 import { identifyCaller } from '../controllers/sessions.js';
+import { createBodyReader } from './readBody.js';
 
 const admitCaller = async (context, { access, feature }, request) => {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
@@ -25,10 +25,16 @@ const admitCaller = async (context, { access, feature }, request) => {
     return caller;
 };
 
+const sendDownload = ({ stream, fileName }, response) =>
+    pipeline(stream, response.attachment(fileName)).catch((error) => {
+        // A phone that gives up on a download is no failure of ours.
+        if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
+    });
+
 export const bodySchemaOf = ({ body }, now) => (typeof body === 'function' ? body(now) : body);
 
 export const handleRoute = (context, route) => {
-    const readJson = promisify(express.json({ limit: route.bodyBytes ?? LIMITS.requestBytes }));
+    const readBody = createBodyReader(context, route.bodyLimit);
 
     return async (request, response) => {
         const input = route.access === 'public' ? {} : await admitCaller(context, route, request);
@@ -37,13 +43,14 @@ export const handleRoute = (context, route) => {
         if (route.query) input.query = parseOrRefuse(route.query, request.query);
         if (route.body) {
             // Only now, so that a stranger can't make the server read a large body.
-            await readJson(request, response);
-            input.body = parseOrRefuse(bodySchemaOf(route, context.clock()), request.body);
+            const body = await readBody(request, response, input.user);
+            input.body = parseOrRefuse(bodySchemaOf(route, context.clock()), body);
         }
 
         const answer = await route.handle(context, input);
         if (answer === undefined) response.status(204).end();
-        else if (answer.stream) await pipeline(answer.stream, response.attachment(answer.fileName));
+        else if (answer.stream) await sendDownload(answer, response);
+        else if (Buffer.isBuffer(answer)) response.type('json').send(answer);
         else response.json(answer);
     };
 };

@@ -3,6 +3,7 @@ import { and, eq, isNotNull } from 'drizzle-orm';
 import { identities, pushTokens, sessions } from '../database/schema/accounts.js';
 import { responses } from '../database/schema/brief.js';
 import { competitionEvents, competitions } from '../database/schema/competitions.js';
+import { imports } from '../database/schema/imports.js';
 import { assignmentBatches } from '../database/schema/planning.js';
 import { coachPlans } from '../database/schema/plans.js';
 import { coachings, memberships, teams } from '../database/schema/teams.js';
@@ -40,6 +41,11 @@ export const OWN_LISTS = {
             .where(eq(memberships.athleteId, userId))
             .orderBy(memberships.joinedAt),
     entries: listEntriesOf,
+    imports: owned(
+        imports.importerId,
+        'id fileName firstDate lastDate added kept skipped removed createdAt',
+        imports.createdAt,
+    ),
     plans: owned(coachPlans.userId, 'tier period status currentPeriodEnd', coachPlans.tier),
     teams: owned(teams.coachId, 'id name createdAt', teams.createdAt),
     plannedSessions: owned(

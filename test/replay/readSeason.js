@@ -28,3 +28,9 @@ export const readSeason = async (folder) => ({
     ]),
     publishedAcwr: await readRows(join(folder, 'published-acwr.csv'), ['acwr']),
 });
+
+/** The text of the two files that a coach would import. */
+export const readSeasonFiles = (folder) =>
+    Promise.all(
+        ['sessions.csv', 'wellness.csv'].map((name) => readFile(join(folder, name), 'utf8')),
+    );

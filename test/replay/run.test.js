@@ -39,6 +39,7 @@ test('a day that disagrees is named, and fails the replay', async (t) => {
         stdout,
         /1 of 3 days agree.*\n {2}A01 on 2021-03-29: 0\.88.*\n {2}A01 on 2021-03-02: null/,
     );
+    assert.match(stdout, /Import: 29 rows; 29 of 29 athlete-days/);
     assert.equal(status, 1);
 });
 

@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { inDays } from './planning.js';
 import { journalBodyOf, SAMPLES } from './samples.js';
+import { importFile, sessionsFile } from './spreadsheets.js';
 import { TODAY } from './testServer.js';
 
 /** `says(what)` gives a text found nowhere else. `traces` are those, and all that names the person. */
@@ -87,6 +88,13 @@ const lookAfter = async ({ coach, athlete, team, checkIn }) => {
     await coach.put(`/teams/${team.id}/members/${athlete.id}`, { availability: 'modified' });
 };
 
+const bringHistory = async ({ coach, athlete, team }) => {
+    const fileOf = (daysAgo) => sessionsFile(`${athlete.displayName},${inDays(-daysAgo)},60,5`);
+    await importFile(athlete, fileOf(41), { fileName: athlete.says('Diary') });
+    const { id } = await importFile(coach, fileOf(40), { team, fileName: coach.says('Sheet') });
+    return { importId: id };
+};
+
 /** The coach has bought Elite. The athlete was once removed, and is back on the team. */
 export const newFullClub = async (server) => {
     const coach = await traced(server.newCoach, 'Marit');
@@ -103,7 +111,8 @@ export const newFullClub = async (server) => {
     await coach.post(`/teams/${team.id}/reminders`);
 
     const club = { coach, athlete, team, receipt };
-    for (const step of [plan, train, compete, lookAfter]) Object.assign(club, await step(club));
+    for (const step of [plan, train, compete, lookAfter, bringHistory])
+        Object.assign(club, await step(club));
     await server.settle();
     return { ...club, alert: (await coach.get('/alerts')).items[0] };
 };

@@ -118,6 +118,28 @@ CREATE TABLE "entries" (
 	"cleared_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "import_athletes" (
+	"import_id" uuid NOT NULL,
+	"athlete_id" uuid NOT NULL,
+	CONSTRAINT "import_athletes_import_id_athlete_id_pk" PRIMARY KEY("import_id","athlete_id")
+);
+--> statement-breakpoint
+CREATE TABLE "imports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"importer_id" uuid NOT NULL,
+	"team_id" uuid,
+	"file_name" text,
+	"fingerprint" text NOT NULL,
+	"first_date" date NOT NULL,
+	"last_date" date NOT NULL,
+	"added" integer NOT NULL,
+	"kept" integer NOT NULL,
+	"skipped" integer NOT NULL,
+	"removed" integer,
+	"created_at" timestamp with time zone NOT NULL,
+	"stored_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "assignment_batches" (
 	"coach_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -337,6 +359,10 @@ ALTER TABLE "competition_events" ADD CONSTRAINT "competition_events_competition_
 ALTER TABLE "competitions" ADD CONSTRAINT "competitions_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_event_id_competition_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."competition_events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_athlete_id_users_id_fk" FOREIGN KEY ("athlete_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_athletes" ADD CONSTRAINT "import_athletes_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_athletes" ADD CONSTRAINT "import_athletes_athlete_id_users_id_fk" FOREIGN KEY ("athlete_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_importer_id_users_id_fk" FOREIGN KEY ("importer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignment_batches" ADD CONSTRAINT "assignment_batches_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignment_batches" ADD CONSTRAINT "assignment_batches_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -368,6 +394,9 @@ CREATE INDEX "competition_events_competition_id_index" ON "competition_events" U
 CREATE INDEX "competitions_team_id_date_index" ON "competitions" USING btree ("team_id","date");--> statement-breakpoint
 CREATE INDEX "entries_event_id_index" ON "entries" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "entries_athlete_id_index" ON "entries" USING btree ("athlete_id");--> statement-breakpoint
+CREATE INDEX "import_athletes_athlete_id_index" ON "import_athletes" USING btree ("athlete_id");--> statement-breakpoint
+CREATE INDEX "imports_importer_id_index" ON "imports" USING btree ("importer_id");--> statement-breakpoint
+CREATE INDEX "imports_team_id_index" ON "imports" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "assignment_batches_coach_id_date_index" ON "assignment_batches" USING btree ("coach_id","date");--> statement-breakpoint
 CREATE INDEX "assignment_batches_team_id_index" ON "assignment_batches" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "assignments_owner_id_change_number_id_index" ON "assignments" USING btree ("owner_id","change_number","id");--> statement-breakpoint
