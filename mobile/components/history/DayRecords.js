@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../src/hooks/useRecords.js';
 import Card from '../Card.js';
 import CheckInSummary from '../checkIn/CheckInSummary.js';
+import ImportedBy from '../importing/ImportedBy.js';
 import LinkButton from '../LinkButton.js';
 import LogRow from '../training/LogRow.js';
 import DaySection from './DaySection.js';
@@ -40,6 +41,7 @@ const DayRecords = ({ date }) => {
                 {checkIns.map((checkIn) => (
                     <Card key={checkIn.id}>
                         <CheckInSummary checkIn={checkIn} />
+                        <ImportedBy record={checkIn} />
                         <LinkButton
                             label={t('common.edit')}
                             aria-label={t('history.day.edit', {
@@ -60,6 +62,7 @@ const DayRecords = ({ date }) => {
                 {logs.map((log) => (
                     <Card key={log.id} isFlush>
                         <LogRow log={log} onPress={() => navigate('LogSession', { id: log.id })} />
+                        <ImportedBy record={log} isInset />
                     </Card>
                 ))}
             </DaySection>

@@ -5,6 +5,7 @@ import ChoiceField from '../../components/forms/ChoiceField.js';
 import DateField from '../../components/forms/DateField.js';
 import EffortField from '../../components/forms/EffortField.js';
 import NumberField from '../../components/forms/NumberField.js';
+import ImportedBy from '../../components/importing/ImportedBy.js';
 import Page from '../../components/Page.js';
 import Row from '../../components/Row.js';
 import LiveLoad from '../../components/training/LiveLoad.js';
@@ -43,6 +44,7 @@ const LogSessionScreen = ({ route }) => {
 
     return (
         <Page footer={<Button label={t('logSession.save')} onPress={handleSave} />}>
+            <ImportedBy record={record} />
             <WorkoutLinkField form={form} log={record} today={today} />
             <ChoiceField
                 control={control}

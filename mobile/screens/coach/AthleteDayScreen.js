@@ -5,6 +5,7 @@ import ExerciseRow from '../../components/exercises/ExerciseRow.js';
 import DayFigures from '../../components/history/DayFigures.js';
 import DaySection from '../../components/history/DaySection.js';
 import DayStepper from '../../components/history/DayStepper.js';
+import ImportedBy from '../../components/importing/ImportedBy.js';
 import Page from '../../components/Page.js';
 import RowGroup from '../../components/RowGroup.js';
 import SnapshotGate from '../../components/states/SnapshotGate.js';
@@ -13,7 +14,10 @@ import { useAthleteDay } from '../../src/hooks/useInsights.js';
 
 const LogInFull = ({ log }) => (
     <RowGroup>
-        <LogRow log={log} />
+        <>
+            <LogRow log={log} />
+            <ImportedBy record={log} isInset />
+        </>
         {log.exercises?.map((exercise, index) => (
             <ExerciseRow key={index} number={index + 1} exercise={exercise} />
         ))}
@@ -30,7 +34,9 @@ const Day = ({ day }) => {
             <DayFigures overview={day} />
             <DaySection title={t('history.day.checkIns')} note={t('history.day.noCheckIn')}>
                 {day.checkIns.map((checkIn) => (
-                    <CoachedCheckIn key={checkIn.id} athleteId={day.id} checkIn={checkIn} />
+                    <CoachedCheckIn key={checkIn.id} athleteId={day.id} checkIn={checkIn}>
+                        <ImportedBy record={checkIn} />
+                    </CoachedCheckIn>
                 ))}
             </DaySection>
             <DaySection title={t('history.day.sessions')} note={t('history.day.noLog')}>

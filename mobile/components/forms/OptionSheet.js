@@ -1,0 +1,43 @@
+import { foldText } from '@plimsoll/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import AppText from '../AppText.js';
+import ShortList from '../ShortList.js';
+import Sheet from '../Sheet.js';
+import OptionRow from './OptionRow.js';
+import SearchBox from './SearchBox.js';
+
+const EASY_TO_SCAN = 20;
+
+/** One of any number of `options`, each a `value` and a row's props. It closes on a choice. */
+const OptionSheet = ({ title, options, value, onChoose, onClose }) => {
+    const { t } = useTranslation();
+    const [search, setSearch] = useState('');
+    const wanted = foldText(search.trim());
+    const matches = options.filter((option) => foldText(option.title).includes(wanted));
+    const handleChoose = (chosen) => {
+        onClose();
+        if (chosen !== value) onChoose(chosen);
+    };
+    return (
+        <Sheet title={title} onClose={onClose}>
+            {options.length > EASY_TO_SCAN && (
+                <SearchBox label={t('importing.search')} value={search} onChange={setSearch} />
+            )}
+            {matches.length === 0 && <AppText tone="soft">{t('importing.noMatch')}</AppText>}
+            <ShortList role="radiogroup" items={matches} first={2 * EASY_TO_SCAN}>
+                {({ value: option, ...row }) => (
+                    <OptionRow
+                        key={option}
+                        titleVariant="strong"
+                        isChosen={option === value}
+                        onPress={() => handleChoose(option)}
+                        {...row}
+                    />
+                )}
+            </ShortList>
+        </Sheet>
+    );
+};
+
+export default OptionSheet;

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { useLeaveGuard } from '../../src/hooks/useLeaveGuard.js';
+import ImportDone from './ImportDone.js';
+import ImportReview from './ImportReview.js';
+import ImportStart from './ImportStart.js';
+
+/** Choose a file, review it, see the outcome. Without `teamChoice` the rows are the user's own. */
+const ImportFlow = ({ teamChoice }) => {
+    const team = teamChoice?.team;
+    const [cells, setCells] = useState('');
+    const [file, setFile] = useState(null);
+    const [outcome, setOutcome] = useState(null);
+    useLeaveGuard(file !== null || cells !== '');
+
+    const handleImported = (counts) => {
+        setOutcome(counts);
+        setFile(null);
+        if (file.text === cells) setCells('');
+    };
+
+    if (outcome)
+        return <ImportDone outcome={outcome} team={team} onAgain={() => setOutcome(null)} />;
+    if (file)
+        return (
+            <ImportReview
+                file={file}
+                team={team}
+                onImported={handleImported}
+                onLeave={() => setFile(null)}
+            />
+        );
+    return (
+        <ImportStart
+            teamChoice={teamChoice}
+            cells={cells}
+            onCells={setCells}
+            onFile={(chosen) => setFile({ ...chosen, teamId: team?.id })}
+        />
+    );
+};
+
+export default ImportFlow;
