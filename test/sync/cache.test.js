@@ -97,3 +97,18 @@ test('a log moved to another month is cached once', async (context) => {
         ['logs/2025-03'],
     );
 });
+
+test('an overtaken answer is kept if the newer request fails, and never replaces a newer answer', async (context) => {
+    const { snapshots } = (await deviceFor(context, server, await server.newCoach())).workspace;
+    const overtake = async (key, fetchNewer) => {
+        let answer;
+        const older = snapshots.refresh(key, () => new Promise((resolve) => (answer = resolve)));
+        snapshots.invalidate();
+        await snapshots.refresh(key, fetchNewer);
+        answer(['older']);
+        await older;
+        return snapshots.store.getState().entries[key].data;
+    };
+    assert.deepEqual(await overtake('meet', () => Promise.reject(new Error('offline'))), ['older']);
+    assert.deepEqual(await overtake('team', async () => ['newer']), ['newer']);
+});

@@ -21,6 +21,7 @@ export const createSnapshots = ({ folder, api, clock }) => {
     // Whatever is on screen fetches again when `revision` moves.
     const store = createStore(() => ({ entries: {}, revision: 0 }));
     const latestRequests = new Map();
+    const heardAt = new Map();
     const entries = () => store.getState().entries;
     const update = (key, change) =>
         store.setState({ entries: { ...entries(), [key]: { ...entries()[key], ...change } } });
@@ -55,6 +56,11 @@ export const createSnapshots = ({ folder, api, clock }) => {
         store.setState(({ revision }) => ({ revision: revision + 1 }));
     };
 
+    const hear = (key, revision, data, fetchedAt = clock.now()) => {
+        heardAt.set(key, revision);
+        return data ? keep(key, { data, fetchedAt }) : forget((other) => other === key);
+    };
+
     const fetchInto = async (key, fetch, request) => {
         await loaded;
         update(key, { isFetching: true });
@@ -62,12 +68,11 @@ export const createSnapshots = ({ folder, api, clock }) => {
             (answer) => ({ data: answer }),
             (failure) => ({ error: failure }),
         );
-        if (latestRequests.get(key) !== request) return;
-        latestRequests.delete(key);
-        const saving = error
-            ? error.isRefusal && forget((other) => other === key)
-            : keep(key, { data, fetchedAt: clock.now() });
-        update(key, { isFetching: false, error });
+        const isLatest = latestRequests.get(key) === request && latestRequests.delete(key);
+        // An overtaken answer still counts while nothing newer has come: the signal may have gone.
+        const isNewest = isLatest || request.revision > (heardAt.get(key) ?? -1);
+        const saving = isNewest && (!error || error.isRefusal) && hear(key, request.revision, data);
+        if (isLatest) update(key, { isFetching: false, error });
         await saving;
     };
 
@@ -91,7 +96,7 @@ export const createSnapshots = ({ folder, api, clock }) => {
             await loaded;
             const { data, fetchedAt } = entries()[key] ?? {};
             if (latestRequests.delete(key)) update(key, { isFetching: false });
-            if (data) await keep(key, { data: withRecord(data, record), fetchedAt });
+            await hear(key, store.getState().revision, withRecord(data, record), fetchedAt);
             invalidate();
         },
 
