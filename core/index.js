@@ -38,6 +38,7 @@ export * from './schemas/plans.js';
 export * from './schemas/records.js';
 export * from './schemas/spreadsheets.js';
 export * from './schemas/teams.js';
+export * from './search.js';
 export * from './statistics.js';
 export * from './text.js';
 export * from './usual.js';

@@ -41,7 +41,7 @@ test('a value that is out of range or malformed is named at its field, and nothi
     const phone = await open(athlete);
     await phone.tap('Log a session');
     await phone.tap('Save session');
-    await phone.see('Choose how hard it was.');
+    await phone.see('Choose an effort from 1 to 10.');
     for (const minutes of [0, 601, '7,5', 'an hour']) {
         await fillSession(phone, { minutes: 60, rpe: 5 });
         await phone.seeNo('Enter a whole number from 1 to 600.');

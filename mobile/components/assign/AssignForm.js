@@ -1,10 +1,10 @@
+import { needsSearch, searchAthletes } from '@plimsoll/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSessionDraft } from '../../src/hooks/useSessionDraft.js';
 import AppText from '../AppText.js';
 import SearchBox from '../forms/SearchBox.js';
 import ListPage from '../ListPage.js';
-import { needsSearch, searchAthletes } from '../planner/searching.js';
 import PaidGate from '../plans/PaidGate.js';
 import SectionHeading from '../SectionHeading.js';
 import AdjustSheet from './AdjustSheet.js';

@@ -1,3 +1,4 @@
+import { needsSearch, searchTemplates } from '@plimsoll/core';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,6 @@ import Card from '../Card.js';
 import Labelled from '../forms/Labelled.js';
 import SearchBox from '../forms/SearchBox.js';
 import ListRow from '../ListRow.js';
-import { needsSearch, searchTemplates } from '../planner/searching.js';
 import TemplateRow from '../planner/TemplateRow.js';
 import RowGroup from '../RowGroup.js';
 import Sheet from '../Sheet.js';

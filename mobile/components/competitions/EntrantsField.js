@@ -1,4 +1,4 @@
-import { foldText, formatMark } from '@plimsoll/core';
+import { formatMark, searchAthletes } from '@plimsoll/core';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -47,9 +47,7 @@ const EntrantsField = ({ control, athletes, entries }) => {
     const { field, fieldState } = useController({ control, name: 'athleteIds' });
     const [search, setSearch] = useState('');
     const entered = new Set(field.value);
-    const shown = athletes.filter(({ displayName }) =>
-        foldText(displayName).includes(foldText(search.trim())),
-    );
+    const shown = searchAthletes(athletes, search);
 
     const handleToggle = (id) =>
         field.onChange(

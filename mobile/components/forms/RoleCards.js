@@ -8,7 +8,7 @@ import Row from '../Row.js';
 import Tappable from '../Tappable.js';
 import Labelled from './Labelled.js';
 
-const ROLE_ICONS = { athlete: 'run', coach: 'whistle-outline' };
+export const ROLE_ICONS = { athlete: 'run', coach: 'whistle-outline' };
 
 const RoleCards = ({ control }) => {
     const { t } = useTranslation();

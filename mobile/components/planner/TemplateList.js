@@ -1,3 +1,4 @@
+import { needsSearch, searchTemplates } from '@plimsoll/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,6 @@ import Button from '../Button.js';
 import SearchBox from '../forms/SearchBox.js';
 import ListPage from '../ListPage.js';
 import EmptyState from '../states/EmptyState.js';
-import { needsSearch, searchTemplates } from './searching.js';
 import TemplateCard from './TemplateCard.js';
 
 const TemplateList = () => {

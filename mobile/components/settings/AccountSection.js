@@ -5,12 +5,11 @@ import { useMe, usePrompts, useStores } from '../../src/context/appContexts.js';
 import { useAction } from '../../src/hooks/useAction.js';
 import { useRole } from '../../src/hooks/useRole.js';
 import { useRefreshAll } from '../../src/hooks/useSync.js';
+import { ROLE_ICONS } from '../forms/RoleCards.js';
 import RowGroup from '../RowGroup.js';
 import SectionHeading from '../SectionHeading.js';
 import SettingsChoice from './SettingsChoice.js';
 import SettingsRow from './SettingsRow.js';
-
-const ROLE_ICONS = { athlete: 'run', coach: 'whistle-outline' };
 
 const ROLE_LINKS = {
     athlete: { name: 'teams', route: 'MyTeams', icon: 'account-group-outline' },

@@ -1,4 +1,4 @@
-import { foldText } from '@plimsoll/core';
+import { foldText, searchAthletes } from '@plimsoll/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePrompts } from '../../src/context/appContexts.js';
@@ -15,26 +15,18 @@ import RosterRow from './RosterRow.js';
 
 const renderRow = ({ item }) => <RosterRow member={item} />;
 
-/** By name, those whose name holds every word of `search`, whatever its case or accents. */
-const useMatches = (members, search) => {
-    const named = useMemo(
-        () =>
-            members
-                .map((member) => ({ member, name: foldText(member.displayName) }))
-                .sort((a, b) => (a.name > b.name) - (a.name < b.name)),
-        [members],
-    );
-    const words = foldText(search).split(/[\s,'’-]+/);
-    return named
-        .filter(({ name }) => words.every((word) => name.includes(word)))
+const byName = (members) =>
+    members
+        .map((member) => ({ member, name: foldText(member.displayName) }))
+        .sort((a, b) => (a.name > b.name) - (a.name < b.name))
         .map(({ member }) => member);
-};
 
 const Members = ({ team, members, header, onInvite }) => {
     const { t } = useTranslation();
     const { offerUpgrade } = usePrompts();
     const [search, setSearch] = useState('');
-    const matches = useMatches(members, search);
+    const sorted = useMemo(() => byName(members), [members]);
+    const matches = searchAthletes(sorted, search);
     const count = members.length;
     const readOnlyCount = members.filter(({ readOnly }) => readOnly).length;
     const handleUpgrade = () => offerUpgrade({ limit: team.readOnly ? 'teams' : 'athletes' });

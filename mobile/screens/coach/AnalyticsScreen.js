@@ -1,4 +1,4 @@
-import { ANALYTICS_RANGES, foldText } from '@plimsoll/core';
+import { ANALYTICS_RANGES, searchAthletes } from '@plimsoll/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,11 +35,10 @@ const NoAthletes = () => {
 const Findings = ({ team, analytics: { trend, correlations, competitions, athletes } }) => {
     const { t } = useTranslation();
     const [search, setSearch] = useState('');
-    const wanted = foldText(search.trim());
     if (athletes.length === 0) return <NoAthletes />;
     return (
         <ListPage
-            data={athletes.filter(({ displayName }) => foldText(displayName).includes(wanted))}
+            data={searchAthletes(athletes, search)}
             initialNumToRender={2}
             maxToRenderPerBatch={3}
             renderItem={({ item }) => <ForecastCard athlete={item} competitions={competitions} />}

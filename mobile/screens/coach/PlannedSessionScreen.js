@@ -1,4 +1,4 @@
-import { startOfWeek } from '@plimsoll/core';
+import { needsSearch, searchAthletes, startOfWeek } from '@plimsoll/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText.js';
@@ -6,7 +6,6 @@ import SearchBox from '../../components/forms/SearchBox.js';
 import ListPage from '../../components/ListPage.js';
 import AssigneeRow from '../../components/planner/AssigneeRow.js';
 import AssigneeSheet from '../../components/planner/AssigneeSheet.js';
-import { needsSearch, searchAthletes } from '../../components/planner/searching.js';
 import SessionActions from '../../components/planner/SessionActions.js';
 import SessionOutcome from '../../components/planner/SessionOutcome.js';
 import EmptyState from '../../components/states/EmptyState.js';

@@ -1,4 +1,4 @@
-import { foldText } from '@plimsoll/core';
+import { searchAthletes } from '@plimsoll/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import RollCallRow from '../../components/brief/RollCallRow.js';
@@ -15,9 +15,10 @@ const LISTS = ['missing', 'unlogged', 'present'];
 /** A heading and its athletes, for each list that has someone of that name. */
 const linesOf = (brief, search) =>
     LISTS.flatMap((list) => {
-        const rows = brief[list]
-            .filter(({ displayName }) => foldText(displayName).includes(foldText(search.trim())))
-            .map((athlete) => ({ key: list + athlete.id, athlete }));
+        const rows = searchAthletes(brief[list], search).map((athlete) => ({
+            key: list + athlete.id,
+            athlete,
+        }));
         return rows.length > 0 ? [{ key: list, count: rows.length }, ...rows] : [];
     });
 

@@ -5,7 +5,7 @@ export default {
     minutes: 'Minutes',
     effort: 'How hard was it? (RPE)',
     effortChoice: 'RPE {{rpe}}, {{word}}',
-    effortMissing: 'Choose how hard it was.',
+    effortMissing: 'Choose an effort from 1 to 10.',
     load: 'Session load',
     loadSum: 'RPE {{rpe}} × {{minutes}} min',
     loadHint: 'RPE × minutes',
