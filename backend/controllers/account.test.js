@@ -4,9 +4,8 @@ import { newFullClub } from '@plimsoll/test/support/fullClub.js';
 import { readEveryTable, tracesIn } from '@plimsoll/test/support/tables.js';
 import { serverForTests } from '@plimsoll/test/support/testServer.js';
 import { waitUntil } from '@plimsoll/test/support/waitUntil.js';
-import { createLogger } from '../config/logger.js';
 
-const server = await serverForTests({ log: createLogger('silent') });
+const server = await serverForTests();
 
 // Notices that can't be sent stay in the job queue, which is then walked like any other table.
 server.pushOutbox.isDown = true;

@@ -7,7 +7,7 @@ import { serverForTests, TODAY } from '../../test/support/testServer.js';
 import { newSquad, spike, trainSteadily } from '../../test/support/training.js';
 import { waitUntil } from '../../test/support/waitUntil.js';
 
-const server = await serverForTests({ keepsSchedule: false });
+const server = await serverForTests();
 
 const typesOf = async (alerts) => (await alerts()).map(({ type }) => type);
 

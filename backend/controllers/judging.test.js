@@ -8,7 +8,7 @@ import { serverForTests, TODAY } from '../../test/support/testServer.js';
 import { newSquad, spike, trainSteadily } from '../../test/support/training.js';
 import { judgeFinishedDays, judgeWrites } from './judging.js';
 
-const server = await serverForTests({ keepsSchedule: false });
+const server = await serverForTests();
 const { clock } = server;
 
 beforeEach(() => clock.set());

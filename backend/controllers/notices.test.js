@@ -4,10 +4,9 @@ import { test } from 'node:test';
 import { serverForTests, TODAY } from '../../test/support/testServer.js';
 import { newSquad, spike, trainSteadily } from '../../test/support/training.js';
 import { waitUntil } from '../../test/support/waitUntil.js';
-import { createLogger } from '../config/logger.js';
 import { sendNotice } from './notices.js';
 
-const server = await serverForTests({ keepsSchedule: false, log: createLogger('silent') });
+const server = await serverForTests();
 const { pushOutbox } = server;
 
 const reportPain = ({ athlete }, painArea = 'knee') => athlete.checkIn({ painArea });

@@ -4,9 +4,8 @@ import { addDays, MS_PER_DAY } from '@plimsoll/core';
 import { assertRefused } from '../../test/support/assertRefused.js';
 import { atOnce } from '../../test/support/samples.js';
 import { serverForTests, TODAY } from '../../test/support/testServer.js';
-import { createLogger } from '../config/logger.js';
 
-const server = await serverForTests({ keepsSchedule: false, log: createLogger('silent') });
+const server = await serverForTests();
 const { appStore, clock } = server;
 
 beforeEach(() => clock.set());

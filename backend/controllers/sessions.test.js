@@ -7,7 +7,7 @@ import { atOnce, SAMPLES } from '../../test/support/samples.js';
 import { serverForTests } from '../../test/support/testServer.js';
 import { newSquad, plantAssignment } from '../../test/support/training.js';
 
-const server = await serverForTests({ keepsSchedule: false });
+const server = await serverForTests();
 
 const watchOf = async (phone) =>
     personWith(server, (await phone.post('/auth/watch-token')).token, phone);

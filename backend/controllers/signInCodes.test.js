@@ -4,9 +4,8 @@ import { beforeEach, test } from 'node:test';
 import { assertRefused } from '../../test/support/assertRefused.js';
 import { atOnce } from '../../test/support/samples.js';
 import { serverForTests } from '../../test/support/testServer.js';
-import { createLogger } from '../config/logger.js';
 
-const server = await serverForTests({ log: createLogger('silent') });
+const server = await serverForTests();
 const { nobody, clock } = server;
 
 beforeEach(() => server.query('delete from rate_limits'));

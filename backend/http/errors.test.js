@@ -5,12 +5,8 @@ import { assertRefused } from '../../test/support/assertRefused.js';
 import { serverForTests } from '../../test/support/testServer.js';
 import { newSquad } from '../../test/support/training.js';
 import { waitUntil } from '../../test/support/waitUntil.js';
-import { createLogger } from '../config/logger.js';
 
-const lines = [];
-const server = await serverForTests({
-    log: createLogger('debug', { write: (line) => lines.push(line) }),
-});
+const server = await serverForTests();
 const athlete = await server.newAthlete();
 const health = async () => (await fetch(`${server.url}/health`)).status;
 
@@ -27,7 +23,7 @@ test("a body or an address that can't be read is 400", async () => {
     for (const body of ['{"sport": Confidential', '[]', 'null'])
         await assertRefused(putText(body), 'invalid');
     await assertRefused(athlete.call('get', '/invites/%E0%A4%A'), 'invalid');
-    assert.doesNotMatch(lines.join(), /Confidential/);
+    assert.doesNotMatch(server.log.text(), /Confidential/);
 });
 
 test('a body over 1 MB is 413, and the answer names the limit', async () => {
@@ -47,8 +43,8 @@ test("a failed query is logged by its code, without the user's text", async () =
         athlete.checkIn({ notes: 'Confidential\n    at Confidential' }),
         /answered 500/,
     );
-    assert.match(lines.join(), /"constraint":"no_notes"/);
-    assert.doesNotMatch(lines.join(), /Confidential/);
+    assert.equal(server.log.takeCrashes()[0].failure.cause.constraint, 'no_notes');
+    assert.doesNotMatch(server.log.text(), /Confidential/);
 });
 
 test('while the database is away calls are 503, never 401, and afterwards jobs run again', async (t) => {

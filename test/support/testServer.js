@@ -7,6 +7,7 @@ import { apiClient } from './apiClient.js';
 import { peopleOn } from './people.js';
 import { startSmtpServer } from './smtpServer.js';
 import { waitUntil } from './waitUntil.js';
+import { createWatchedLog } from './watchedLog.js';
 
 /** A Tuesday. Every test's clock starts at 09:00 UTC on it, and runs. */
 export const TODAY = '2027-01-12';
@@ -24,17 +25,20 @@ export const createTestClock = () => {
 
 /**
  * The real server on a scratch database, mailing over real SMTP, with the dev stand-ins for SMS,
- * push, purchases and platform sign-in. `parts` replace any of those.
+ * push, purchases and platform sign-in. `parts` replace any of those. `stop` fails if the server
+ * answered 500, or logged anything private.
  */
 export const startTestServer = async ({ clock = createTestClock(), ...parts } = {}) => {
     const [database, smtp] = await Promise.all([createScratchDatabase(), startSmtpServer()]);
     const mailer = createSmtpMailer({ smtpUrl: smtp.url, mailFrom: 'plimsoll@example.com' });
+    const log = createWatchedLog();
     const server = await startDevServer({
         databaseUrl: database.url,
         port: 0,
         clock,
-        parts: { mailer, keepsSchedule: false, ...parts },
+        parts: { mailer, log: log.logger, keepsSchedule: false, ...parts },
     });
+    const stopOverhearing = log.overhear(server.url);
     const query = async (text, values) =>
         (await server.context.db.$client.query(text, values)).rows;
     const runTask = (name, payload) => TASKS[name](server.context, payload);
@@ -44,6 +48,7 @@ export const startTestServer = async ({ clock = createTestClock(), ...parts } = 
         ...peopleOn(server),
         clock,
         smtp,
+        log,
         databaseUrl: database.url,
         nobody: apiClient(server.url),
         query,
@@ -63,6 +68,10 @@ export const startTestServer = async ({ clock = createTestClock(), ...parts } = 
         stop: async () => {
             await server.stop();
             await Promise.all([smtp.close(), database.drop()]);
+            stopOverhearing();
+            for (const { text } of [...smtp.received, ...server.smsOutbox.sent])
+                text.match(/\b\d{6}\b/g)?.forEach(log.noteSecret);
+            log.assertClean();
         },
     };
 };
