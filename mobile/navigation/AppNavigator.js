@@ -56,14 +56,19 @@ const SignedInNavigator = () => {
     );
 };
 
-const AppNavigator = () => {
+const AppNavigator = ({ navigationRef }) => {
     const palette = usePalette();
     const theme = useMemo(() => navigationThemeFor(palette), [palette]);
     const user = useMe();
     useSignOutChores();
     // The key drops every screen and sheet of one user before the next one's appear.
     return (
-        <NavigationContainer key={user?.id} theme={theme} documentTitle={{ enabled: false }}>
+        <NavigationContainer
+            key={user?.id}
+            ref={navigationRef}
+            theme={theme}
+            documentTitle={{ enabled: false }}
+        >
             <PromptsProvider>
                 {user ? <SignedInNavigator /> : <SignedOutNavigator />}
             </PromptsProvider>
