@@ -1,4 +1,5 @@
 import App from '@plimsoll/mobile/App.js';
+import { createRef } from 'react';
 import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import { storeSignIn } from '../standIns/testLogin.js';
@@ -11,9 +12,10 @@ import './preview.css';
 enableScreens();
 
 const { notifications } = browserServices;
+const navigation = createRef();
 
 // The browser tests work the same switches as the panel.
-window.standIns = { controls, notifications, storefront };
+window.standIns = { controls, navigation, notifications, storefront };
 
 const start = async () => {
     // A test login is left here and the page reloaded, so that only one app ever has the storage.
@@ -23,7 +25,7 @@ const start = async () => {
 
     createRoot(document.getElementById('phone')).render(
         <>
-            <App services={browserServices} />
+            <App services={browserServices} navigationRef={navigation} />
             <NotificationBanner notifications={notifications} />
         </>,
     );
