@@ -1,3 +1,4 @@
+import i18next from 'i18next';
 import { useCallback, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -12,23 +13,33 @@ const PromptsProvider = ({ children }) => {
     const [upgrade, setUpgrade] = useState(null);
     const handleNoticeGone = useCallback(() => setNotice(null), []);
 
-    const prompts = useMemo(
-        () => ({
+    const prompts = useMemo(() => {
+        let unsavedForms = 0;
+        const confirm = (wording) =>
+            new Promise((resolve) => {
+                Keyboard.dismiss();
+                const onAnswer = (answer) => {
+                    setQuestion(null);
+                    resolve(answer);
+                };
+                setQuestion({ ...wording, onAnswer });
+            });
+        return {
             notify: (text, tone = 'good') =>
                 setNotice((last) => ({ text, tone, turn: (last?.turn ?? 0) + 1 })),
             offerUpgrade: setUpgrade,
-            confirm: (wording) =>
-                new Promise((resolve) => {
-                    Keyboard.dismiss();
-                    const onAnswer = (answer) => {
-                        setQuestion(null);
-                        resolve(answer);
-                    };
-                    setQuestion({ ...wording, onAnswer });
-                }),
-        }),
-        [],
-    );
+            confirm,
+            noteUnsavedForm: () => {
+                unsavedForms += 1;
+                return () => {
+                    unsavedForms -= 1;
+                };
+            },
+            mayCloseForms: async () =>
+                unsavedForms === 0 ||
+                confirm(i18next.t('common.discardElsewhere', { returnObjects: true })),
+        };
+    }, []);
 
     return (
         <PromptsContext value={prompts}>

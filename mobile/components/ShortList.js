@@ -17,7 +17,7 @@ const ShortList = ({ items, first, children, ...props }) => {
             {shown.map(children)}
             {count > 0 && (
                 <ListRow
-                    title={t('importing.more', { count })}
+                    title={t('common.showMore', { count })}
                     titleVariant="body"
                     endIcon="chevron-down"
                     onPress={() => setExtra(extra + STEP)}

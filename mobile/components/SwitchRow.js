@@ -12,7 +12,7 @@ const SwitchRow = ({ title, isOn, onChange, ...props }) => (
         titleVariant="body"
         endIcon={null}
         trailing={
-            <View aria-hidden style={styles.switch}>
+            <View aria-hidden inert style={styles.switch}>
                 <Switch value={isOn} />
             </View>
         }

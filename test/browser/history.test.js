@@ -18,7 +18,7 @@ test('charts appear with the seventh day of data, offline and across a restart',
 
     await phone.goOffline();
     await phone.tap('Open today');
-    await phone.tap('Add session');
+    await phone.tap('Log a session');
     await fillSession(phone, { minutes: 60, rpe: 5 });
     await phone.tap('Save session');
     await phone.see('Load: 300');

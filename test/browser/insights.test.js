@@ -47,7 +47,7 @@ test("acceptance check 10: a coach sees an athlete's profile, and finds nothing 
 
     await phone.openTab('Squad');
     await phone.fill('Search athletes', SAMPLES['journal-entries'].tags[0]);
-    await phone.see('Nobody by that name');
+    await phone.see(/^Nothing matches/);
     assert.deepEqual((await coach.get('/journal-entries')).items, []);
 });
 
@@ -111,7 +111,7 @@ test('analytics asks for Elite, then shows the trend, the links and each forecas
     await phone.goOffline();
     await phone.bringToFront();
     await phone.see(/^Offline\. Last updated/);
-    await phone.fill('Find an athlete', 'zoe');
+    await phone.fill('Search athletes', 'zoe');
     await phone.seeNo('Ingrid Dahl forecast');
     await phone.see('No forecast until they log a session');
     await phone.tap('90 days');

@@ -78,13 +78,13 @@ test('Home compares with the usual, then asks about yesterday, and "Rested" make
     await trainSteadily(athlete, 2);
     for (const date of lastDays(inDays(-1), 14)) await athlete.checkIn({ date, soreness: 3 });
     const phone = await open(athlete);
-    await phone.see('26 of 28 days known');
+    await phone.see('26 of 28 days known.');
     await phone.seeNo('Did you train yesterday?');
 
     await checkIn(phone, [2, 4, 3, 4]);
     await phone.see('Below your usual 69. Sleep is 2, usually 4.');
     await phone.tap('Rested');
-    await phone.see('27 of 28 days known');
+    await phone.see('27 of 28 days known.');
     await phone.see('Want a daily reminder?');
     assert.deepEqual(await datesIn(athlete, 'rest-days'), [inDays(-1)]);
 });

@@ -41,7 +41,7 @@ test('the roster shows the morning, finds a name without its accents, and can be
     await phone.see('Bjørn Aas');
     await phone.seeNo('Zoë Müller');
     await phone.fill('Search athletes', '.*');
-    await phone.see('Nobody by that name');
+    await phone.see(/^Nothing matches/);
 
     await phone.goOffline();
     await phone.restart();

@@ -28,7 +28,7 @@ test('an athlete edits their profile, picks a theme and starts to coach, and all
     await phone.tap('Save profile');
     await phone.see('Zoë Müller');
     await phone.tap('Dark');
-    await phone.tap('Teams');
+    await phone.tap(/^My teams/);
     await phone.see("You're not on a team");
     await phone.tap('Back');
     await phone.tap('Add the coach role');
@@ -61,7 +61,7 @@ test('denied notifications are explained; toggles reach the server, or move back
         'Replies',
         'Reminders from a coach',
         'Alerts',
-        'Pain and illness',
+        'Pain or illness',
         'Email',
     ])
         await phone.tap(name);

@@ -52,7 +52,7 @@ test('a new coach makes a team and shares its code, and an athlete joins while o
     await phone.control(/^Assign a session/).waitFor();
 
     await athlete.tap('Settings');
-    await athlete.tap(/^Teams/);
+    await athlete.tap(/^My teams/);
     await athlete.tap('Leave Throwers');
     await athlete.sheet.see(/^Marit Solheim will no longer see your records/);
     await athlete.sheet.tap('Leave team');

@@ -17,7 +17,7 @@ const NotificationsOff = () => {
             icon="bell-off-outline"
             tone="caution"
             text={t('alerts.blocked')}
-            action={{ label: t('alerts.allow'), onPress: run }}
+            action={{ label: t('common.allow'), onPress: run }}
         />
     );
 };

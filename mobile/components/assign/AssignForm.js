@@ -2,11 +2,11 @@ import { needsSearch, searchAthletes } from '@plimsoll/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSessionDraft } from '../../src/hooks/useSessionDraft.js';
-import AppText from '../AppText.js';
 import SearchBox from '../forms/SearchBox.js';
 import ListPage from '../ListPage.js';
 import PaidGate from '../plans/PaidGate.js';
 import SectionHeading from '../SectionHeading.js';
+import NoMatch from '../states/NoMatch.js';
 import AdjustSheet from './AdjustSheet.js';
 import DraftFields from './DraftFields.js';
 import DraftFooter from './DraftFooter.js';
@@ -15,7 +15,7 @@ import RecipientRow from './RecipientRow.js';
 import TemplateField from './TemplateField.js';
 
 const AssignForm = ({ team, members, templates, start, today }) => {
-    const { t } = useTranslation('translation', { keyPrefix: 'planner.assign' });
+    const { t } = useTranslation();
     const draft = useSessionDraft({ teamId: team.id, members, start });
     const { form, recipients, chosen, changeRecipients } = draft;
     const [query, setQuery] = useState('');
@@ -44,13 +44,13 @@ const AssignForm = ({ team, members, templates, start, today }) => {
             />
             <DraftFields control={form.control} teamId={team.id} today={today} />
             <SectionHeading
-                title={t('athletes', {
+                title={t('planner.assign.athletes', {
                     team: team.name,
                     count: chosen.length,
                     total: members.length,
                 })}
                 action={{
-                    label: t(hasAll ? 'none' : 'all'),
+                    label: t(hasAll ? 'terms.chooseNone' : 'terms.chooseAll'),
                     onPress: () =>
                         changeRecipients(hasAll ? shown : unchosen, { isChosen: !hasAll }),
                 }}
@@ -59,7 +59,7 @@ const AssignForm = ({ team, members, templates, start, today }) => {
                 <ImpactNote draft={draft} />
             </PaidGate>
             {needsSearch(members, query) && (
-                <SearchBox label={t('search')} value={query} onChange={setQuery} />
+                <SearchBox label={t('terms.searchAthletes')} value={query} onChange={setQuery} />
             )}
         </>
     );
@@ -76,7 +76,7 @@ const AssignForm = ({ team, members, templates, start, today }) => {
                         onAdjust={() => setAdjusted(item)}
                     />
                 )}
-                empty={<AppText tone="soft">{t('noMatch')}</AppText>}
+                empty={<NoMatch />}
                 footer={<DraftFooter draft={draft} />}
                 // Clipping detaches views on Android, and the header holds text fields.
                 removeClippedSubviews={false}

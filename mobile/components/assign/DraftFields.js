@@ -16,18 +16,19 @@ import SameDayNote from './SameDayNote.js';
 const WEEK_COUNTS = [1, 2, 3, 4, 6, 8, 12];
 
 const RepeatField = ({ control }) => {
-    const { t } = useTranslation('translation', { keyPrefix: 'planner.assign' });
+    const { t } = useTranslation();
     const [date, weeks] = useWatch({ control, name: ['date', 'weeks'] });
     const day = formatDate(addDays(date, 7 * (weeks - 1)), 'long');
     return (
         <ChoiceField
             control={control}
             name="weeks"
-            label={t('repeat')}
-            hint={weeks > 1 && t('repeatHint', { count: weeks, day })}
+            label={t('planner.assign.repeat')}
+            hint={weeks > 1 && t('planner.assign.repeatHint', { count: weeks, day })}
             options={WEEK_COUNTS.map((count) => ({
                 value: count,
-                label: count === 1 ? t('once') : t('weeks', { count }),
+                label:
+                    count === 1 ? t('planner.assign.once') : t('planner.assign.weeks', { count }),
             }))}
             isWrapping
         />
@@ -36,7 +37,7 @@ const RepeatField = ({ control }) => {
 
 /** When and how hard. Repeating and the note stay folded until they are wanted. */
 const DraftFields = ({ control, teamId, today }) => {
-    const { t } = useTranslation('translation', { keyPrefix: 'planner.assign' });
+    const { t } = useTranslation();
     const [hasRepeat, setRepeat] = useState(false);
     const [hasNote, setNote] = useState(false);
     return (
@@ -46,19 +47,19 @@ const DraftFields = ({ control, teamId, today }) => {
                 <NumberField
                     control={control}
                     name="plannedMinutes"
-                    label={t('minutes')}
+                    label={t('planner.assign.minutes')}
                     isFilling
                 />
             </Row>
             <SameDayNote control={control} teamId={teamId} />
-            <EffortField control={control} name="plannedRpe" label={t('rpe')} />
+            <EffortField control={control} name="plannedRpe" label={t('planner.assign.rpe')} />
             {hasRepeat && <RepeatField control={control} />}
             {hasNote && (
                 <TextField
                     control={control}
                     name="note"
-                    label={t('note')}
-                    placeholder={t('noteExample')}
+                    label={t('planner.assign.note')}
+                    placeholder={t('planner.assign.noteExample')}
                     autoFocus
                     multiline
                     isOptional
@@ -67,12 +68,16 @@ const DraftFields = ({ control, teamId, today }) => {
             {!(hasRepeat && hasNote) && (
                 <Row isWrapping>
                     {!hasRepeat && (
-                        <Chip icon="repeat" label={t('repeat')} onPress={() => setRepeat(true)} />
+                        <Chip
+                            icon="repeat"
+                            label={t('planner.assign.repeat')}
+                            onPress={() => setRepeat(true)}
+                        />
                     )}
                     {!hasNote && (
                         <Chip
                             icon="note-text-outline"
-                            label={t('addNote')}
+                            label={t('common.addNote')}
                             onPress={() => setNote(true)}
                         />
                     )}

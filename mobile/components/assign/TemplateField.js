@@ -10,21 +10,26 @@ import ListRow from '../ListRow.js';
 import TemplateRow from '../planner/TemplateRow.js';
 import RowGroup from '../RowGroup.js';
 import Sheet from '../Sheet.js';
+import NoMatch from '../states/NoMatch.js';
 
 // A sheet draws all of its rows at once.
 const MOST_ROWS = 40;
 
 const TemplateSheet = ({ templates, chosenId, onChoose, onClose }) => {
-    const { t } = useTranslation('translation', { keyPrefix: 'planner' });
+    const { t } = useTranslation();
     const [query, setQuery] = useState('');
     const found = searchTemplates(templates, query);
     return (
-        <Sheet title={t('assign.chooseTemplate')} onClose={onClose}>
+        <Sheet title={t('planner.assign.chooseTemplate')} onClose={onClose}>
             {needsSearch(templates, query) && (
-                <SearchBox label={t('templates.search')} value={query} onChange={setQuery} />
+                <SearchBox
+                    label={t('planner.templates.search')}
+                    value={query}
+                    onChange={setQuery}
+                />
             )}
             {found.length === 0 ? (
-                <AppText tone="soft">{t('templates.noMatch')}</AppText>
+                <NoMatch />
             ) : (
                 <RowGroup role="radiogroup">
                     {found.slice(0, MOST_ROWS).map((template) => (
@@ -41,7 +46,7 @@ const TemplateSheet = ({ templates, chosenId, onChoose, onClose }) => {
             )}
             {found.length > MOST_ROWS && (
                 <AppText tone="soft">
-                    {t('templates.more', { count: found.length - MOST_ROWS })}
+                    {t('planner.templates.more', { count: found.length - MOST_ROWS })}
                 </AppText>
             )}
         </Sheet>
@@ -50,7 +55,7 @@ const TemplateSheet = ({ templates, chosenId, onChoose, onClose }) => {
 
 /** Calls `onChosen(id, formerId)` after a choice. */
 const TemplateField = ({ control, templates, onChosen }) => {
-    const { t } = useTranslation('translation', { keyPrefix: 'planner.assign' });
+    const { t } = useTranslation();
     const { field, fieldState } = useController({ control, name: 'templateId' });
     const [isOpen, setOpen] = useState(false);
     const template = templates.find(({ id }) => id === field.value);
@@ -64,14 +69,18 @@ const TemplateField = ({ control, templates, onChosen }) => {
 
     return (
         <Labelled
-            label={t('template')}
-            error={fieldState.error && { message: t('templateMissing') }}
+            label={t('planner.assign.template')}
+            error={fieldState.error && { message: t('planner.assign.templateMissing') }}
         >
             <Card isFlush>
                 {template ? (
                     <TemplateRow template={template} {...opener} />
                 ) : (
-                    <ListRow title={t('chooseTemplate')} titleVariant="body" {...opener} />
+                    <ListRow
+                        title={t('planner.assign.chooseTemplate')}
+                        titleVariant="body"
+                        {...opener}
+                    />
                 )}
             </Card>
             {isOpen && (

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { formatDay } from '../../src/i18n/format.js';
-import { readinessTone, SMALL_GAP } from '../../src/theme/index.js';
+import { SMALL_GAP } from '../../src/theme/index.js';
 import PainBadge from '../checkIn/PainBadge.js';
 import Column from '../Column.js';
-import Disc from '../Disc.js';
 import ListRow from '../ListRow.js';
+import ReadinessDisc from '../ReadinessDisc.js';
 import RowGroup from '../RowGroup.js';
 import SectionHeading from '../SectionHeading.js';
 import LogRow from '../training/LogRow.js';
@@ -14,11 +14,7 @@ const CheckInRow = ({ checkIn, onPress }) => {
     const { kind, notes, readiness } = checkIn;
     return (
         <ListRow
-            leading={
-                <Column role="img" aria-label={t('home.readiness.score', { readiness })}>
-                    <Disc text={readiness} tone={readinessTone(readiness)} />
-                </Column>
-            }
+            leading={<ReadinessDisc readiness={readiness} />}
             title={t(`terms.checkInKinds.${kind}`)}
             badge={<PainBadge checkIn={checkIn} />}
             detail={notes}

@@ -57,7 +57,7 @@ const AttentionList = ({ teamId, brief, isStale }) => {
                 {count > 0 && (
                     <Button
                         variant="outline"
-                        label={t('brief.showMore', { count })}
+                        label={t('common.showMore', { count })}
                         onPress={() => setShown(shown + count)}
                     />
                 )}

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../src/i18n/format.js';
-import { readinessTone } from '../../src/theme/index.js';
-import AppText from '../AppText.js';
 import Badge from '../Badge.js';
 import Card from '../Card.js';
 import Disc from '../Disc.js';
 import ListRow from '../ListRow.js';
+import ReadinessDisc from '../ReadinessDisc.js';
 import { badgeFor } from './briefWords.js';
 import SeenMark from './SeenMark.js';
 
@@ -13,15 +12,7 @@ import SeenMark from './SeenMark.js';
 const RollCallRow = ({ athlete, reasons, onPress }) => {
     const { t } = useTranslation();
     const { displayName, readiness, hasNote, seen, reminded, sessions = [] } = athlete;
-    const score = readiness !== undefined && (
-        <AppText
-            variant="section"
-            tone={readinessTone(readiness)}
-            aria-label={t('home.readiness.score', { readiness })}
-        >
-            {readiness}
-        </AppText>
-    );
+    const score = readiness !== undefined && <ReadinessDisc readiness={readiness} />;
     return (
         <Card isFlush>
             <ListRow

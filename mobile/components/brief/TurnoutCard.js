@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatDate } from '../../src/i18n/format.js';
-import { GAP, GUTTER, RADIUS, SMALL_GAP, useStyles, withOpacity } from '../../src/theme/index.js';
+import { GAP, GUTTER, RADIUS, SMALL_GAP, useStyles } from '../../src/theme/index.js';
 import AppText from '../AppText.js';
 import Column from '../Column.js';
 import Icon from '../Icon.js';
+import Meter from '../Meter.js';
 import Row from '../Row.js';
 import Tappable from '../Tappable.js';
 import { listNames } from './briefWords.js';
@@ -44,16 +45,13 @@ const TurnoutCard = ({ teamId, brief, isStale }) => {
                 <AppText variant="label" tone="onBrand">
                     {formatDate(date, 'long')}
                 </AppText>
-                <Row isSpread gap={0}>
+                <Row isSpread gap={0} style={styles.headline}>
                     <AppText variant="title" tone="onBrand" style={styles.heading}>
                         {heading}
                     </AppText>
                     <Icon name="chevron-right" tone="onBrand" />
                 </Row>
-                <Row gap={0} align="stretch" style={styles.track}>
-                    <View style={[styles.bar, { flex: checkedIn }]} />
-                    <View style={{ flex: total - checkedIn }} />
-                </Row>
+                <Meter share={checkedIn / (total || 1)} tone="onBrand" />
             </Tappable>
             <Row gap={GAP}>
                 <Column isFilling gap={4}>
@@ -69,17 +67,11 @@ const TurnoutCard = ({ teamId, brief, isStale }) => {
     );
 };
 
-const stylesFor = ({ brand, onBrand }) => ({
+const stylesFor = ({ brand }) => ({
     card: { padding: GUTTER, gap: GAP, borderRadius: RADIUS.card, backgroundColor: brand },
     count: { gap: 4 },
     heading: { flexShrink: 1 },
-    track: {
-        height: 6,
-        marginTop: SMALL_GAP,
-        borderRadius: 3,
-        backgroundColor: withOpacity(onBrand, 0.28),
-    },
-    bar: { borderRadius: 3, backgroundColor: onBrand },
+    headline: { marginBottom: SMALL_GAP },
 });
 
 export default TurnoutCard;

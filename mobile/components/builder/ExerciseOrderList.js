@@ -54,7 +54,7 @@ const ExerciseOrderList = ({ exercises: { fields, append, update, remove, move }
                     onPress={() => setOpenIndex(count)}
                 />
             ) : (
-                <Callout text={t('builder.full', { count })} />
+                <Callout text={t('exercises.full', { count })} />
             )}
             {openIndex !== null && (
                 <ExerciseSheet

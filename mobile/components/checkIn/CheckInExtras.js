@@ -16,7 +16,7 @@ const CheckInExtras = ({ control, getValues }) => {
                 {!hasNote && (
                     <Chip
                         icon="note-text-outline"
-                        label={t('checkIn.addNote')}
+                        label={t('common.addNote')}
                         onPress={() => setHasNote(true)}
                     />
                 )}

@@ -1,12 +1,12 @@
 import { itemsAtWorst, reportsPainOrIllness, WELLNESS_ITEMS } from '@plimsoll/core';
 import { useTranslation } from 'react-i18next';
 import { formatNumber, joinDetails } from '../../src/i18n/format.js';
-import { GAP, readinessTone } from '../../src/theme/index.js';
+import { GAP } from '../../src/theme/index.js';
 import AppText from '../AppText.js';
 import Callout from '../Callout.js';
 import Column from '../Column.js';
-import Disc from '../Disc.js';
 import PendingBadge from '../PendingBadge.js';
+import ReadinessDisc from '../ReadinessDisc.js';
 import Row from '../Row.js';
 import { describeReport } from './painWords.js';
 
@@ -40,9 +40,7 @@ const CheckInSummary = ({ checkIn, title }) => {
     return (
         <Column gap={GAP}>
             <Row gap={GAP}>
-                <Column accessible role="img" aria-label={t('home.readiness.score', { readiness })}>
-                    <Disc text={readiness} tone={readinessTone(readiness)} size={44} />
-                </Column>
+                <ReadinessDisc readiness={readiness} size={44} />
                 <Column isFilling>
                     <AppText variant="row">{title ?? kindName}</AppText>
                     {detail ? <AppText variant="detail">{detail}</AppText> : null}

@@ -1,4 +1,4 @@
-import { formatMark, searchAthletes } from '@plimsoll/core';
+import { formatMark, needsSearch, searchAthletes } from '@plimsoll/core';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,10 +10,9 @@ import Icon from '../Icon.js';
 import ListRow from '../ListRow.js';
 import RowGroup from '../RowGroup.js';
 import SectionHeading from '../SectionHeading.js';
+import NoMatch from '../states/NoMatch.js';
 import AvailabilityBadge from '../teams/AvailabilityBadge.js';
 import ReadOnlyBadge from '../teams/ReadOnlyBadge.js';
-
-const SEARCH_FROM = 16;
 
 const EntrantRow = ({ athlete, entry, isEntered, onToggle }) => {
     const { t } = useTranslation();
@@ -58,9 +57,9 @@ const EntrantsField = ({ control, athletes, entries }) => {
     );
     const action =
         entered.size > 0
-            ? { label: t('competitions.event.nobody'), onPress: () => field.onChange([]) }
+            ? { label: t('terms.chooseNone'), onPress: () => field.onChange([]) }
             : {
-                  label: t('competitions.event.everyone'),
+                  label: t('terms.chooseAll'),
                   onPress: () => field.onChange(able.map(({ id }) => id)),
               };
 
@@ -72,18 +71,14 @@ const EntrantsField = ({ control, athletes, entries }) => {
                     action={athletes.length > 0 && action}
                 />
             </Labelled>
-            {athletes.length >= SEARCH_FROM && (
-                <SearchBox
-                    label={t('competitions.event.search')}
-                    value={search}
-                    onChange={setSearch}
-                />
+            {needsSearch(athletes, search) && (
+                <SearchBox label={t('terms.searchAthletes')} value={search} onChange={setSearch} />
             )}
-            {shown.length === 0 ? (
-                <AppText tone="soft">
-                    {t(`competitions.event.${search ? 'noMatch' : 'noAthletes'}`)}
-                </AppText>
-            ) : (
+            {athletes.length === 0 && (
+                <AppText tone="soft">{t('competitions.event.noAthletes')}</AppText>
+            )}
+            {search !== '' && shown.length === 0 && <NoMatch />}
+            {shown.length > 0 && (
                 <RowGroup>
                     {shown.map((athlete) => (
                         <EntrantRow

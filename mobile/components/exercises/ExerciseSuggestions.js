@@ -2,9 +2,7 @@ import { distinctExercises, suggestExercises } from '@plimsoll/core';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { SMALL_GAP } from '../../src/theme/index.js';
-import Chip from '../Chip.js';
+import ChipStrip from '../ChipStrip.js';
 
 const MOST_SUGGESTIONS = 8;
 const COPIED_FIELDS = ['sets', 'reps', 'load', 'restSec'];
@@ -21,7 +19,6 @@ const ExerciseSuggestions = ({ form, earlier }) => {
     const suggestions = suggestExercises(distinct, values.name)
         .filter((exercise) => exercise.name !== values.name || fieldsFilledBy(exercise).length > 0)
         .slice(0, MOST_SUGGESTIONS);
-    if (suggestions.length === 0) return null;
 
     const handleChoose = (exercise) => {
         for (const field of ['name', ...fieldsFilledBy(exercise)])
@@ -29,25 +26,15 @@ const ExerciseSuggestions = ({ form, earlier }) => {
     };
 
     return (
-        <ScrollView
-            horizontal
-            keyboardShouldPersistTaps="handled"
-            showsHorizontalScrollIndicator={false}
-            contentContainerStyle={styles.chips}
-        >
-            {suggestions.map((exercise) => (
-                <Chip
-                    key={exercise.name}
-                    icon="history"
-                    label={exercise.name}
-                    aria-label={t('exercises.useEarlier', { name: exercise.name })}
-                    onPress={() => handleChoose(exercise)}
-                />
-            ))}
-        </ScrollView>
+        <ChipStrip
+            chips={suggestions.map((exercise) => ({
+                icon: 'history',
+                label: exercise.name,
+                'aria-label': t('exercises.useEarlier', { name: exercise.name }),
+                onPress: () => handleChoose(exercise),
+            }))}
+        />
     );
 };
-
-const styles = StyleSheet.create({ chips: { gap: SMALL_GAP } });
 
 export default ExerciseSuggestions;

@@ -1,9 +1,9 @@
 import { foldText } from '@plimsoll/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import AppText from '../AppText.js';
 import ShortList from '../ShortList.js';
 import Sheet from '../Sheet.js';
+import NoMatch from '../states/NoMatch.js';
 import OptionRow from './OptionRow.js';
 import SearchBox from './SearchBox.js';
 
@@ -22,9 +22,9 @@ const OptionSheet = ({ title, options, value, onChoose, onClose }) => {
     return (
         <Sheet title={title} onClose={onClose}>
             {options.length > EASY_TO_SCAN && (
-                <SearchBox label={t('importing.search')} value={search} onChange={setSearch} />
+                <SearchBox label={t('common.search')} value={search} onChange={setSearch} />
             )}
-            {matches.length === 0 && <AppText tone="soft">{t('importing.noMatch')}</AppText>}
+            {matches.length === 0 && <NoMatch />}
             <ShortList role="radiogroup" items={matches} first={2 * EASY_TO_SCAN}>
                 {({ value: option, ...row }) => (
                     <OptionRow

@@ -16,18 +16,18 @@ const TeamField = ({ teams, team, onChoose }) => {
         detail: t('terms.athleteCount', { count: athleteCount }),
     });
     return (
-        <Labelled label={t('importing.team')}>
+        <Labelled label={t('teams.team')}>
             <RowGroup>
                 <ListRow
                     {...rowOf(team)}
-                    aria-label={t('importing.teamChosen', { name: team.name })}
+                    aria-label={t('teams.chosen', { name: team.name })}
                     endIcon="chevron-down"
                     onPress={teams.length > 1 ? () => setOpen(true) : undefined}
                 />
             </RowGroup>
             {isOpen && (
                 <OptionSheet
-                    title={t('importing.team')}
+                    title={t('teams.team')}
                     options={teams.map((one) => ({ value: one.id, ...rowOf(one) }))}
                     value={team.id}
                     onChoose={onChoose}

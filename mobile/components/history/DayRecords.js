@@ -28,7 +28,7 @@ const DayRecords = ({ date }) => {
         onPress: () => navigate('CheckIn', { date }),
     };
     const addLog = {
-        label: t('history.day.addLog'),
+        label: t('logSession.log'),
         onPress: () => navigate('LogSession', { values: { date } }),
     };
     return (
@@ -57,7 +57,7 @@ const DayRecords = ({ date }) => {
             <DaySection
                 title={t('history.day.sessions')}
                 action={addLog}
-                note={t(hasRested ? 'history.day.rested' : 'history.day.noLog')}
+                note={t(hasRested ? 'training.restDay' : 'training.nothingLogged')}
             >
                 {logs.map((log) => (
                     <Card key={log.id} isFlush>

@@ -12,7 +12,7 @@ const WorkloadNote = ({ overview: { acwr, provisional, knownDays }, isAlreadyWor
     const lines = [
         !isAlreadyWorded &&
             t(`history.acwr.${DIRECTIONS[Math.sign(percent)]}`, { percent: Math.abs(percent) }),
-        t('history.acwr.known', { known: knownDays, days: CHRONIC_DAYS }),
+        t('terms.knownDays', { known: knownDays, days: CHRONIC_DAYS }),
         provisional && t('history.acwr.provisional'),
     ];
     return <AppText variant="detail">{lines.filter(Boolean).join(' ')}</AppText>;

@@ -47,7 +47,7 @@ const explain = (t, history, today, assignments) => {
             t('home.workload.afterWorkout', {
                 acwr: formatRatio(acwrOn(withPlanned(history, due), today)),
             }),
-        t('home.workload.known', { known: knownDays(history, today), days: CHRONIC_DAYS }),
+        t('terms.knownDays', { known: knownDays(history, today), days: CHRONIC_DAYS }),
         provisional && t('home.workload.provisional'),
     ].filter(Boolean);
 };

@@ -1,28 +1,11 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMatrix } from '../../src/hooks/useMatrix.js';
-import Page from '../Page.js';
-import EmptyState from '../states/EmptyState.js';
 import SnapshotGate from '../states/SnapshotGate.js';
-import InviteSheet from '../teams/InviteSheet.js';
+import NoAthletes from '../teams/NoAthletes.js';
 import MatrixList from './MatrixList.js';
 
-const NobodyYet = ({ team }) => {
-    const { t } = useTranslation();
-    const [isInviting, setInviting] = useState(false);
-    return (
-        <Page isRefreshable>
-            <EmptyState
-                icon="view-grid-outline"
-                {...t('matrix.empty', { returnObjects: true })}
-                action={{ label: t('teams.invite.action'), onPress: () => setInviting(true) }}
-            />
-            {isInviting && <InviteSheet team={team} onClose={() => setInviting(false)} />}
-        </Page>
-    );
-};
-
 const TeamMatrix = ({ team }) => {
+    const { t } = useTranslation();
     const snapshot = useMatrix(team.id);
     return (
         <SnapshotGate snapshot={snapshot}>
@@ -30,7 +13,7 @@ const TeamMatrix = ({ team }) => {
                 matrix.athletes.length > 0 ? (
                     <MatrixList matrix={matrix} />
                 ) : (
-                    <NobodyYet team={team} />
+                    <NoAthletes team={team} hint={t('matrix.noAthletes')} />
                 )
             }
         </SnapshotGate>

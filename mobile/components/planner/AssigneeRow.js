@@ -20,7 +20,7 @@ const MARKS = {
 
 /** One athlete's part in a session. What they share with the others is left unsaid. */
 const AssigneeRow = ({ athlete, assignment, session, today, onAdjust }) => {
-    const { t } = useTranslation('translation', { keyPrefix: 'planner.session' });
+    const { t } = useTranslation();
     const navigation = useNavigation();
     const { status, date, actualLoad } = assignment;
     const state = status === 'assigned' && date < today ? 'missed' : status;
@@ -39,9 +39,11 @@ const AssigneeRow = ({ athlete, assignment, session, today, onAdjust }) => {
                 title={athlete.displayName}
                 badge={<AvailabilityBadge availability={athlete.availability} />}
                 detail={joinDetails(
-                    t(`status.${state}`),
+                    t(`planner.session.status.${state}`),
                     percent >= WORTH_A_WORD_PERCENT &&
-                        t(offPlan > 0 ? 'over' : 'under', { percent }),
+                        t(offPlan > 0 ? 'planner.session.over' : 'planner.session.under', {
+                            percent,
+                        }),
                     effortText(own),
                     own.note,
                 )}

@@ -7,18 +7,22 @@ import Button from '../Button.js';
 
 /** Changes an assigned session for one athlete, or takes them off it. */
 const AssigneeSheet = ({ athlete: { id, displayName }, assignment, session, onClose }) => {
-    const { t } = useTranslation('translation', { keyPrefix: 'planner.share' });
+    const { t } = useTranslation();
     const { confirm, notify } = usePrompts();
     const named = (key) => t(key, { name: displayName });
     const closeWith = (notice) => () => {
         notify(named(notice));
         onClose();
     };
-    const adjust = useAdjustShare({ onDone: closeWith('saved') });
-    const withdraw = useWithdrawShare({ onDone: closeWith('withdrawn') });
+    const adjust = useAdjustShare({ onDone: closeWith('planner.share.saved') });
+    const withdraw = useWithdrawShare({ onDone: closeWith('planner.share.withdrawn') });
 
     const handleWithdraw = async () => {
-        const question = { title: named('title'), message: t('message'), action: t('confirm') };
+        const question = {
+            title: named('planner.share.title'),
+            message: t('planner.share.message'),
+            action: t('planner.share.confirm'),
+        };
         if (await confirm(question)) withdraw.run(session.id, id);
     };
 
@@ -32,7 +36,7 @@ const AssigneeSheet = ({ athlete: { id, displayName }, assignment, session, onCl
         >
             <Button
                 variant="danger"
-                label={t('withdraw')}
+                label={t('planner.share.withdraw')}
                 isBusy={withdraw.isBusy}
                 onPress={handleWithdraw}
             />

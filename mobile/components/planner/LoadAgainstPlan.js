@@ -5,15 +5,19 @@ import Column from '../Column.js';
 
 /** "465 of 450", or "450 planned" while `actual` is null. */
 const LoadAgainstPlan = ({ planned, actual }) => {
-    const { t } = useTranslation('translation', { keyPrefix: 'planner.session' });
+    const { t } = useTranslation();
     const loads = { planned: formatNumber(planned), actual: formatNumber(actual) };
     const kind = actual === null ? 'planned' : 'actual';
     return (
-        <Column align="flex-end" role="group" aria-label={t(`loadLabel.${kind}`, loads)}>
+        <Column
+            align="flex-end"
+            role="group"
+            aria-label={t(`planner.session.loadLabel.${kind}`, loads)}
+        >
             <AppText variant="row" tone={actual === null ? 'soft' : 'blue'}>
                 {loads[kind]}
             </AppText>
-            <AppText variant="caption">{t(`loadCaption.${kind}`, loads)}</AppText>
+            <AppText variant="caption">{t(`planner.session.loadCaption.${kind}`, loads)}</AppText>
         </Column>
     );
 };

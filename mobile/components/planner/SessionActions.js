@@ -13,32 +13,32 @@ import Row from '../Row.js';
 import Sheet from '../Sheet.js';
 
 const MoveSheet = ({ session, today, onMoved, onClose }) => {
-    const { t } = useTranslation('translation', { keyPrefix: 'planner.move' });
+    const { t } = useTranslation();
     const form = useSchemaForm(targetDaySchema, {
         date: session.date < today ? today : session.date,
     });
     const move = useMoveSession({
         form,
-        onDone: ({ date }) => onMoved(t('done', { day: formatDate(date, 'weekday') })),
+        onDone: ({ date }) => onMoved(t('planner.move.done', { day: formatDate(date, 'weekday') })),
     });
     const button = (
         <Button
-            label={t('title')}
+            label={t('planner.move.title')}
             isBusy={move.isBusy}
             disabled={form.watch('date') === session.date}
             onPress={form.handleSubmit(({ date }) => move.run(session.id, date))}
         />
     );
     return (
-        <Sheet title={t('title')} onClose={onClose} footer={button}>
-            <AppText tone="soft">{t('hint')}</AppText>
-            <DateField control={form.control} label={t('date')} earliest={today} />
+        <Sheet title={t('planner.move.title')} onClose={onClose} footer={button}>
+            <AppText tone="soft">{t('planner.move.hint')}</AppText>
+            <DateField control={form.control} label={t('planner.move.date')} earliest={today} />
         </Sheet>
     );
 };
 
 const SessionActions = ({ session, today }) => {
-    const { t } = useTranslation('translation', { keyPrefix: 'planner' });
+    const { t } = useTranslation();
     const navigation = useNavigation();
     const { confirm, notify } = usePrompts();
     const [isMoving, setMoving] = useState(false);
@@ -48,13 +48,13 @@ const SessionActions = ({ session, today }) => {
         notify(notice);
         if (navigation.isFocused()) navigation.goBack();
     };
-    const cancel = useCancelSession({ onDone: () => leaveWith(t('cancel.done')) });
+    const cancel = useCancelSession({ onDone: () => leaveWith(t('planner.cancel.done')) });
     const handleCancel = async () => {
         const question = {
-            title: t('cancel.title'),
-            message: t('cancel.message'),
-            action: t('cancel.action'),
-            cancel: t('cancel.keep'),
+            title: t('planner.cancel.title'),
+            message: t('planner.cancel.message'),
+            action: t('planner.cancel.action'),
+            cancel: t('planner.cancel.keep'),
         };
         if (await confirm(question)) cancel.run(session.id);
     };
@@ -64,7 +64,7 @@ const SessionActions = ({ session, today }) => {
             <Button
                 isFilling
                 variant="danger"
-                label={t('cancel.action')}
+                label={t('planner.cancel.action')}
                 isBusy={cancel.isBusy}
                 onPress={handleCancel}
             />
@@ -72,7 +72,7 @@ const SessionActions = ({ session, today }) => {
                 <Button
                     isFilling
                     icon="calendar-arrow-right"
-                    label={t('move.action')}
+                    label={t('planner.move.action')}
                     onPress={() => setMoving(true)}
                 />
             )}

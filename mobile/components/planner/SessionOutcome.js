@@ -7,19 +7,19 @@ import StatTiles from '../StatTiles.js';
 import { effortText } from './wording.js';
 
 const SessionOutcome = ({ session, otherTeam }) => {
-    const { t } = useTranslation('translation', { keyPrefix: 'planner' });
+    const { t } = useTranslation();
     const tiles = [
         {
             value: `${session.done}/${session.total}`,
-            caption: t('session.status.done'),
+            caption: t('planner.session.status.done'),
             tone: 'ink',
         },
         {
             value: formatNumber(session.plannedLoad),
-            caption: t('session.plannedLoad'),
+            caption: t('planner.session.plannedLoad'),
             tone: 'ink',
         },
-        { value: formatNumber(session.actualLoad), caption: t('session.actualLoad') },
+        { value: formatNumber(session.actualLoad), caption: t('planner.session.actualLoad') },
     ];
     return (
         <>
@@ -31,7 +31,7 @@ const SessionOutcome = ({ session, otherTeam }) => {
                 <AppText tone="soft">{joinDetails(effortText(session), session.note)}</AppText>
             </Column>
             <StatTiles tiles={tiles} />
-            {otherTeam && <Callout text={t('otherTeam', { team: otherTeam.name })} />}
+            {otherTeam && <Callout text={t('planner.otherTeam', { team: otherTeam.name })} />}
         </>
     );
 };

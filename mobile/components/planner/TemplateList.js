@@ -10,10 +10,11 @@ import Button from '../Button.js';
 import SearchBox from '../forms/SearchBox.js';
 import ListPage from '../ListPage.js';
 import EmptyState from '../states/EmptyState.js';
+import NoMatch from '../states/NoMatch.js';
 import TemplateCard from './TemplateCard.js';
 
 const TemplateList = () => {
-    const { t } = useTranslation('translation', { keyPrefix: 'planner.templates' });
+    const { t } = useTranslation();
     const navigation = useNavigation();
     const { offerUpgrade } = usePrompts();
     const { templates, isFull } = useTemplates();
@@ -27,7 +28,7 @@ const TemplateList = () => {
         if (isFull) offerUpgrade({ limit: 'templates' });
     };
     const create = {
-        label: t('create'),
+        label: t('planner.templates.create'),
         icon: isFull ? 'lock-outline' : 'plus',
         onPress: handleCreate,
     };
@@ -36,8 +37,8 @@ const TemplateList = () => {
         return (
             <EmptyState
                 icon="clipboard-text-outline"
-                title={t('none')}
-                hint={t('noneHint')}
+                title={t('planner.templates.none')}
+                hint={t('planner.templates.noneHint')}
                 action={create}
             />
         );
@@ -47,16 +48,23 @@ const TemplateList = () => {
             header={
                 <>
                     {needsSearch(templates, query) && (
-                        <SearchBox label={t('search')} value={query} onChange={setQuery} />
+                        <SearchBox
+                            label={t('planner.templates.search')}
+                            value={query}
+                            onChange={setQuery}
+                        />
                     )}
                     <AppText variant="label">
-                        {t(limit ? 'used' : 'count', { count, limit })}
+                        {t(limit ? 'planner.templates.used' : 'planner.templates.count', {
+                            count,
+                            limit,
+                        })}
                     </AppText>
                 </>
             }
             data={searchTemplates(templates, query)}
             renderItem={({ item }) => <TemplateCard template={item} />}
-            empty={<AppText tone="soft">{t('noMatch')}</AppText>}
+            empty={<NoMatch />}
             footer={<Button variant={isFull ? 'outline' : 'primary'} {...create} />}
         />
     );

@@ -8,20 +8,22 @@ import Row from '../Row.js';
 import { weekRangeText } from './wording.js';
 
 const WeekActions = ({ teamId, monday, today }) => {
-    const { t } = useTranslation('translation', { keyPrefix: 'planner' });
+    const { t } = useTranslation();
     const navigation = useNavigation();
     const { confirm, notify } = usePrompts();
     const copy = useCopyWeek({
         onDone: ({ items: { length: count } }) =>
-            count > 0 ? notify(t('copy.done', { count })) : notify(t('copy.nothing'), 'blue'),
+            count > 0
+                ? notify(t('planner.copy.done', { count }))
+                : notify(t('planner.copy.nothing'), 'blue'),
     });
 
     const handleCopy = async () => {
         const from = weekRangeText(addDays(monday, -7));
         const question = {
-            title: t('copy.title', { from }),
-            message: t('copy.message'),
-            action: t('copy.confirm'),
+            title: t('planner.copy.title', { from }),
+            message: t('planner.copy.message'),
+            action: t('planner.copy.confirm'),
             tone: 'violet',
         };
         if (await confirm(question)) copy.run(teamId, monday);
@@ -32,14 +34,14 @@ const WeekActions = ({ teamId, monday, today }) => {
             <Button
                 isFilling
                 variant="outline"
-                label={t('copy.action')}
+                label={t('planner.copy.action')}
                 isBusy={copy.isBusy}
                 onPress={handleCopy}
             />
             <Button
                 isFilling
                 icon="plus"
-                label={t('assign.action')}
+                label={t('planner.assign.action')}
                 onPress={() =>
                     navigation.navigate('Assign', { date: monday > today ? monday : today })
                 }

@@ -7,16 +7,16 @@ import Row from '../Row.js';
 import { weekRangeText } from './wording.js';
 
 const WeekStepper = ({ monday, today, onChange, style }) => {
-    const { t } = useTranslation('translation', { keyPrefix: 'planner.week' });
+    const { t } = useTranslation();
     const thisMonday = startOfWeek(today);
     const ahead = daysBetween(thisMonday, monday) / 7;
     const count = Math.abs(ahead);
-    const distant = ahead > 0 ? 'ahead' : 'ago';
+    const distant = ahead > 0 ? 'planner.week.ahead' : 'planner.week.ago';
     return (
         <Row gap={0} style={style}>
             <Column isFilling accessible role="heading" aria-live="polite">
                 <AppText variant="stat">
-                    {t(count > 1 ? distant : `near.${ahead}`, { count })}
+                    {t(count > 1 ? distant : `planner.week.near.${ahead}`, { count })}
                 </AppText>
                 <AppText variant="detail">{weekRangeText(monday)}</AppText>
             </Column>
@@ -24,20 +24,20 @@ const WeekStepper = ({ monday, today, onChange, style }) => {
                 <IconButton
                     icon="calendar-today-outline"
                     tone="blue"
-                    label={t('toThisWeek')}
+                    label={t('planner.week.toThisWeek')}
                     onPress={() => onChange(thisMonday)}
                 />
             )}
             <IconButton
                 icon="chevron-left"
                 size={28}
-                label={t('earlier')}
+                label={t('planner.week.earlier')}
                 onPress={() => onChange(addDays(monday, -7))}
             />
             <IconButton
                 icon="chevron-right"
                 size={28}
-                label={t('later')}
+                label={t('planner.week.later')}
                 onPress={() => onChange(addDays(monday, 7))}
             />
         </Row>

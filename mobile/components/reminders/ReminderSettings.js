@@ -41,7 +41,7 @@ const ReminderSettings = () => {
                     icon="clock-alert-outline"
                     tone="caution"
                     text={t('reminders.mayBeLate')}
-                    action={{ label: t('reminders.allow'), onPress: openAlarmSettings }}
+                    action={{ label: t('common.allow'), onPress: openAlarmSettings }}
                 />
             )}
         </>

@@ -7,9 +7,7 @@ import {
 } from '@plimsoll/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { SMALL_GAP } from '../../src/theme/index.js';
-import Chip from '../Chip.js';
+import ChipStrip from '../ChipStrip.js';
 import TextField from '../forms/TextField.js';
 
 const MOST_SUGGESTIONS = 8;
@@ -59,29 +57,16 @@ const EventField = ({ form, earlier, keepsUnit }) => {
                 autoCorrect={false}
                 onChangeText={handleChange}
             />
-            {suggestions.length > 0 && (
-                <ScrollView
-                    horizontal
-                    keyboardShouldPersistTaps="handled"
-                    showsHorizontalScrollIndicator={false}
-                    style={styles.strip}
-                    contentContainerStyle={styles.chips}
-                >
-                    {suggestions.map((name) => (
-                        <Chip
-                            key={name}
-                            label={name}
-                            icon={own.includes(name) && 'history'}
-                            isChosen={name === typed}
-                            onPress={() => handleChange(name)}
-                        />
-                    ))}
-                </ScrollView>
-            )}
+            <ChipStrip
+                chips={suggestions.map((name) => ({
+                    label: name,
+                    icon: own.includes(name) && 'history',
+                    isChosen: name === typed,
+                    onPress: () => handleChange(name),
+                }))}
+            />
         </>
     );
 };
-
-const styles = StyleSheet.create({ strip: { flexGrow: 0 }, chips: { gap: SMALL_GAP } });
 
 export default EventField;

@@ -45,6 +45,10 @@ const AccountSection = () => {
     const [role, chooseRole] = useRole();
     const missingRole = ROLES.find((one) => !roles.includes(one));
     const { name, route, icon } = ROLE_LINKS[role];
+    const { mayCloseForms } = usePrompts();
+    const handleSwitch = async (chosen) => {
+        if (chosen !== role && (await mayCloseForms())) await chooseRole(chosen);
+    };
     return (
         <>
             {!missingRole && (
@@ -53,7 +57,7 @@ const AccountSection = () => {
                     icons={ROLE_ICONS}
                     labelOf={(one) => t(`terms.roles.${one}`)}
                     value={role}
-                    onChange={chooseRole}
+                    onChange={handleSwitch}
                 />
             )}
             <SectionHeading variant="label" title={t('settings.account')} />
@@ -63,7 +67,7 @@ const AccountSection = () => {
                     {...t(`settings.${name}`, { returnObjects: true })}
                     onPress={() => navigation.navigate(route)}
                 />
-                {missingRole && <AddRoleRow role={missingRole} onAdded={chooseRole} />}
+                {missingRole && <AddRoleRow role={missingRole} onAdded={handleSwitch} />}
             </RowGroup>
         </>
     );

@@ -7,9 +7,10 @@ import Button from '../Button.js';
 const SignOutButton = () => {
     const { t } = useTranslation();
     const { session } = useStores();
-    const { confirm } = usePrompts();
+    const { confirm, mayCloseForms } = usePrompts();
     const count = useUnsentCount();
     const signOut = useAction(async () => {
+        if (!(await mayCloseForms())) return;
         const warning = {
             ...t('settings.unsent', { returnObjects: true }),
             title: t('settings.unsent.title', { count }),

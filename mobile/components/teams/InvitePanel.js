@@ -31,7 +31,7 @@ const InvitePanel = ({ team }) => {
             icon="lock-outline"
             tone="caution"
             text={t(`teams.invite.noRoom.${limit}`)}
-            action={{ label: t('teams.upgrade'), onPress: () => offerUpgrade({ limit }) }}
+            action={{ label: t('common.upgrade'), onPress: () => offerUpgrade({ limit }) }}
         />
     );
 

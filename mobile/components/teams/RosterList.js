@@ -6,11 +6,11 @@ import { useRoster } from '../../src/hooks/useTeams.js';
 import Callout from '../Callout.js';
 import SearchBox from '../forms/SearchBox.js';
 import ListPage from '../ListPage.js';
-import Page from '../Page.js';
 import SectionHeading from '../SectionHeading.js';
-import EmptyState from '../states/EmptyState.js';
+import NoMatch from '../states/NoMatch.js';
 import SnapshotGate from '../states/SnapshotGate.js';
 import InviteSheet from './InviteSheet.js';
+import NoAthletes from './NoAthletes.js';
 import RosterRow from './RosterRow.js';
 
 const renderRow = ({ item }) => <RosterRow member={item} />;
@@ -21,7 +21,7 @@ const byName = (members) =>
         .sort((a, b) => (a.name > b.name) - (a.name < b.name))
         .map(({ member }) => member);
 
-const Members = ({ team, members, header, onInvite }) => {
+const Members = ({ team, members, onInvite }) => {
     const { t } = useTranslation();
     const { offerUpgrade } = usePrompts();
     const [search, setSearch] = useState('');
@@ -31,15 +31,17 @@ const Members = ({ team, members, header, onInvite }) => {
     const readOnlyCount = members.filter(({ readOnly }) => readOnly).length;
     const handleUpgrade = () => offerUpgrade({ limit: team.readOnly ? 'teams' : 'athletes' });
 
-    const tools = count > 0 && (
+    if (count === 0) return <NoAthletes team={team} hint={t('roster.noAthletes')} />;
+
+    const tools = (
         <>
-            <SearchBox label={t('roster.search')} value={search} onChange={setSearch} />
+            <SearchBox label={t('terms.searchAthletes')} value={search} onChange={setSearch} />
             {readOnlyCount > 0 && (
                 <Callout
                     icon="lock-outline"
                     tone="caution"
                     text={t('roster.readOnly', { count: readOnlyCount })}
-                    action={{ label: t('teams.upgrade'), onPress: handleUpgrade }}
+                    action={{ label: t('common.upgrade'), onPress: handleUpgrade }}
                 />
             )}
             <SectionHeading
@@ -51,58 +53,27 @@ const Members = ({ team, members, header, onInvite }) => {
             />
         </>
     );
-    const empty =
-        count > 0 ? (
-            <EmptyState
-                icon="account-search-outline"
-                {...t('roster.noMatch', { returnObjects: true })}
-            />
-        ) : (
-            <EmptyState
-                icon="account-plus-outline"
-                {...t('roster.empty', { returnObjects: true })}
-                action={{ label: t('teams.invite.action'), onPress: onInvite }}
-            />
-        );
 
-    return (
-        <ListPage
-            data={matches}
-            renderItem={renderRow}
-            header={
-                <>
-                    {header}
-                    {tools}
-                </>
-            }
-            empty={empty}
-        />
-    );
+    return <ListPage data={matches} renderItem={renderRow} header={tools} empty={<NoMatch />} />;
 };
 
-/** A team's roster as a whole page. `header` stays above it in every state. */
-const RosterList = ({ team, header }) => {
+/** A team's roster as a whole page. */
+const RosterList = ({ team }) => {
     const roster = useRoster(team.id);
     const [isInviting, setInviting] = useState(false);
     return (
         <>
-            {roster.data ? (
-                <SnapshotGate snapshot={roster}>
-                    {({ items }) => (
-                        <Members
-                            team={team}
-                            members={items}
-                            header={header}
-                            onInvite={() => setInviting(true)}
-                        />
-                    )}
-                </SnapshotGate>
-            ) : (
-                <Page>
-                    {header}
-                    <SnapshotGate snapshot={roster} />
-                </Page>
-            )}
+            <SnapshotGate snapshot={roster}>
+                {({ items }) => (
+                    <Members
+                        team={team}
+                        members={items}
+
+                        onInvite={() => setInviting(true)}
+                    />
+                )}
+            </SnapshotGate>
+
             {isInviting && <InviteSheet team={team} onClose={() => setInviting(false)} />}
         </>
     );

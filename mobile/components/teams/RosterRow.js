@@ -2,16 +2,13 @@ import { daysBetween } from '@plimsoll/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { formatDate, joinDetails, NO_FIGURE } from '../../src/i18n/format.js';
-import { readinessTone } from '../../src/theme/index.js';
-import AppText from '../AppText.js';
+import { formatDate, joinDetails } from '../../src/i18n/format.js';
 import Card from '../Card.js';
 import PainBadge from '../checkIn/PainBadge.js';
 import { describeReport } from '../checkIn/painWords.js';
-import Column from '../Column.js';
 import Disc from '../Disc.js';
 import ListRow from '../ListRow.js';
+import ReadinessDisc from '../ReadinessDisc.js';
 import AvailabilityBadge from './AvailabilityBadge.js';
 import ReadOnlyBadge from './ReadOnlyBadge.js';
 
@@ -22,25 +19,6 @@ const whenText = (t, date, today) => {
     const count = daysBetween(date, today);
     if (count > COUNTED_DAYS) return t('roster.when.on', { date: formatDate(date, 'withYear') });
     return t(`roster.when.${['today', 'yesterday'][count] ?? 'daysAgo'}`, { count });
-};
-
-const Score = ({ readiness }) => {
-    const { t } = useTranslation();
-    if (readiness === null) {
-        return (
-            <AppText tone="faint" aria-hidden>
-                {NO_FIGURE}
-            </AppText>
-        );
-    }
-    return (
-        <Column align="center" style={styles.score}>
-            <AppText variant="caption">{t('terms.readiness')}</AppText>
-            <AppText variant="stat" tone={readinessTone(readiness)}>
-                {readiness}
-            </AppText>
-        </Column>
-    );
 };
 
 const RosterRow = ({ member }) => {
@@ -73,16 +51,11 @@ const RosterRow = ({ member }) => {
                 title={displayName}
                 badge={badges}
                 detail={[checkInLine, reportLine].filter(Boolean).join('\n')}
-                trailing={<Score readiness={readiness} />}
+                trailing={readiness !== null && <ReadinessDisc readiness={readiness} />}
                 onPress={() => navigation.navigate('AthleteProfile', { athleteId: id })}
             />
         </Card>
     );
 };
-
-// The caption is read first, and drawn beneath.
-const styles = StyleSheet.create({
-    score: { flexDirection: 'column-reverse', marginHorizontal: -6 },
-});
 
 export default memo(RosterRow);

@@ -58,7 +58,7 @@ const LoggedExercisesField = ({ control, log, today }) => {
                 />
             ) : (
                 <AppText variant="detail" isCentered>
-                    {t('logSession.mostExercises', { count })}
+                    {t('exercises.full', { count })}
                 </AppText>
             )}
             {editedIndex !== null && (

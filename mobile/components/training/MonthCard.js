@@ -1,10 +1,10 @@
 import { addDays, monthDiary, startOfMonth, startOfWeek } from '@plimsoll/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAssignments, useRecords } from '../../src/hooks/useRecords.js';
 import { formatDate, formatNumber } from '../../src/i18n/format.js';
-import { GUTTER, SMALL_GAP } from '../../src/theme/index.js';
+import { GUTTER, SMALL_GAP, TOUCH_SIZE } from '../../src/theme/index.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
 import Row from '../Row.js';
@@ -12,9 +12,13 @@ import CalendarDay from './CalendarDay.js';
 import DayMark, { MARK_KINDS } from './DayMark.js';
 import MonthHeading from './MonthHeading.js';
 
+// Below this width seven thumb-sized days need the page's gutters too.
+const ROOMY_WIDTH = 7 * TOUCH_SIZE + 2 * (GUTTER + 1);
+
 /** The month around the chosen `date`, with a mark for each session. */
 const MonthCard = ({ date, today, onChoose }) => {
     const { t } = useTranslation();
+    const isNarrow = useWindowDimensions().width < ROOMY_WIDTH;
     const logs = useRecords('logs');
     const assignments = useAssignments();
     const month = startOfMonth(date);
@@ -26,7 +30,7 @@ const MonthCard = ({ date, today, onChoose }) => {
     const summary = t('training.monthSummary', { count: sessions, load: formatNumber(load) });
 
     return (
-        <Card isFlush style={styles.card}>
+        <Card isFlush style={[styles.card, isNarrow && styles.edgeToEdge]}>
             <MonthHeading date={date} today={today} summary={summary} onChoose={onChoose} />
             <Row gap={0} aria-hidden>
                 {weeks[0].map((_, weekday) => (
@@ -74,6 +78,12 @@ const MonthCard = ({ date, today, onChoose }) => {
 
 const styles = StyleSheet.create({
     card: { paddingVertical: 10, gap: SMALL_GAP },
+    edgeToEdge: {
+        marginHorizontal: -GUTTER,
+        borderRadius: 0,
+        borderLeftWidth: 0,
+        borderRightWidth: 0,
+    },
     cell: { flex: 1 },
     legend: { justifyContent: 'center' },
 });

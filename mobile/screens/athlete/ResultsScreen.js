@@ -1,7 +1,6 @@
 import { eventMatches } from '@plimsoll/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import SearchBox from '../../components/forms/SearchBox.js';
 import ListPage from '../../components/ListPage.js';
@@ -9,6 +8,7 @@ import OwnEntries from '../../components/results/OwnEntries.js';
 import RecordCard from '../../components/results/RecordCard.js';
 import SectionHeading from '../../components/SectionHeading.js';
 import EmptyState from '../../components/states/EmptyState.js';
+import NoMatch from '../../components/states/NoMatch.js';
 import RecordsGate from '../../components/states/RecordsGate.js';
 import { useResultGroups } from '../../src/hooks/useResults.js';
 import { useToday } from '../../src/hooks/useToday.js';
@@ -53,7 +53,7 @@ const ResultsScreen = ({ navigation }) => {
                 )}
                 empty={
                     hasResults ? (
-                        <AppText tone="soft">{t('results.noMatch')}</AppText>
+                        <NoMatch />
                     ) : (
                         <EmptyState
                             icon="trophy-outline"

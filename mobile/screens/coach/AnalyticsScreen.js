@@ -1,5 +1,4 @@
 import { ANALYTICS_RANGES, searchAthletes } from '@plimsoll/core';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Correlations from '../../components/analytics/Correlations.js';
@@ -11,31 +10,16 @@ import SearchBox from '../../components/forms/SearchBox.js';
 import ListPage from '../../components/ListPage.js';
 import PaidGate from '../../components/plans/PaidGate.js';
 import SectionHeading from '../../components/SectionHeading.js';
-import EmptyState from '../../components/states/EmptyState.js';
+import NoMatch from '../../components/states/NoMatch.js';
 import SnapshotGate from '../../components/states/SnapshotGate.js';
 import TeamGate from '../../components/states/TeamGate.js';
+import NoAthletes from '../../components/teams/NoAthletes.js';
 import { useAnalytics } from '../../src/hooks/useInsights.js';
-
-const NoAthletes = () => {
-    const { t } = useTranslation();
-    const navigation = useNavigation();
-    return (
-        <EmptyState
-            icon="account-plus-outline"
-            title={t('analytics.empty.title')}
-            hint={t('analytics.empty.hint')}
-            action={{
-                label: t('analytics.empty.action'),
-                onPress: () => navigation.navigate('SquadTab'),
-            }}
-        />
-    );
-};
 
 const Findings = ({ team, analytics: { trend, correlations, competitions, athletes } }) => {
     const { t } = useTranslation();
     const [search, setSearch] = useState('');
-    if (athletes.length === 0) return <NoAthletes />;
+    if (athletes.length === 0) return <NoAthletes team={team} hint={t('analytics.noAthletes')} />;
     return (
         <ListPage
             data={searchAthletes(athletes, search)}
@@ -52,18 +36,13 @@ const Findings = ({ team, analytics: { trend, correlations, competitions, athlet
                     <SectionHeading title={t('analytics.forecast.title')} />
                     <AppText variant="detail">{t('history.model.caveat')}</AppText>
                     <SearchBox
-                        label={t('analytics.forecast.search')}
+                        label={t('terms.searchAthletes')}
                         value={search}
                         onChange={setSearch}
                     />
                 </>
             }
-            empty={
-                <EmptyState
-                    icon="account-search-outline"
-                    {...t('roster.noMatch', { returnObjects: true })}
-                />
-            }
+            empty={<NoMatch />}
         />
     );
 };

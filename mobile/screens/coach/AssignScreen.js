@@ -5,12 +5,13 @@ import EmptyState from '../../components/states/EmptyState.js';
 import RecordsGate from '../../components/states/RecordsGate.js';
 import SnapshotGate from '../../components/states/SnapshotGate.js';
 import TeamGate from '../../components/states/TeamGate.js';
+import NoAthletes from '../../components/teams/NoAthletes.js';
 import { useRoster } from '../../src/hooks/useTeams.js';
 import { useTemplates } from '../../src/hooks/useTemplates.js';
 import { useToday } from '../../src/hooks/useToday.js';
 
 const TeamDraft = ({ team, params: { templateId, date }, navigation }) => {
-    const { t } = useTranslation('translation', { keyPrefix: 'planner' });
+    const { t } = useTranslation();
     const today = useToday();
     const { templates } = useTemplates();
     const roster = useRoster(team.id);
@@ -20,33 +21,21 @@ const TeamDraft = ({ team, params: { templateId, date }, navigation }) => {
 
     if (templates.length === 0) {
         const action = {
-            label: t('templates.create'),
+            label: t('planner.templates.create'),
             onPress: () => navigation.replace('SessionBuilder', { date }),
         };
         return (
             <EmptyState
                 icon="clipboard-text-outline"
-                title={t('templates.none')}
-                hint={t('templates.noneHint')}
+                title={t('planner.templates.none')}
+                hint={t('planner.templates.noneHint')}
                 action={action}
             />
         );
     }
     if (!members) return <SnapshotGate snapshot={{ error: roster.error }} />;
-    if (members.length === 0) {
-        const action = {
-            label: t('assign.toSquad'),
-            onPress: () => navigation.navigate('SquadTab'),
-        };
-        return (
-            <EmptyState
-                icon="account-plus-outline"
-                title={t('assign.noAthletes')}
-                hint={t('assign.noAthletesHint')}
-                action={action}
-            />
-        );
-    }
+    if (members.length === 0)
+        return <NoAthletes team={team} hint={t('planner.assign.noAthletes')} />;
     const start = {
         templateId: templateId ?? (templates.length === 1 ? templates[0].id : null),
         date: date ?? today,

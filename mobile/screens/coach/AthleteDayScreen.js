@@ -39,7 +39,7 @@ const Day = ({ day }) => {
                     </CoachedCheckIn>
                 ))}
             </DaySection>
-            <DaySection title={t('history.day.sessions')} note={t('history.day.noLog')}>
+            <DaySection title={t('history.day.sessions')} note={t('training.nothingLogged')}>
                 {day.logs.map((log) => (
                     <LogInFull key={log.id} log={log} />
                 ))}

@@ -1,7 +1,6 @@
 import { needsSearch, searchAthletes, startOfWeek } from '@plimsoll/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../components/AppText.js';
 import SearchBox from '../../components/forms/SearchBox.js';
 import ListPage from '../../components/ListPage.js';
 import AssigneeRow from '../../components/planner/AssigneeRow.js';
@@ -9,6 +8,7 @@ import AssigneeSheet from '../../components/planner/AssigneeSheet.js';
 import SessionActions from '../../components/planner/SessionActions.js';
 import SessionOutcome from '../../components/planner/SessionOutcome.js';
 import EmptyState from '../../components/states/EmptyState.js';
+import NoMatch from '../../components/states/NoMatch.js';
 import SnapshotGate from '../../components/states/SnapshotGate.js';
 import { usePlannedWeek } from '../../src/hooks/usePlannedWeek.js';
 import { useTeams } from '../../src/hooks/useTeams.js';
@@ -26,7 +26,7 @@ const assigneesOf = (session, athletes) => {
 
 /** Params: the `teamId` in view, the batch's `id`, and the `date`. */
 const PlannedSessionScreen = ({ route }) => {
-    const { t } = useTranslation('translation', { keyPrefix: 'planner' });
+    const { t } = useTranslation();
     const { teamId, id, date } = route.params;
     const today = useToday();
     const { teams } = useTeams();
@@ -40,8 +40,8 @@ const PlannedSessionScreen = ({ route }) => {
             return (
                 <EmptyState
                     icon="calendar-remove-outline"
-                    title={t('session.gone')}
-                    hint={t('session.goneHint')}
+                    title={t('planner.session.gone')}
+                    hint={t('planner.session.goneHint')}
                 />
             );
         }
@@ -54,7 +54,7 @@ const PlannedSessionScreen = ({ route }) => {
                         <SessionOutcome session={session} otherTeam={otherTeam} />
                         {needsSearch(session.assignments, query) && (
                             <SearchBox
-                                label={t('assign.search')}
+                                label={t('terms.searchAthletes')}
                                 value={query}
                                 onChange={setQuery}
                             />
@@ -70,7 +70,7 @@ const PlannedSessionScreen = ({ route }) => {
                         onAdjust={canChange && (() => setAdjusted({ ...item, session }))}
                     />
                 )}
-                empty={<AppText tone="soft">{t('assign.noMatch')}</AppText>}
+                empty={<NoMatch />}
                 footer={canChange && <SessionActions session={session} today={today} />}
             />
         );

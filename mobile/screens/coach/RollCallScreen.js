@@ -6,7 +6,7 @@ import SeenHeading from '../../components/brief/SeenHeading.js';
 import TalkSheet from '../../components/brief/TalkSheet.js';
 import SearchBox from '../../components/forms/SearchBox.js';
 import ListPage from '../../components/ListPage.js';
-import EmptyState from '../../components/states/EmptyState.js';
+import NoMatch from '../../components/states/NoMatch.js';
 import SnapshotGate from '../../components/states/SnapshotGate.js';
 import { useBrief } from '../../src/hooks/useBrief.js';
 
@@ -50,18 +50,12 @@ const RollCall = ({ teamId, brief, isStale }) => {
             <ListPage
                 header={
                     <SearchBox
-                        label={t('brief.rollCall.search')}
+                        label={t('terms.searchAthletes')}
                         value={search}
                         onChange={setSearch}
                     />
                 }
-                empty={
-                    <EmptyState
-                        icon="magnify"
-                        title={t('brief.rollCall.noMatch')}
-                        hint={t('brief.rollCall.noMatchHint')}
-                    />
-                }
+                empty={<NoMatch />}
                 data={linesOf(brief, search)}
                 renderItem={renderLine}
             />

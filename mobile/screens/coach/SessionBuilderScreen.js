@@ -51,7 +51,7 @@ const SessionBuilderScreen = ({ navigation, route }) => {
                     tone="caution"
                     text={t(template.isStored ? 'builder.readOnly' : 'builder.noRoom')}
                     action={{
-                        label: t('builder.upgrade'),
+                        label: t('common.upgrade'),
                         onPress: () => offerUpgrade({ limit: 'templates' }),
                     }}
                 />

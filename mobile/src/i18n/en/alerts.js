@@ -32,7 +32,6 @@ export default {
         hint: "You'll hear when an athlete's load spikes, stays low for a week, or their readiness falls.",
     },
     blocked: 'Notifications are off for Plimsoll. New alerts still show here and on the bell.',
-    allow: 'Allow',
     notification: {
         body: 'There is a new alert. Open Plimsoll to see it.',
         many: { title: '{{total}} new alerts', body: 'Open Plimsoll to see them.' },

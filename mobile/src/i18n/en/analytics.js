@@ -11,11 +11,7 @@ export default {
             detail: 'Bring in past check-ins and sessions from a spreadsheet',
         },
     },
-    empty: {
-        title: 'No athletes yet',
-        hint: 'Trends and forecasts appear once athletes join this team and log their training.',
-        action: 'Go to Squad',
-    },
+    noAthletes: 'Trends and forecasts appear once athletes join and log their training.',
     trend: {
         title: 'Readiness against load',
         overDays: 'Team average over {{days}} days',
@@ -45,7 +41,6 @@ export default {
     },
     forecast: {
         title: 'Performance forecast',
-        search: 'Find an athlete',
         peak_zero: 'Highest today',
         peak: 'Peaks {{day}}',
         change: 'in 14 days',

@@ -24,7 +24,6 @@ export default {
         },
     },
     tooEarly: { title: 'No check-ins yet', detail: 'This fills in as your athletes check in.' },
-    showMore: 'Show {{count}} more',
     markAllSeen: 'Mark all seen',
     markedSeen_one: '{{count}} check-in marked seen.',
     markedSeen_other: '{{count}} check-ins marked seen.',
@@ -49,9 +48,6 @@ export default {
     },
     rollCall: {
         title: "Today's check-ins",
-        search: 'Search athletes',
-        noMatch: 'Nobody has that name',
-        noMatchHint: 'Check the spelling, or clear the search.',
         missing: 'Not checked in · {{count}}',
         unlogged: "Yesterday's session not logged · {{count}}",
         present: 'Checked in · {{count}}',

@@ -3,7 +3,6 @@ export default {
     name: 'Name',
     nameExample: 'Lower-body strength',
     noExercises: 'Add them in the order that athletes should do them.',
-    full: 'A session holds at most {{count}} exercises.',
     reorder: 'Reorder',
     stopReordering: 'Finish',
     move: { up: 'Move {{name}} up', down: 'Move {{name}} down' },
@@ -22,5 +21,4 @@ export default {
     deleted: 'Template deleted.',
     noRoom: 'Your plan has no room to save another template.',
     readOnly: "This template is over your plan's limit, so it can't be changed or assigned.",
-    upgrade: 'Upgrade',
 };

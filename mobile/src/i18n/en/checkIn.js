@@ -9,7 +9,6 @@ export default {
     useToday: 'Use today',
     audience_one: 'Your coach at {{teams}} sees this check-in.',
     audience_other: 'Your coaches at {{teams}} see this check-in.',
-    addNote: 'Add a note',
     notes: 'Notes',
     notesExample: 'Anything that explains today',
     lessSleep: 'Half an hour less',

@@ -1,6 +1,8 @@
 export default {
     appName: 'Plimsoll',
     add: 'Add',
+    addNote: 'Add a note',
+    allow: 'Allow',
     back: 'Back',
     cancel: 'Cancel',
     clear: 'Clear',
@@ -11,6 +13,9 @@ export default {
     remove: 'Remove',
     retry: 'Try again',
     save: 'Save',
+    search: 'Search',
+    showMore: 'Show {{count, number}} more',
+    upgrade: 'Upgrade',
     settings: 'Settings',
     loading: 'Loading',
     date: 'Date',
@@ -18,6 +23,7 @@ export default {
     tomorrow: 'Tomorrow',
     yesterday: 'Yesterday',
     clearSearch: 'Clear search',
+    noMatch: 'Nothing matches that. Check the spelling.',
     pending: 'Not sent yet',
     checkFields: 'Check the fields marked in red.',
     unreachable: "Can't reach Plimsoll. Check your connection and try again.",
@@ -39,6 +45,11 @@ export default {
         message: "What you entered here hasn't been saved.",
         action: 'Discard',
         cancel: 'Keep editing',
+    },
+    discardElsewhere: {
+        title: 'Discard your changes?',
+        message: "A form in another tab hasn't been saved.",
+        action: 'Discard',
     },
     dateFormats: {
         short: 'D MMM',

@@ -1,6 +1,7 @@
 export default {
     heading: 'Exercises',
     counted: 'Exercises · {{count}}',
+    full: 'A session holds at most {{count}} exercises.',
     add: 'Add exercise',
     edit: 'Edit exercise',
     name: 'Exercise',

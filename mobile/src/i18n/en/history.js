@@ -29,7 +29,6 @@ export default {
         above: '7-day load is {{percent}}% above the 4-week average.',
         below: '7-day load is {{percent}}% below the 4-week average.',
         level: '7-day load is level with the 4-week average.',
-        known: '{{known}} of {{days}} days known.',
         provisional: 'Provisional until the first 28 days are complete.',
         none: 'The workload ratio starts 21 days after the first logged session, and needs one in the last 28 days.',
         explanation:
@@ -83,9 +82,6 @@ export default {
         addCheckIn: 'Add check-in',
         noCheckIn: 'No check-in on this day.',
         sessions: 'Sessions',
-        addLog: 'Add session',
-        noLog: 'Nothing logged on this day.',
-        rested: 'You marked this as a rest day.',
         planned: 'Planned',
         plannedLoad: 'Planned load {{load}}',
         nothingPlanned: 'Nothing is assigned, so the forecast counts this day as rest.',

@@ -50,7 +50,6 @@ export default {
         noted: 'Yesterday is noted as a rest day.',
     },
     workload: {
-        known: '{{known}} of {{days}} days known',
         importHistory: 'Import your past training',
         provisional: 'Provisional: your first 28 days are not complete yet.',
         lastNight: 'Last night: {{acwr}} ({{zone}}). It reads lower until you train today.',

@@ -16,7 +16,6 @@ export default {
     linkNamed: 'Yes, it was {{name}}',
     cancelled: 'This workout was cancelled. If you did it, you can still save the session.',
     copyLast: 'Copy last session',
-    mostExercises: 'A session holds at most {{count}} exercises.',
     save: 'Save session',
     saved: 'Session saved. Load {{load}}.',
     delete: 'Delete session',

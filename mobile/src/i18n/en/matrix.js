@@ -22,10 +22,8 @@ export default {
         silent: 'No recent check-in: none in 3 days, so only their load is known.',
         acwr: "ACWR compares the last 7 days' load with the 4-week average. It appears 21 days after the first log, and is provisional until there are 28.",
     },
-    empty: {
-        title: 'Nobody on this team yet',
-        hint: 'Once athletes join and check in, their week shows here, sorted by who needs you most.',
-    },
+    noAthletes:
+        'Once athletes join and check in, their week shows here, sorted by who needs you most.',
     reasons: {
         acwr_high: 'ACWR is {{acwr}}: the last 7 days are {{percent}}% above their 4-week average.',
         acwr_caution: '$t(matrix.reasons.acwr_high)',

@@ -5,7 +5,6 @@ export default {
     time: 'Time',
     changeTime: 'Reminder time: {{time}}',
     mayBeLate: 'Your phone may deliver it late unless you allow alarms.',
-    allow: 'Allow',
     offer: {
         title: 'Want a daily reminder?',
         accept: 'Remind me',

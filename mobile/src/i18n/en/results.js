@@ -6,7 +6,6 @@ export default {
     add: 'Add result',
     addFor: 'Add result: {{event}}',
     search: 'Search events',
-    noMatch: 'No event has that name.',
     empty: {
         title: 'No results yet',
         hint: 'Add a race, a jump, a lift or a test. Your best in each event is kept as your PR.',

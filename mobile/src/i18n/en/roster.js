@@ -1,13 +1,8 @@
 export default {
-    search: 'Search athletes',
     invite: 'Invite',
     matches_one: '{{found}} of {{count}} athlete',
     matches_other: '{{found}} of {{count}} athletes',
-    noMatch: { title: 'Nobody by that name', hint: 'Check the spelling, or try another team.' },
-    empty: {
-        title: 'No athletes yet',
-        hint: "Share the team's code. Athletes appear here as soon as they join.",
-    },
+    noAthletes: "Share the team's code. Athletes appear here as soon as they join.",
     when: {
         today: 'today',
         yesterday: 'yesterday',

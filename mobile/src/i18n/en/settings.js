@@ -23,8 +23,8 @@ export default {
         },
     },
     account: 'Account',
-    teams: { title: 'Teams', detail: 'Join, leave, and see what is shared' },
-    plans: { title: 'Plans', detail: 'Your tier, its limits and renewal' },
+    teams: { title: 'My teams', detail: 'Join, leave, and see what is shared' },
+    plans: { title: 'Plans', detail: 'Your plan, its limits and renewal' },
     theme: { heading: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
     notifications: {
         heading: 'Notifications',
@@ -36,7 +36,7 @@ export default {
                 detail: 'A check-in or a log is missing',
             },
             alerts: { title: 'Alerts', detail: "An athlete's load or wellness needs a look" },
-            painReports: { title: 'Pain and illness', detail: 'An athlete reports either' },
+            painReports: { title: 'Pain or illness', detail: 'An athlete reports either' },
             email: {
                 title: 'Email',
                 detail: "For alerts, reports and reminders that can't reach this phone",

@@ -1,7 +1,7 @@
 export default {
     title: 'Teams',
     team: 'Team',
-    upgrade: 'Upgrade',
+    chosen: 'Team: {{name}}',
     needsUpgrade: 'Needs a larger plan',
     switch: 'Switch team',
     switchFrom: '{{team}}. Switch team',
@@ -15,6 +15,7 @@ export default {
     sessionsToday_zero: 'no session today',
     sessionsToday_one: '{{count}} session today',
     sessionsToday_other: '{{count}} sessions today',
+    noAthletes: 'No athletes yet',
     squad: 'See the squad',
     import: 'Import a spreadsheet',
     gone: { title: 'This team is gone', hint: 'It was deleted.' },
