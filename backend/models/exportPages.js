@@ -80,7 +80,7 @@ const PAGE_QUERIES = {
 };
 
 /** One member's rows, oldest first. No connection is held from one page to the next. */
-export async function* exportPages(db, { kind, from, to, teamId, athleteId }) {
+export async function* exportPages(db, { kind, from, to = 'infinity', teamId, athleteId }) {
     let last = { date: from, madeAt: '-infinity', id: FIRST_ID };
     while (last) {
         const rows = await PAGE_QUERIES[kind](db, { ...last, to, teamId, athleteId });

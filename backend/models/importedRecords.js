@@ -6,7 +6,6 @@ import { IMPORT_STAMP, WELLNESS_ITEMS } from '@plimsoll/core';
 import { and, between, eq, exists, sql } from 'drizzle-orm';
 import { isAnyOf } from '../database/prepared.js';
 import { unjudgedWrites } from '../database/schema/alerts.js';
-import { responses } from '../database/schema/brief.js';
 import { checkIns, logs } from '../database/schema/records.js';
 import { CHECK_IN_COLUMNS, LOG_COLUMNS } from './importBatch.js';
 import { collections, currentChangeNumber } from './records.js';
@@ -75,6 +74,19 @@ export const insertNewRecords = async (db, batch, importId) => {
     return added;
 };
 
+/** Records keep the id of an import that went with its importer's account. */
+export const isIdOnRecords = async (db, batch, importId) => {
+    const [onCheckIn, onLog] = [checkIns, logs].map((table) =>
+        exists(
+            db
+                .select()
+                .from(table)
+                .where(and(within(table, batch), eq(table.importId, importId))),
+        ),
+    );
+    return (await db.execute(sql`select where ${onCheckIn} or ${onLog}`)).rowCount > 0;
+};
+
 /** Buries what locked athletes have left untouched of an import, and answers how much that was. */
 export const buryImportedRecords = async (db, { id, firstDate, lastDate }, athleteIds) => {
     const untouched = (table) =>
@@ -87,25 +99,6 @@ export const buryImportedRecords = async (db, { id, firstDate, lastDate }, athle
         await collections['check-ins'].bury(db, untouched(checkIns)),
         await collections.logs.bury(db, untouched(logs)),
     ];
-    const itsTombstone = db
-        .select()
-        .from(checkIns)
-        .where(
-            and(
-                eq(checkIns.ownerId, responses.athleteId),
-                eq(checkIns.id, responses.checkInId),
-                checkIns.deleted,
-            ),
-        );
-    await db
-        .delete(responses)
-        .where(
-            and(
-                isAnyOf(responses.athleteId, athleteIds),
-                between(responses.date, firstDate, lastDate),
-                exists(itsTombstone),
-            ),
-        );
     return buried[0].rowCount + buried[1].rowCount;
 };
 

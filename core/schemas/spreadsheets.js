@@ -9,9 +9,9 @@ export const EXPORT_KINDS = ['wellness', 'results', 'load'];
 
 export const exportQuery = fieldsOf({
     kind: oneOf(EXPORT_KINDS),
-    from: dateField,
-    to: dateField,
-}).refine(({ from, to }) => from <= to, {
+    from: dateField.default(LIMITS.earliestDate),
+    to: dateField.optional(),
+}).refine(({ from, to }) => !to || from <= to, {
     path: ['to'],
     error: "The end can't be before the start.",
 });

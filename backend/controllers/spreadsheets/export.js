@@ -34,9 +34,8 @@ async function* csvText(db, { team, members }, range) {
 /** By athlete, then by date. A page is read only when the client has taken the one before. */
 export const exportTeam = async (context, request) => {
     const view = await openTeamView(context, request);
-    const { kind, from, to } = request.query;
     return {
-        fileName: `plimsoll-${kind}-${from}-to-${to}.csv`,
+        fileName: `plimsoll-${request.query.kind}.csv`,
         stream: Readable.from(csvText(context.db, view, request.query), { objectMode: false }),
     };
 };

@@ -34,6 +34,7 @@ test('a log keeps the date that it had in Los Angeles, and both ends of the rang
         'Ingrid Dahl,2026-06-13,training,60,5,300',
         '',
     ]);
+    assert.equal(rowsOf(await coach.get(`/teams/${team.id}/export?kind=load`)).length, 4);
 });
 
 test('a note with a comma, quotes and a line break is one cell, and a formula stays text', async () => {

@@ -1,5 +1,10 @@
 import { isoTime, notFound, Refusal } from '@plimsoll/core';
-import { countNewRecords, insertNewRecords, noteForJudging } from '../../models/importedRecords.js';
+import {
+    countNewRecords,
+    insertNewRecords,
+    isIdOnRecords,
+    noteForJudging,
+} from '../../models/importedRecords.js';
 import { findImport, insertImport } from '../../models/imports.js';
 import { lockUsers } from '../../models/users.js';
 import { hashOf } from '../secrets.js';
@@ -55,6 +60,8 @@ const store = async (db, user, row, { totals, batch }) => {
     const repeat = await earlierAnswer(db, row);
     if (repeat) return repeat;
     await confirmOwners(db, user, { ...row, athleteIds }, Date.parse(row.createdAt));
+    // Its undo would take another importer's records along.
+    if (await isIdOnRecords(db, batch, row.id)) throw notFound('import');
 
     const outcome = outcomeOf(totals, await insertNewRecords(db, batch, row.id));
     if (!(await insertImport(db, { ...row, ...outcome, firstDate, lastDate }, athleteIds)))

@@ -7,6 +7,7 @@ import {
     listUndoableAthleteIds,
     markUndone,
 } from '../../models/imports.js';
+import { eraseOrphanedResponses } from '../../models/responses.js';
 import { lockUsers } from '../../models/users.js';
 import { inUsersTurn } from './turns.js';
 
@@ -27,6 +28,7 @@ const undo = async (db, user, id) => {
     if (athleteIds.length === 0 || past.removed !== null) return past?.removed ?? 0;
 
     const removed = await buryImportedRecords(db, past, athleteIds);
+    await eraseOrphanedResponses(db, athleteIds);
     await markUndone(db, id, removed);
     if (removed > 0) await noteForJudging(db, athleteIds);
     return removed;

@@ -113,3 +113,14 @@ test('an athlete sees who imported, and keeps the records when that account is d
     assert.deepEqual(await importers(athlete), []);
     assert.equal((await liveRecords(athlete, 'logs'))[0].importId, id);
 });
+
+test("another coach can't take over a deleted importer's id, and with it the undo", async () => {
+    const { coach, team, athlete } = await newSquad(server);
+    const next = await newSquad(server, { displayName: 'Tom Berg' });
+    await athlete.join(next.team);
+    const { id } = await importFile(coach, sessionsOn(1), { team });
+    await coach.delete('/me');
+
+    const body = { text: sessionsOn(1, 2), teamId: next.team.id };
+    await assertRefused(next.coach.call('put', `/imports/${id}`, body), 'not_found');
+});

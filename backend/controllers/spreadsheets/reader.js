@@ -7,6 +7,8 @@ import { LIMITS, Refusal } from '@plimsoll/core';
 import { Piscina } from 'piscina';
 
 const IDLE_MS = 60_000;
+// Twice what the worst file needs. Past it the thread ends, and the server goes on.
+const HEAP_MB = 1024;
 
 const createThread = () =>
     new Piscina({
@@ -14,6 +16,7 @@ const createThread = () =>
         minThreads: 0,
         maxThreads: 1,
         idleTimeout: IDLE_MS,
+        resourceLimits: { maxOldGenerationSizeMb: HEAP_MB },
     });
 
 const threads = {};

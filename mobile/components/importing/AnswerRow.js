@@ -1,8 +1,15 @@
+import { NO_COLUMN, SKIP_NAME } from '@plimsoll/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { messageText } from '../../src/i18n/format.js';
 import OptionSheet from '../forms/OptionSheet.js';
 import ListRow from '../ListRow.js';
+
+// At the end of 300 names it would never be found.
+const noneFirst = (options) =>
+    [SKIP_NAME, NO_COLUMN].includes(options.at(-1))
+        ? [options.at(-1), ...options.slice(0, -1)]
+        : options;
 
 /** A decision's present answer, which opens its options. */
 const AnswerRow = ({ decision: { key, message, options }, value, onAnswer, ...props }) => {
@@ -21,7 +28,7 @@ const AnswerRow = ({ decision: { key, message, options }, value, onAnswer, ...pr
             {isOpen && (
                 <OptionSheet
                     title={messageText(message)}
-                    options={options.map((option) => ({
+                    options={noneFirst(options).map((option) => ({
                         value: option,
                         title: messageText(option),
                     }))}

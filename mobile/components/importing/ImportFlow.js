@@ -1,4 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePrompts } from '../../src/context/appContexts.js';
 import { useLeaveGuard } from '../../src/hooks/useLeaveGuard.js';
 import ImportDone from './ImportDone.js';
 import ImportReview from './ImportReview.js';
@@ -6,6 +9,9 @@ import ImportStart from './ImportStart.js';
 
 /** Choose a file, review it, see the outcome. Without `teamChoice` the rows are the user's own. */
 const ImportFlow = ({ teamChoice }) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { notify } = usePrompts();
     const team = teamChoice?.team;
     const [cells, setCells] = useState('');
     const [file, setFile] = useState(null);
@@ -13,6 +19,8 @@ const ImportFlow = ({ teamChoice }) => {
     useLeaveGuard(file !== null || cells !== '');
 
     const handleImported = (counts) => {
+        // An import goes on when its screen is left.
+        if (!navigation.isFocused()) notify(t('importing.done.title', { count: counts.added }));
         setOutcome(counts);
         setFile(null);
         if (file.text === cells) setCells('');

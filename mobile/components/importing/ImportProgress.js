@@ -6,8 +6,8 @@ import Column from '../Column.js';
 import Meter from '../Meter.js';
 import Spinner from '../states/Spinner.js';
 
-/** `sent` is the share of the file that has been uploaded. After that the server stores it. */
-const ImportProgress = ({ sent }) => {
+/** `sent` is the share of the file that has been uploaded. `afterwards` is what the server then does. */
+const ImportProgress = ({ sent, afterwards }) => {
     const { t } = useTranslation();
     return (
         <Column isFilling gap={GAP} style={styles.centred}>
@@ -15,7 +15,7 @@ const ImportProgress = ({ sent }) => {
             <AppText variant="section" role="status" isCentered>
                 {sent < 1
                     ? t('importing.sending', { percent: Math.floor(100 * sent) })
-                    : t('importing.saving')}
+                    : afterwards}
             </AppText>
             <Meter share={sent} />
         </Column>

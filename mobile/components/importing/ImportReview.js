@@ -27,7 +27,8 @@ const ImportReview = ({ file, team, onImported, onLeave }) => {
             onLeave();
     };
 
-    if (sending.isBusy) return <ImportProgress sent={sending.sent} />;
+    if (sending.isBusy)
+        return <ImportProgress sent={sending.sent} afterwards={t('importing.saving')} />;
     if (!preview) return <UnreadFile reading={reading} onLeave={onLeave} />;
     return (
         <Page footer={<ReviewFooter reading={reading} onImport={handleImport} />}>

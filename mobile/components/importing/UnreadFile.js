@@ -6,7 +6,7 @@ import Button from '../Button.js';
 import OptionSheet from '../forms/OptionSheet.js';
 import Page from '../Page.js';
 import EmptyState from '../states/EmptyState.js';
-import Spinner from '../states/Spinner.js';
+import ImportProgress from './ImportProgress.js';
 
 const Failure = ({ failure, answer, retry }) => {
     const { t } = useTranslation();
@@ -48,7 +48,11 @@ const UnreadFile = ({ reading, onLeave }) => {
                 <Button variant="outline" label={t('importing.changeFile')} onPress={onLeave} />
             }
         >
-            {reading.failure ? <Failure {...reading} /> : <Spinner isFilling />}
+            {reading.failure ? (
+                <Failure {...reading} />
+            ) : (
+                <ImportProgress sent={reading.sent} afterwards={t('importing.reading')} />
+            )}
         </Page>
     );
 };

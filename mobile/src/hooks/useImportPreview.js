@@ -39,6 +39,7 @@ export const useImportPreview = (file) => {
     const { api } = useWorkspace();
     const [choices, setChoices] = useState({});
     const [reading, setReading] = useState({ asked: [] });
+    const [sent, setSent] = useState(0);
     const isAsking = useRef(false);
 
     useEffect(() => {
@@ -48,7 +49,7 @@ export const useImportPreview = (file) => {
             isAsking.current = false;
             setReading({ ...reading, choices, ...outcome });
         };
-        fetchImportPreview(api, { ...file, choices }).then(
+        fetchImportPreview(api, { ...file, choices }, setSent).then(
             (preview) =>
                 settle({
                     preview,
@@ -69,6 +70,7 @@ export const useImportPreview = (file) => {
         ...sortDecisions(reading),
         choices,
         isReading,
+        sent,
         failure: isReading ? undefined : reading.failure,
         /** Takes one key, or a list of those that get the same answer. */
         answer: (keys, option) =>

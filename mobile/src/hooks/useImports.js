@@ -33,7 +33,7 @@ export const useSendImport = (options) => {
     const [sent, setSent] = useState(0);
     const action = useServerAction((api, id, file) => {
         setSent(0);
-        return sendImport(api, id, file, ({ progress = 0 }) => setSent(progress));
+        return sendImport(api, id, file, setSent);
     }, options);
     return { ...action, sent };
 };
