@@ -20,7 +20,7 @@ const JOURNAL = [
         'Cut the last 150. Slept badly after the late shift, so no surprise.',
         ['recovery'],
     ],
-    ['Indoor goals', 'Under 7.45 over 60 m by March, and no missed strength sessions.', ['goals']],
+    ['Indoor goals', 'Under 7.70 over 60 m by March, and no missed strength sessions.', ['goals']],
     ['Race nerves', 'Two long breaths behind the blocks helped. Keep that.', ['racing', 'starts']],
 ];
 

@@ -39,7 +39,7 @@ const stylesFor = (palette) => ({
         backgroundColor: palette.card,
     },
     chosen: { borderColor: palette.violet, backgroundColor: tintOf(palette, 'violet') },
-    filling: { flex: 1, paddingHorizontal: 4 },
+    filling: { flex: 1, paddingHorizontal: 2 },
     label: { flexShrink: 1, minWidth: 0 },
 });
 

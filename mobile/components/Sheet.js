@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { Portal } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GAP, GUTTER, RADIUS, SMALL_GAP, usePalette, useStyles } from '../src/theme/index.js';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GAP, GUTTER, RADIUS, SMALL_GAP, useStyles } from '../src/theme/index.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 import Row from './Row.js';
@@ -16,24 +16,27 @@ const SLIDE_MS = 200;
  */
 const Sheet = ({ title, onClose, footer, children }) => {
     const { t } = useTranslation();
-    const { scrim } = usePalette();
+    const { width, height } = useSafeAreaFrame();
     const styles = useStyles(stylesFor);
     const { top, bottom } = useSafeAreaInsets();
     const handleClose = () => {
         Keyboard.dismiss();
         onClose();
     };
+    // Screen readers and keyboards use the Close button.
+    const scrim = <Pressable aria-hidden tabIndex={-1} onPress={handleClose} style={styles.scrim} />;
 
     return (
         <Portal>
             <Modal
                 isVisible
                 coverScreen={false}
-                backdropColor={scrim}
+                customBackdrop={scrim}
+                deviceWidth={width}
+                deviceHeight={height}
                 backdropOpacity={0.5}
                 animationInTiming={SLIDE_MS}
                 backdropTransitionInTiming={SLIDE_MS}
-                onBackdropPress={handleClose}
                 onBackButtonPress={handleClose}
                 style={styles.modal}
             >
@@ -75,6 +78,7 @@ const Sheet = ({ title, onClose, footer, children }) => {
 
 const stylesFor = (palette) => ({
     modal: { margin: 0 },
+    scrim: { flex: 1, backgroundColor: palette.scrim },
     room: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
     sheet: {
         flexShrink: 1,

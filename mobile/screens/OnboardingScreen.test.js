@@ -8,7 +8,7 @@ test('an athlete can go back from the team step, and then join and reach Home', 
     const request = { method: 'put', path: `/teams/${newId()}`, body: { name: 'Juniors' }, token };
     const team = app.api.handle(request).body;
 
-    await app.tap('Athlete');
+    await app.tap(/Athlete/);
     await app.fill('Display name', 'Ingrid');
     await app.fill('Sport', 'Rowing');
     await app.tap('Continue');

@@ -69,7 +69,7 @@ test('a Free coach sees the count, the missing and pain, reminds once and marks 
     await phone.see('Reminded');
     assert.equal((await pushes()).length, 1);
 
-    await phone.tap('1 of 2 checked in');
+    await phone.tap(/1 of 2 checked in/);
     await phone.see('Not checked in · 1');
     await phone.tap('Mark all seen');
     await phone.see('Seen');

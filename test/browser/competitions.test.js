@@ -27,7 +27,7 @@ test('a Free coach upgrades, plans a meet that the athlete sees, and deletes it'
 
     await phone.tap('Add event');
     await phone.fill('Event', 'Long jump');
-    await phone.tap('Ingrid Dahl');
+    await phone.tap(/^Ingrid Dahl/);
     await phone.goOffline();
     await phone.tap('Save event');
     await phone.see(/Can't reach Plimsoll/);

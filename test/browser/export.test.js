@@ -43,8 +43,8 @@ test('a Free coach upgrades, is told when offline, and exports one day of a seco
     await phone.sheet.tap('Upgrade to Pro');
 
     await phone.tap('Training load');
-    await phone.tap('Team: Sprint group');
-    await phone.sheet.tap('Juniors');
+    await phone.tap(/^Sprint group \d/);
+    await phone.sheet.tap(/^Juniors/);
     for (const end of [/^From/, /^To:/]) {
         await phone.tap(end);
         await phone.pick('2026-06-12');

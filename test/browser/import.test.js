@@ -37,8 +37,8 @@ test("a coach imports a team's file, places its names, and sees ACWR on the matr
     await phone.tap('Import 57 records');
     await phone.tap('See your squad');
     await phone.tap('Matrix');
-    await phone.see(/^Ingrid Dahl, ACWR 1\.00/);
-    await phone.see(/^Tom Berg, ACWR 1\.79/);
+    await phone.control(/^Ingrid Dahl 1\.00/).waitFor();
+    await phone.control(/^Tom Berg 1\.79/).waitFor();
 });
 
 test('an athlete pastes cells, corrects an answer and a column, imports, and undoes it', async () => {

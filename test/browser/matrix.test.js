@@ -37,7 +37,7 @@ test('the matrix groups a team by risk within 320 points, and a row leads to the
     const lastCell = await phone.text('–').last().boundingBox();
     assert.ok(lastCell.x + lastCell.width < 320);
 
-    await phone.tap(/^Sara Nilsen, ACWR 1\.73/);
+    await phone.tap(/^Sara Nilsen 1\.73/);
     await phone.see(/^ACWR is 1\.73/);
 });
 
@@ -50,11 +50,11 @@ test("acceptance check 11: a check-in made in airplane mode reaches the coach's 
     await athletePhone.see('Readiness 75 of 100');
 
     const coachPhone = await openMatrix(coach);
-    await coachPhone.see(/^Ingrid Dahl, .*Today: no check-in/);
+    await coachPhone.see(/^Today: no check-in/);
     await athletePhone.goOnline();
     await athletePhone.see('Everything is synced');
     await coachPhone.bringToFront();
-    await coachPhone.within(/^Ingrid Dahl, .*Today: 75/).see('75');
+    await coachPhone.within(/^Today: 75/).see('75');
     await coachPhone.within('Team readiness').see('1 of 1 checked in');
 });
 
@@ -71,7 +71,7 @@ test('an evening log in Los Angeles keeps its date for a coach in Oslo', async (
     await athletePhone.see('Everything is synced');
 
     const phone = await openMatrix(coach);
-    await phone.tap(/^Ingrid Dahl, ACWR 1\.20, Optimal, Today: no check-in, Yesterday: 75/);
+    await phone.tap(/^Ingrid Dahl 1\.20 Optimal Today: no check-in, Yesterday: 75/);
     await phone.tap('Activity');
     await phone.tap(/90 min/);
     await phone.see(/^Sat(urday)? 12 Jun/);
@@ -105,7 +105,7 @@ test('offline, the matrix needs a connection until it is cached, then shows its 
     await phone.travelTo(`${addDays(TODAY, 1)}T10:00Z`);
     await phone.restart();
     await phone.openTab('Squad');
-    await phone.see(/^Ingrid Dahl, ACWR —, Yesterday: 75/);
+    await phone.control(/^Ingrid Dahl ACWR — Yesterday: 75/).waitFor();
     await phone.see('Offline. Last updated a day ago.');
     await phone.travelTo(`${addDays(TODAY, 7)}T10:00Z`);
     await phone.see('This needs a connection');
@@ -128,8 +128,8 @@ test('the largest team is drawn a part at a time, and its last row can be reache
     await mapInParallel(names, (displayName) => server.newAthlete({ team, displayName }));
 
     const phone = await openMatrix(coach);
-    await phone.control(/^Runner 101,/).hover();
-    assert.ok((await phone.control(/^Runner \d+,/).count()) < 100);
+    await phone.control(/^Runner 101 /).hover();
+    assert.ok((await phone.control(/^Runner \d+ /).count()) < 100);
     await waitUntil(async () => {
         await phone.page.mouse.wheel(0, 5000);
         return phone.text('Runner 400').isVisible();

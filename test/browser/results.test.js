@@ -32,7 +32,7 @@ test('an unreadable mark stays with an example, and 10,85 is 10.85 however often
 
     await phone.fill('Result', '10,85');
     await save(phone);
-    await phone.tap('100 m: PR 10.85 s');
+    await phone.tap(/^100 m 10\.85\ss PR/);
     for (let turn = 0; turn < 3; turn += 1) {
         await phone.tap(/^12 Jan 2027/);
         assert.equal(await phone.field('Result').inputValue(), '10.85');
@@ -51,8 +51,8 @@ test('deleting a mistyped 1.09 offline gives 11.0 the PR, at once and then on th
     for (const value of [11.2, 11, 1.09])
         await athlete.write('results', { ...SAMPLES.results, value });
     const [phone, other] = await Promise.all([openResults(athlete), openResults(athlete)]);
-    await other.see('100m: PR 1.09 s');
-    await phone.tap('100m: PR 1.09 s');
+    await other.control(/^100m .*1\.09\ss PR/).waitFor();
+    await phone.tap(/^100m 1\.09\ss PR/);
     await phone.goOffline();
     await phone.tap(/^12 Jan 2027.*1\.09 s/);
     await phone.tap('Delete result');
@@ -61,17 +61,17 @@ test('deleting a mistyped 1.09 offline gives 11.0 the PR, at once and then on th
 
     await phone.restart();
     await phone.openTab('Results');
-    await phone.see('100m: PR 11.00 s');
+    await phone.control(/^100m .*11\.00\ss PR/).waitFor();
     await phone.goOnline();
     await phone.see('Everything is synced');
     await other.bringToFront();
-    await other.see('100m: PR 11.00 s');
+    await other.control(/^100m .*11\.00\ss PR/).waitFor();
 });
 
 test("an athlete's result reaches the coach's sheet, typed from the entry or as any other", async () => {
     const { ingrid, tom, lineOf } = await aMeet(server);
     const [phone, toms] = await Promise.all([openResults(ingrid), openResults(tom)]);
-    await phone.tap('Add result: 60 m');
+    await phone.tap('60 m Add result');
     await phone.fill('Result', '7.52');
     await save(phone);
     await waitUntil(async () => (await lineOf(ingrid)).value === 7.52);

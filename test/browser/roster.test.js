@@ -82,7 +82,7 @@ test('who left, was erased or went with a team while the app was closed is forgo
     for (const athlete of [...athletes, junior]) {
         if (athlete === junior) {
             await phone.tap(/Switch team$/);
-            await phone.sheet.tap('Juniors');
+            await phone.sheet.tap(/^Juniors/);
         }
         await athlete.checkIn({ notes: `Note of ${athlete.displayName}` });
         await phone.tap(new RegExp(`^${athlete.displayName}`));

@@ -31,13 +31,13 @@ test('an athlete edits their profile, picks a theme and starts to coach, and all
     await phone.tap(/^My teams/);
     await phone.see("You're not on a team");
     await phone.tap('Back');
-    await phone.tap('Add the coach role');
+    await phone.tap(/^Add the coach role/);
     await phone.sheet.tap('Add and switch');
     await phone.see('Squad');
     const { displayName, roles } = await athlete.get('/me');
     assert.deepEqual([displayName, roles], ['Zoë Müller', ['athlete', 'coach']]);
     await phone.tap('Settings');
-    await phone.tap('Plans');
+    await phone.tap(/^Plans/);
     await phone.see('Elite');
 
     await phone.restart();
@@ -82,7 +82,7 @@ test('offline, the download says why it failed, and signing out warns of what is
     await phone.goOffline();
     await checkIn(phone, [4, 4, 3, 5]);
     await phone.tap('Settings');
-    await phone.tap('Download all my data');
+    await phone.tap(/^Download all my data/);
     await phone.see(/^The download didn't finish/);
     await phone.tap('Sign out');
     await phone.see("1 change hasn't been sent");
@@ -104,7 +104,7 @@ test('an athlete downloads their data and deletes the account, which also leaves
     await waitUntil(async () => (await disk()).includes(saved.notes));
     await phone.tap('Settings');
     const downloading = phone.page.waitForEvent('download');
-    await phone.tap('Download all my data');
+    await phone.tap(/^Download all my data/);
     const file = await downloading;
     assert.equal(file.suggestedFilename(), `plimsoll-data-${TODAY}.json`);
     assert.deepEqual((await json(await file.createReadStream())).checkIns, [saved]);
@@ -118,4 +118,26 @@ test('an athlete downloads their data and deletes the account, which also leaves
     await phone.see('Continue with email');
     assert.deepEqual(await server.query('select from users where id = $1', [athlete.id]), []);
     await waitUntil(async () => !(await disk()).includes(athlete.id));
+});
+
+test('switching role or signing out asks first about an unsaved form in another tab', async () => {
+    const phone = await open(await server.newAthlete({ roles: ['athlete', 'coach'] }));
+    await phone.tap('Log a session');
+    await phone.fill('Minutes', 45);
+    await phone.openTab('Training');
+    await phone.tap('Settings');
+    for (const exit of ['Coach', 'Sign out']) {
+        await phone.tap(exit);
+        await phone.sheet.tap('Cancel');
+    }
+    await phone.openTab('Home');
+    assert.equal(await phone.field('Minutes').inputValue(), '45');
+
+    await phone.openTab('Training');
+    await phone.tap('Coach');
+    await phone.sheet.tap('Discard');
+    await phone.see('Squad');
+    await phone.tap('Settings');
+    await phone.tap('Sign out');
+    await phone.see('Continue with email');
 });

@@ -11,7 +11,7 @@ test('acceptance check 1: a new athlete is asked to check in, and ACWR shows a d
     await phone.tap('Continue');
     for (const message of ['Choose a role.', 'Enter your name.', 'Enter your sport.'])
         await phone.see(message);
-    await phone.tap('Athlete');
+    await phone.tap(/^Athlete/);
     await phone.fill('Display name', 'Ada Lindqvist');
     await phone.fill('Sport', 'Rowing');
     await phone.tap('Continue');

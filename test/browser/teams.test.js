@@ -28,7 +28,7 @@ test('a new coach makes a team and shares its code, and an athlete joins while o
 
     const athlete = await open();
     await signInByEmail(athlete, server, 'zoe@example.com');
-    await athlete.tap('Athlete');
+    await athlete.tap(/^Athlete/);
     await athlete.fill('Display name', 'Zoë Müller');
     await athlete.fill('Sport', 'Javelin');
     await athlete.tap('Continue');
@@ -67,7 +67,7 @@ test("acceptance check 6: the ninth athlete to enter a free team's code is told 
     });
     const ninth = await server.newAthlete();
     const phone = await open(ninth);
-    await phone.tap('Join a team');
+    await phone.tap(/^Join a team/);
     await phone.fill('Invite code', ` ${formatInviteCode(team.inviteCode).toLowerCase()}`);
     await phone.tap('Find team');
     await phone.tap('Join team');
@@ -87,7 +87,7 @@ test('a coach switches, renames and deletes teams, and a failed save keeps the n
     await coach.createTeam('Juniors');
     const phone = await open(coach);
     await phone.tap('Seniors. Switch team');
-    await phone.sheet.tap('Juniors');
+    await phone.sheet.tap(/^Juniors/);
     await phone.see('Juniors. Switch team');
 
     await phone.tap(/^Juniors 0 athletes/);

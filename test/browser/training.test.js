@@ -152,7 +152,7 @@ test('presets change offline and sync, and a rest outlasts leaving and a restart
     await phone.fill('Seconds', 600);
     await phone.tap('Save');
 
-    await phone.tap('Rest 10:00: Sprints');
+    await phone.tap('Start Sprints, 10:00');
     await phone.travelTo(server.clock() + 301_000);
     await phone.openTab('Home');
     await phone.see(/^Rest timer: [34]:/);

@@ -33,12 +33,11 @@ const TurnoutCard = ({ teamId, brief, isStale }) => {
     const styles = useStyles(stylesFor);
     const { date, checkedIn, total, missing, unlogged } = brief;
     const owing = [...missing, ...unlogged];
-    const heading = t('brief.checkedIn', { checkedIn, total });
 
     return (
         <View style={styles.card}>
             <Tappable
-                aria-label={heading}
+                
                 onPress={() => navigation.navigate('RollCall', { teamId })}
                 style={styles.count}
             >
@@ -47,7 +46,7 @@ const TurnoutCard = ({ teamId, brief, isStale }) => {
                 </AppText>
                 <Row isSpread gap={0} style={styles.headline}>
                     <AppText variant="title" tone="onBrand" style={styles.heading}>
-                        {heading}
+                        {t('brief.checkedIn', { checkedIn, total })}
                     </AppText>
                     <Icon name="chevron-right" tone="onBrand" />
                 </Row>

@@ -5,7 +5,7 @@ import ListRow from '../ListRow.js';
 const OptionRow = ({ isChosen, ...props }) => (
     <ListRow
         role="radio"
-        aria-label={props.title}
+        
         aria-checked={isChosen}
         trailing={
             <Icon

@@ -6,10 +6,10 @@ import Row from '../Row.js';
 export const LARGEST_CELL_SCALE = 1.2;
 
 /** The grid that the dates and every athlete share: `leading`, then one child for each day. */
-const MatrixColumns = ({ leading, children }) => (
+const MatrixColumns = ({ leading, children, ...daysProps }) => (
     <Row gap={4}>
         <Column isFilling>{leading}</Column>
-        <Row gap={2} style={styles.days}>
+        <Row gap={2} style={styles.days} {...daysProps}>
             {children}
         </Row>
     </Row>

@@ -9,7 +9,7 @@ import Row from '../Row.js';
 import Tappable from '../Tappable.js';
 import MatrixColumns from './MatrixColumns.js';
 import ReadinessCell from './ReadinessCell.js';
-import { notesOn, spokenRow, zoneName, zoneTone } from './rowWords.js';
+import { notesOn, spokenWeek, zoneName, zoneTone } from './rowWords.js';
 
 const Note = ({ text, tone = 'faint' }) => (
     <AppText variant="caption" tone={tone} style={tone !== 'faint' && styles.marked}>
@@ -35,11 +35,11 @@ const MatrixRow = ({ athlete, dayNames }) => {
 
     return (
         <Tappable
-            aria-label={spokenRow(t, athlete, dayNames)}
+            
             style={styles.row}
             onPress={() => navigation.navigate('AthleteProfile', { athleteId: id })}
         >
-            <MatrixColumns leading={leading}>
+            <MatrixColumns leading={leading} role="img" aria-label={spokenWeek(t, athlete, dayNames)}>
                 {readiness.map((score, column) => (
                     <ReadinessCell key={dayNames[column]} readiness={score} />
                 ))}

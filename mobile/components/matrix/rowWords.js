@@ -30,21 +30,14 @@ export const notesOn = (t, athlete) => {
     ].filter(Boolean);
 };
 
-/** A whole row for a screen reader, the latest day first. */
-export const spokenRow = (t, athlete, dayNames) => {
-    const cells = athlete.readiness.map((readiness, column) =>
-        t(readiness === null ? 'matrix.emptyCell' : 'matrix.cell', {
-            day: dayNames[column],
-            readiness,
-        }),
-    );
-    return [
-        athlete.displayName,
-        t('terms.acwrValue', { value: formatRatio(athlete.acwr) }),
-        zoneName(t, athlete.zone),
-        ...notesOn(t, athlete).map(({ text }) => text),
-        ...cells.reverse(),
-    ]
-        .filter(Boolean)
+/** A row's cells for a screen reader, the latest day first. */
+export const spokenWeek = (t, { readiness }, dayNames) =>
+    readiness
+        .map((score, column) =>
+            t(score === null ? 'matrix.emptyCell' : 'matrix.cell', {
+                day: dayNames[column],
+                readiness: score,
+            }),
+        )
+        .reverse()
         .join(', ');
-};

@@ -35,7 +35,6 @@ const Controls = ({ phase }) => {
                 isFilling
                 variant="outline"
                 label={t('restTimer.extend', { seconds: EXTRA_SECONDS })}
-                aria-label={t('restTimer.extendSpoken', { seconds: EXTRA_SECONDS })}
                 onPress={() => extend(EXTRA_SECONDS)}
             />
         </>

@@ -27,7 +27,7 @@ const PresetRow = ({ preset, onStart, onEdit }) => {
         <Row gap={0} style={styles.row}>
             <Column isFilling>
                 <ListRow
-                    aria-label={t('restTimer.start', { label, time })}
+                    aria-label={t('restTimer.preset.start', { label, time })}
                     leading={<Disc icon="play" size={36} />}
                     title={label}
                     badge={<PendingBadge record={preset} />}

@@ -38,7 +38,7 @@ const RestTimerBar = ({ state, navigation }) => {
         <Row gap={0} style={styles.bar}>
             <View style={[styles.progress, progress]} />
             <Tappable
-                aria-label={t('restTimer.open', { reading })}
+                aria-label={t('restTimer.open', { reading, label: rest.label })}
                 onPress={() =>
                     navigation.navigate(tab.name, { screen: 'RestTimer', initial: false })
                 }

@@ -26,7 +26,6 @@ const EntryRow = ({ entry }) => {
         <ListRow
             title={eventTitle(entry)}
             titleVariant="strong"
-            aria-label={result ? undefined : t('results.addFor', { event: eventTitle(entry) })}
             badge={result && <PrBadge result={result} />}
             trailing={
                 <AppText variant="strong" tone="blue">

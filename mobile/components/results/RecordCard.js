@@ -23,10 +23,9 @@ const RecordCard = ({ group, today, onPress }) => {
     const latest = results.at(-1);
     const improvement = improvementText(group);
     const isNew = Boolean(improvement) && daysBetween(best.date, today) <= NEW_FOR_DAYS;
-    const standing = best ? `${t('results.pr')} ${formatMark(best)}` : t('results.noMark');
 
     return (
-        <Tappable aria-label={`${event}: ${standing}`} onPress={onPress}>
+        <Tappable onPress={onPress}>
             <Card stripe={isNew && 'good'}>
                 <Row>
                     <Row isWrapping style={styles.heading}>
@@ -41,7 +40,7 @@ const RecordCard = ({ group, today, onPress }) => {
                 <Row gap={GAP}>
                     <Column style={styles.record}>
                         <AppText variant="title" tone={best ? 'blue' : 'faint'}>
-                            {best ? formatMark(best) : standing}
+                            {best ? formatMark(best) : t('results.noMark')}
                         </AppText>
                         {best && (
                             <AppText variant="detail">

@@ -14,7 +14,7 @@ const JoinTeamPrompt = () => {
     return (
         <Card isFlush>
             <ListRow
-                aria-label={t('teams.join.title')}
+                
                 leading={<Disc icon="account-group-outline" />}
                 title={t('teams.join.title')}
                 detail={t('teams.join.prompt')}

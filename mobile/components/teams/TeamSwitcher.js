@@ -4,34 +4,12 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useTeams } from '../../src/hooks/useTeams.js';
 import { SMALL_GAP, TOUCH_SIZE } from '../../src/theme/index.js';
 import AppText from '../AppText.js';
-import Disc from '../Disc.js';
 import Icon from '../Icon.js';
-import ListRow from '../ListRow.js';
-import RowGroup from '../RowGroup.js';
-import Sheet from '../Sheet.js';
 import Tappable from '../Tappable.js';
-import ReadOnlyBadge from './ReadOnlyBadge.js';
+import TeamSheet from './TeamSheet.js';
 
 // The title is centred, and must clear the two buttons at the right of the bar.
 const BUTTONS_WIDTH = 2 * (2 * TOUCH_SIZE + SMALL_GAP);
-
-const TeamChoice = ({ team, isChosen, onPress }) => {
-    const { t } = useTranslation();
-    return (
-        <ListRow
-            role="radio"
-            aria-label={team.name}
-            aria-checked={isChosen}
-            leading={<Disc name={team.name} />}
-            title={team.name}
-            badge={team.readOnly && <ReadOnlyBadge />}
-            detail={t('terms.athleteCount', { count: team.athleteCount })}
-            trailing={isChosen && <Icon name="check" tone="violet" />}
-            endIcon={null}
-            onPress={onPress}
-        />
-    );
-};
 
 /** The title of a coach's tabs: the team that they show, and a way to another if there is one. */
 const TeamSwitcher = ({ fallback }) => {
@@ -39,10 +17,6 @@ const TeamSwitcher = ({ fallback }) => {
     const { teams, team, chooseTeam } = useTeams();
     const [isOpen, setOpen] = useState(false);
     const room = { maxWidth: useWindowDimensions().width - BUTTONS_WIDTH };
-    const handleChoose = (id) => {
-        setOpen(false);
-        chooseTeam(id);
-    };
 
     if (teams.length < 2) {
         return (
@@ -64,18 +38,7 @@ const TeamSwitcher = ({ fallback }) => {
                 <Icon name="chevron-down" size={20} tone="ink" />
             </Tappable>
             {isOpen && (
-                <Sheet title={t('teams.switch')} onClose={() => setOpen(false)}>
-                    <RowGroup role="radiogroup">
-                        {teams.map((one) => (
-                            <TeamChoice
-                                key={one.id}
-                                team={one}
-                                isChosen={one.id === team.id}
-                                onPress={() => handleChoose(one.id)}
-                            />
-                        ))}
-                    </RowGroup>
-                </Sheet>
+                <TeamSheet teams={teams} team={team} onChoose={chooseTeam} onClose={() => setOpen(false)} />
             )}
         </>
     );

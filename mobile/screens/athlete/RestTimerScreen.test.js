@@ -26,7 +26,7 @@ const openTimer = async () => {
         scheduled: () =>
             app.controls.getState().scheduled.map(({ title, at }) => [title, since(at)]),
         start: async () => {
-            const preset = await screen.findByLabelText('Rest 1:30: Medium');
+            const preset = await screen.findByLabelText('Start Medium, 1:30');
             startedAt = Date.now();
             await act(async () => fireEvent.press(preset));
         },
@@ -81,7 +81,7 @@ test('a cue that the system gave is not given again, though the app ran on or wa
 test('adding time moves the cues, and stopping ends them', async () => {
     const timer = await openTimer();
     await timer.start();
-    await timer.tap('Add 15 seconds');
+    await timer.tap('+15 s');
     await timer.runUntil(100);
     await timer.tap('Stop');
     await timer.runUntil(103);

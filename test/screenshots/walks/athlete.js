@@ -28,7 +28,7 @@ const training = {
 
 const records = {
     results: [tab('Results')],
-    'event-results': [/^60 m: PR/],
+    'event-results': [/^60 m /],
     'result-editor': ['Add result', fill('Result', '7,21')],
     'discard-sheet': ['Back'],
     journal: [DISCARD, tab('Journal')],

@@ -11,12 +11,12 @@ const morning = {
     home: [see('Talk to first')],
     'talk-sheet': [/^Maya Okafor/],
     'reply-sheet': ['Reply'],
-    'roll-call': [CLOSE, CLOSE, /checked in$/],
+    'roll-call': [CLOSE, CLOSE, / checked in/],
     alerts: ['Back', /^Alerts/],
     'team-switcher': ['Back', /Switch team$/],
     team: [CLOSE, /^Juniors/],
     settings: ['Back', 'Settings'],
-    plans: ['Plans'],
+    plans: [/^Plans/],
 };
 
 const squad = {

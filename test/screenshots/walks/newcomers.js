@@ -7,7 +7,7 @@ const signingIn = {
 };
 
 const onboarding = {
-    onboarding: ['Athlete'],
+    onboarding: [/^Athlete/],
     'onboarding-team': ['Continue', see('Skip for now')],
 };
 

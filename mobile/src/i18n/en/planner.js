@@ -22,7 +22,7 @@ export default {
         perAthlete: 'Load per athlete',
         dayLoads: '{{day}}: planned {{planned}}, actual {{actual}}',
         rest: 'Nothing planned',
-        assignOn: 'Assign a session on {{day}}',
+        assignOn: 'Nothing planned. Assign a session on {{day}}',
         empty: 'Nothing planned this week',
         emptyHint: 'Assign a session, or copy the week before.',
     },

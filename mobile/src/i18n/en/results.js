@@ -4,7 +4,6 @@ export default {
     records: 'Personal records',
     entries: 'Your entries',
     add: 'Add result',
-    addFor: 'Add result: {{event}}',
     search: 'Search events',
     empty: {
         title: 'No results yet',
@@ -21,7 +20,7 @@ export default {
         yearBest: 'Best of {{year}}',
         timesBeaten: 'Times improved',
         progression: 'Progression',
-        upIsBetter: 'Up is better. A filled dot was a PR in its day.',
+        upIsBetter: 'Up is better. Filled dots were PRs.',
         summary: 'PRs in order: {{marks}}',
     },
     form: {

@@ -23,7 +23,7 @@ export default {
         },
     },
     account: 'Account',
-    teams: { title: 'My teams', detail: 'Join, leave, and see what is shared' },
+    teams: { title: 'My teams', detail: 'Join, leave, see what's shared' },
     plans: { title: 'Plans', detail: 'Your plan, its limits and renewal' },
     theme: { heading: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
     notifications: {
@@ -54,10 +54,10 @@ export default {
         },
     },
     data: 'Your data',
-    import: { title: 'Import', detail: 'Bring your history from a spreadsheet' },
+    import: { title: 'Import', detail: 'From a spreadsheet' },
     download: {
         title: 'Download all my data',
-        detail: 'Everything of yours, in one JSON file',
+        detail: 'As one JSON file',
         lacks_one: "The file lacks {{count}} change that hasn't been sent yet.",
         lacks_other: "The file lacks {{count}} changes that haven't been sent yet.",
         interrupted: "The download didn't finish. Check your connection and free space.",

@@ -1,7 +1,6 @@
 export default {
     title: 'Teams',
     team: 'Team',
-    chosen: 'Team: {{name}}',
     needsUpgrade: 'Needs a larger plan',
     switch: 'Switch team',
     switchFrom: '{{team}}. Switch team',
