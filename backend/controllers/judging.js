@@ -13,7 +13,7 @@ import {
 } from '@plimsoll/core';
 import { raiseAlerts } from '../models/alerts.js';
 import * as episodes from '../models/episodes.js';
-import { readHistories } from '../models/histories.js';
+import { countKnownDays, readHistories } from '../models/histories.js';
 import { queueNotices } from './notices.js';
 
 const BATCH_SIZE = 500;
@@ -61,7 +61,9 @@ const judge = async (db, questions, { now, mayEndEpisodes }) => {
     if (ended.length > 0) await episodes.deleteEpisodes(db, ended);
     if (held.length > 0) await episodes.saveEpisodes(db, held);
     if (started.length === 0) return;
-    const alerts = await raiseAlerts(db, started, isoTime(now));
+    const known = await countKnownDays(db, histories, started);
+    const rows = started.map((alert, index) => ({ ...alert, knownDays: known[index] }));
+    const alerts = await raiseAlerts(db, rows, isoTime(now));
     await queueNotices(
         db,
         alerts.map(({ id, coachId, athleteId }) => ({

@@ -42,6 +42,7 @@ export const raiseAlerts = (db, rows, now) =>
                 state: 'open',
                 value: sql`excluded.value`,
                 date: sql`excluded.date`,
+                knownDays: sql`excluded.known_days`,
                 raisedAt: now,
                 updatedAt: now,
             },

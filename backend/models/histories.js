@@ -1,7 +1,7 @@
-import { addDays, addLoad } from '@plimsoll/core';
-import { sql } from 'drizzle-orm';
+import { addDays, addLoad, CHRONIC_DAYS, dayNumber, knownDays } from '@plimsoll/core';
+import { and, between, inArray, sql } from 'drizzle-orm';
 import { prepared } from '../database/prepared.js';
-import { checkIns, logs } from '../database/schema/records.js';
+import { checkIns, logs, restDays } from '../database/schema/records.js';
 
 const dayNumberOf = (date) => sql`(${date} - date '1970-01-01')`;
 
@@ -47,4 +47,21 @@ export const readHistories = async (db, athletes, { loadDays, checkInDays, date 
         to: dates.at(-1),
     });
     return new Map(rows.map(toEntry));
+};
+
+/**
+ * Core's `knownDays` for each `{ athleteId, date }`. Histories are read without their rest days,
+ * which matter only for the few athletes whose ACWR is being explained.
+ */
+export const countKnownDays = async (db, histories, days) => {
+    if (days.length === 0) return [];
+    const dates = days.map(({ date }) => date).sort();
+    const ids = days.map(({ athleteId }) => athleteId);
+    const isInWindow = between(restDays.date, addDays(dates[0], 1 - CHRONIC_DAYS), dates.at(-1));
+    const rested = await db
+        .select({ id: restDays.ownerId, date: restDays.date })
+        .from(restDays)
+        .where(and(inArray(restDays.ownerId, ids), isInWindow));
+    for (const { id, date } of rested) histories.get(id).restDays.add(dayNumber(date));
+    return days.map(({ athleteId, date }) => knownDays(histories.get(athleteId), date));
 };

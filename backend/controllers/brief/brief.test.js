@@ -41,10 +41,22 @@ test('athletes are listed by their most pressing reason, each with its figures',
             { code: 'pain', date: TODAY, ill: false, ...HAMSTRING },
             { code: 'lowest_answer', item: 'soreness', value: 1, usual: 4 },
             { code: 'below_usual', value: 63, usual: 75, hoursSlept: 4.5 },
-            { code: 'load_spike', value: 1.6 },
+            { code: 'load_spike', value: 1.6, knownDays: 28 },
         ],
     );
     assert.deepEqual(await talkTo(inDays(-1)), []);
+});
+
+test('a spike and its alert count the days that have a log or a stated rest', async () => {
+    const { athlete, coach, brief } = await newBriefSquad(server);
+    for (const day of [-29, -28, -22, -3]) await athlete.write('rest-days', { date: inDays(day) });
+    for (const day of [-22, -1]) await athlete.log({ date: inDays(day) });
+    await server.settle();
+
+    const [{ reasons }] = (await brief()).attention;
+    assert.deepEqual(reasons, [{ code: 'load_spike', value: 2, knownDays: 4 }]);
+    const [{ date, knownDays }] = (await coach.get('/alerts')).items;
+    assert.deepEqual([date, knownDays], [TODAY, 3]);
 });
 
 test('on Free the brief has the count, the missing and pain, and no other reason', async () => {

@@ -9,7 +9,7 @@ import {
     SPIKE_WINDOW_DAYS,
     usualOf,
 } from '@plimsoll/core';
-import { readHistories } from '../../models/histories.js';
+import { countKnownDays, readHistories } from '../../models/histories.js';
 import {
     readDailyCheckIns,
     readEarlierAnswers,
@@ -29,6 +29,16 @@ const readAnswersBehind = (db, date, checkIns) => {
     return ids.length > 0 ? readEarlierAnswers(db, { ids, date }) : new Map();
 };
 
+const addKnownDays = async (db, mornings, histories) => {
+    const spikes = mornings.flatMap(({ id, yesterday, reasons }) =>
+        reasons
+            .filter(({ code }) => code === 'load_spike')
+            .map((reason) => ({ athleteId: id, date: yesterday, reason })),
+    );
+    const known = await countKnownDays(db, histories, spikes);
+    for (const [index, { reason }] of spikes.entries()) reason.knownDays = known[index];
+};
+
 const readOneDay = async (db, members, { coachId, date, withAttention }) => {
     const scope = { coachId, date, ids: members.map(({ id }) => id) };
     const daily = readDailyCheckIns(db, scope);
@@ -45,7 +55,7 @@ const readOneDay = async (db, members, { coachId, date, withAttention }) => {
         histories.get(id).checkIns = buildHistory({ checkIns: earlier }).checkIns;
 
     const yesterday = addDays(date, -1);
-    return members.map(({ id, displayName }) => {
+    const mornings = members.map(({ id, displayName }) => {
         const checkIn = checkIns.get(id)?.[0] ?? null;
         const morning = {
             id,
@@ -62,6 +72,8 @@ const readOneDay = async (db, members, { coachId, date, withAttention }) => {
         morning.reasons = withAttention ? attentionReasons(morning) : painReasons(morning);
         return morning;
     });
+    await addKnownDays(db, mornings, histories);
+    return mornings;
 };
 
 /**

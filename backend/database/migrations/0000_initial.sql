@@ -57,6 +57,7 @@ CREATE TABLE "alerts" (
 	"type" text NOT NULL,
 	"value" double precision NOT NULL,
 	"date" date NOT NULL,
+	"known_days" smallint,
 	"state" text DEFAULT 'open' NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	"raised_at" timestamp with time zone NOT NULL,

@@ -5,6 +5,7 @@ import {
     index,
     pgTable,
     primaryKey,
+    smallint,
     text,
     uniqueIndex,
     uuid,
@@ -23,6 +24,8 @@ export const alerts = pgTable(
         value: doublePrecision().notNull(),
         // The athlete's day on which the episode began.
         date: date().notNull(),
+        // How many of the 28 days up to `date` had a log or a stated rest.
+        knownDays: smallint(),
         state: text().notNull().default('open'),
         createdAt: instant().notNull(),
         raisedAt: instant().notNull(),

@@ -1,4 +1,4 @@
-import { percentFromAverage } from '@plimsoll/core';
+import { CHRONIC_DAYS, percentFromAverage } from '@plimsoll/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +24,8 @@ const AlertCard = ({ alert, today }) => {
     const story = t(`alerts.types.${type}.story`, {
         acwr: formatRatio(value),
         percent: Math.abs(percentFromAverage(value)),
+        known: alert.knownDays,
+        days: CHRONIC_DAYS,
         points: formatNumber(value),
     });
     const badges = (

@@ -37,7 +37,6 @@ const TurnoutCard = ({ teamId, brief, isStale }) => {
     return (
         <View style={styles.card}>
             <Tappable
-                
                 onPress={() => navigation.navigate('RollCall', { teamId })}
                 style={styles.count}
             >

@@ -1,4 +1,4 @@
-import { percentFromAverage } from '@plimsoll/core';
+import { CHRONIC_DAYS, percentFromAverage } from '@plimsoll/core';
 import { formatDay, formatNumber } from '../../src/i18n/format.js';
 import { describeReport, reportLabel } from '../checkIn/painWords.js';
 
@@ -29,8 +29,12 @@ const SENTENCES = {
             usual: formatNumber(usual),
             hours: formatNumber(hoursSlept, 1),
         }),
-    load_spike: (t, { value }) =>
-        t('brief.reasons.loadSpike', { percent: percentFromAverage(value) }),
+    load_spike: (t, { value, knownDays }) =>
+        t('brief.reasons.loadSpike', {
+            percent: percentFromAverage(value),
+            known: knownDays,
+            days: CHRONIC_DAYS,
+        }),
 };
 
 /** "Left hamstring. Soreness 1, usually 4." `date` is the athlete's today. */

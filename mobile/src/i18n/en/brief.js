@@ -44,7 +44,7 @@ export default {
         answer: '{{item}} {{value}}.',
         answerAgainstUsual: '{{item}} {{value}}, usually {{usual}}.',
         belowUsualWithSleep: 'Readiness {{value}}, usually {{usual}}. Slept {{hours}} h.',
-        loadSpike: '7 days to yesterday: {{percent}}% above average.',
+        loadSpike: '7 days to yesterday: {{percent}}% above average. $t(terms.knownDays)',
     },
     rollCall: {
         title: "Today's check-ins",
