@@ -35,7 +35,7 @@ function* days({ name, story }, today) {
     for (let ago = storyOn(story, 0).days; ago >= 0; ago -= 1) {
         const date = addDays(today, -ago);
         const random = randomFrom(`${name} ${ago}`);
-        const { checksIn, trains, volume, feeling, checkIn } = storyOn(story, ago);
+        const { checksIn, trains, volume, feeling, checkIn, extra } = storyOn(story, ago);
 
         if (random.chance(checksIn)) {
             const level = nature + feeling + 0.2 - Math.min(lastLoad, 700) / 1500;
@@ -50,6 +50,7 @@ function* days({ name, story }, today) {
             ];
         }
 
+        if (extra) yield ['logs', { date, type: 'training', ...extra }];
         const session = ago > 0 && random.chance(trains) && sessionOn(date);
         // Every fourth week is lighter.
         const wave = Math.floor(ago / 7) % 4 === 3 ? 0.8 : 1;

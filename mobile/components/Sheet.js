@@ -24,7 +24,9 @@ const Sheet = ({ title, onClose, footer, children }) => {
         onClose();
     };
     // Screen readers and keyboards use the Close button.
-    const scrim = <Pressable aria-hidden tabIndex={-1} onPress={handleClose} style={styles.scrim} />;
+    const scrim = (
+        <Pressable aria-hidden tabIndex={-1} onPress={handleClose} style={styles.scrim} />
+    );
 
     return (
         <Portal>

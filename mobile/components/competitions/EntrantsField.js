@@ -23,7 +23,7 @@ const EntrantRow = ({ athlete, entry, isEntered, onToggle }) => {
         <ListRow
             role="checkbox"
             aria-checked={isEntered}
-            
+
             leading={
                 <Icon
                     name={isEntered ? 'checkbox-marked' : 'checkbox-blank-outline'}

@@ -19,7 +19,12 @@ const TeamField = ({ teams, team, onChoose }) => {
                 />
             </RowGroup>
             {isOpen && (
-                <TeamSheet teams={teams} team={team} onChoose={onChoose} onClose={() => setOpen(false)} />
+                <TeamSheet
+                    teams={teams}
+                    team={team}
+                    onChoose={onChoose}
+                    onClose={() => setOpen(false)}
+                />
             )}
         </Labelled>
     );

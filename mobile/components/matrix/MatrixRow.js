@@ -35,11 +35,14 @@ const MatrixRow = ({ athlete, dayNames }) => {
 
     return (
         <Tappable
-            
             style={styles.row}
             onPress={() => navigation.navigate('AthleteProfile', { athleteId: id })}
         >
-            <MatrixColumns leading={leading} role="img" aria-label={spokenWeek(t, athlete, dayNames)}>
+            <MatrixColumns
+                leading={leading}
+                role="img"
+                aria-label={spokenWeek(t, athlete, dayNames)}
+            >
                 {readiness.map((score, column) => (
                     <ReadinessCell key={dayNames[column]} readiness={score} />
                 ))}

@@ -10,7 +10,12 @@ const IdentityCard = () => {
     const navigation = useNavigation();
     const { displayName, sport, email, phone } = useMe();
     return (
-        <Identity name={displayName} detail={joinDetails(sport, email ?? phone)}><LinkButton label={t('settings.profile.title')} onPress={() => navigation.navigate('EditProfile')} /></Identity>
+        <Identity name={displayName} detail={joinDetails(sport, email ?? phone)}>
+            <LinkButton
+                label={t('settings.profile.title')}
+                onPress={() => navigation.navigate('EditProfile')}
+            />
+        </Identity>
     );
 };
 

@@ -14,7 +14,6 @@ const JoinTeamPrompt = () => {
     return (
         <Card isFlush>
             <ListRow
-                
                 leading={<Disc icon="account-group-outline" />}
                 title={t('teams.join.title')}
                 detail={t('teams.join.prompt')}

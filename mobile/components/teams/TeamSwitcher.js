@@ -38,7 +38,12 @@ const TeamSwitcher = ({ fallback }) => {
                 <Icon name="chevron-down" size={20} tone="ink" />
             </Tappable>
             {isOpen && (
-                <TeamSheet teams={teams} team={team} onChoose={chooseTeam} onClose={() => setOpen(false)} />
+                <TeamSheet
+                    teams={teams}
+                    team={team}
+                    onChoose={chooseTeam}
+                    onClose={() => setOpen(false)}
+                />
             )}
         </>
     );

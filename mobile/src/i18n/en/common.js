@@ -59,6 +59,7 @@ export default {
         full: 'ddd D MMM YYYY',
         month: 'MMMM YYYY',
         shortMonth: "MMM 'YY",
+        monthName: 'MMM',
         dayName: 'ddd',
         dayNumber: 'D',
         time: 'HH:mm',

@@ -23,7 +23,7 @@ export default {
         },
     },
     account: 'Account',
-    teams: { title: 'My teams', detail: 'Join, leave, see what's shared' },
+    teams: { title: 'My teams', detail: 'Join one, or leave' },
     plans: { title: 'Plans', detail: 'Your plan, its limits and renewal' },
     theme: { heading: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
     notifications: {
