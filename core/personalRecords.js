@@ -55,6 +55,13 @@ export const settledBetterIs = (others, result) => {
     return others.find((other) => resultGroupKey(other) === key)?.betterIs;
 };
 
+/**
+ * Whether a result that goes from `before` to `after` can be settled against the athlete's PRs
+ * alone. The other results matter only when a PR itself changes, or an event's direction may.
+ */
+export const settlesAgainstRecords = (records, before, after) =>
+    !before?.isPr && (after.deleted || settledBetterIs(records, after) === after.betterIs);
+
 /** By how much `value` is better than the record's: negative where it is worse. */
 export const marginOver = (record, value) =>
     record.betterIs === 'lower' ? record.value - value : value - record.value;

@@ -5,6 +5,7 @@ import {
     groupResults,
     progressionOf,
     settlePersonalRecords,
+    settlesAgainstRecords,
     takesRecord,
 } from './personalRecords.js';
 
@@ -104,6 +105,29 @@ test('a mark is foretold to take the PR exactly when it does', () => {
             const all = marks.map((fields) => ({ ...fields, betterIs }));
             const record = settled(...all.slice(0, -1)).find(({ isPr }) => isPr);
             assert.equal(takesRecord(all.at(-1), record), settled(...all).at(-1).isPr);
+        },
+    );
+    fc.assert(property, { seed: 7, numRuns: 500 });
+});
+
+test('a change that is settled against the PRs alone ends as it does against every result', () => {
+    const mark = fc.record({
+        value: fc.option(fc.nat(2)),
+        date: fc.constantFrom('2026-05-01', '2026-06-01'),
+        event: fc.constantFrom('100m', '200m'),
+        betterIs: fc.constantFrom('higher', 'lower'),
+    });
+    const property = fc.property(
+        fc.array(mark, { minLength: 1 }),
+        fc.option(mark),
+        (marks, edit) => {
+            const [before, ...others] = settled(...marks);
+            const after = edit ? { ...before, ...edit, updatedAt: 99 } : { deleted: true };
+            const records = others.filter(({ isPr }) => isPr);
+            fc.pre(settlesAgainstRecords(records, before, after));
+            const outcomeAmong = (rivals) =>
+                new Set(settlePersonalRecords(edit ? [...rivals, after] : rivals));
+            assert.deepEqual(outcomeAmong(records), outcomeAmong(others));
         },
     );
     fc.assert(property, { seed: 7, numRuns: 500 });

@@ -1,6 +1,17 @@
-import { groupBy, latestRecordDate, settledBetterIs, settlePersonalRecords } from '@plimsoll/core';
+import {
+    groupBy,
+    latestRecordDate,
+    settledBetterIs,
+    settlePersonalRecords,
+    settlesAgainstRecords,
+} from '@plimsoll/core';
 import { listEntries } from '../../models/entries.js';
-import { amendResults, listResultsFor, listResultsOf } from '../../models/results.js';
+import {
+    amendResults,
+    listPersonalRecordsOf,
+    listResultsFor,
+    listResultsOf,
+} from '../../models/results.js';
 
 export const hasBegun = ({ date }, now) => date <= latestRecordDate(now);
 
@@ -29,6 +40,18 @@ const refitOneAthlete = (stored, entries, { now, reversedId }) => {
         .filter((result, index) => differ(result, stored[index]));
 };
 
+/** The results that are to be fitted, with those that their PRs depend on. */
+const withContenders = async (db, misfits, fit) => {
+    const records = await listPersonalRecordsOf(db, misfits.map(athleteOf));
+    const recordsOf = groupBy(records, athleteOf);
+    const needsAll = (result) =>
+        !settlesAgainstRecords(recordsOf.get(result.athleteId) ?? [], result, fit(result));
+    const readWhole = new Set(misfits.filter(needsAll).map(athleteOf));
+    return [...records, ...misfits]
+        .filter(({ athleteId }) => !readWhole.has(athleteId))
+        .concat(await listResultsOf(db, [...readWhole]));
+};
+
 /**
  * Carries a change of a competition into its results, and their PRs. The entrants are locked.
  * `change.reversedId` is an event whose direction changed.
@@ -37,14 +60,13 @@ export const refitResults = async (db, competitionId, change) => {
     const entries = new Map(
         (await listEntries(db, competitionId)).map((entry) => [entry.id, entry]),
     );
-    const misfits = (await listResultsFor(db, [...entries.keys()])).filter((result) => {
-        const entry = entries.get(result.entryId);
-        return (
-            entry.eventId === change.reversedId ||
-            differ(result, fitToEntry(result, entry, change.now))
-        );
-    });
-    const results = await listResultsOf(db, misfits.map(athleteOf));
+    const entryOf = ({ entryId }) => entries.get(entryId);
+    const fit = (result) => fitToEntry(result, entryOf(result), change.now);
+    const misfits = (await listResultsFor(db, [...entries.keys()])).filter(
+        (result) => entryOf(result).eventId === change.reversedId || differ(result, fit(result)),
+    );
+    if (misfits.length === 0) return;
+    const results = await withContenders(db, misfits, fit);
     const byAthlete = [...groupBy(results, athleteOf).values()];
     await amendResults(
         db,

@@ -1,7 +1,12 @@
-import { isLive, settlePersonalRecords, tombstoneOf } from '@plimsoll/core';
+import { isLive, settlePersonalRecords, settlesAgainstRecords, tombstoneOf } from '@plimsoll/core';
 import { findEntry, markCleared } from '../../models/entries.js';
 import { collections } from '../../models/records.js';
-import { amendResults, buryResultOf } from '../../models/results.js';
+import {
+    amendResults,
+    buryResultOf,
+    listPersonalRecordsOf,
+    listResultsOf,
+} from '../../models/results.js';
 import { fitToEntry } from '../competitions/fitResults.js';
 
 // Coach and athlete may each have typed the entry's result, under ids of their own.
@@ -21,6 +26,13 @@ const claimEntry = async (db, { ownerId, stored, record, now }) => {
     return { lostTo: (await collections.results.find(db, ownerId, entry.resultId)).stored };
 };
 
+const listContenders = async (db, { ownerId, stored, record }) => {
+    const records = await listPersonalRecordsOf(db, [ownerId]);
+    return settlesAgainstRecords(records, stored, record)
+        ? [...records, record].filter(isLive)
+        : listResultsOf(db, [ownerId]);
+};
+
 export const resultConsequences = {
     isAlone: () => false,
 
@@ -29,7 +41,9 @@ export const resultConsequences = {
     after: async (db, { ownerId, stored, record }) => {
         if (stored?.entryId && stored.entryId !== record.entryId)
             await markCleared(db, stored.entryId, record.updatedAt);
-        const changed = settlePersonalRecords(await collections.results.listAll(db, ownerId));
+        const changed = settlePersonalRecords(
+            await listContenders(db, { ownerId, stored, record }),
+        );
         await amendResults(db, changed);
         return changed.find(({ id }) => id === record.id);
     },
