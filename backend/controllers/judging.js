@@ -7,6 +7,7 @@ import {
     dayInZone,
     episodeIsOver,
     episodeReaches,
+    groupBy,
     hasFeature,
     isoTime,
     tierAt,
@@ -21,13 +22,15 @@ const WINDOW = { loadDays: ALERT_WINDOW_DAYS, checkInDays: ALERT_WINDOW_DAYS };
 
 const keyOf = ({ athleteId, coachId, type }) => `${athleteId} ${coachId} ${type}`;
 
-const lockPaidCoachings = async (db, athleteIds, now) =>
-    (await episodes.lockCoachingsWithPlans(db, athleteIds))
-        .filter(({ plan }) => hasFeature(tierAt(plan, now), 'alerts'))
-        .map((coaching) => {
-            const today = dayInZone(now, coaching.timeZone);
-            return { ...coaching, today, yesterday: addDays(today, -1) };
-        });
+const lockPaidCoachings = async (db, athleteIds, now) => {
+    const coachings = await episodes.lockCoachingsWithPlans(db, athleteIds);
+    const paid = coachings.filter(({ plan }) => hasFeature(tierAt(plan, now), 'alerts'));
+    return [...groupBy(paid, ({ timeZone }) => timeZone)].flatMap(([timeZone, group]) => {
+        const today = dayInZone(now, timeZone);
+        const yesterday = addDays(today, -1);
+        return group.map((coaching) => Object.assign(coaching, { today, yesterday }));
+    });
+};
 
 /** Each question asks whether one type of alert holds for one coaching on one date. */
 const judge = async (db, questions, { now, mayEndEpisodes }) => {

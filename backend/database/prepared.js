@@ -12,6 +12,9 @@ export const prepared = (name, build) => {
     };
 };
 
+/** A prepared query's parameter, which goes to the driver as it is. */
+export const given = (name) => sql`${sql.placeholder(name)}`;
+
 /** Like `inArray`, but with one parameter however many ids there are. */
 export const isAnyOf = (column, ids) => sql`${column} = any(${sql.param(ids)}::uuid[])`;
 

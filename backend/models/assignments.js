@@ -1,5 +1,5 @@
 import { and, between, eq, gte, not, sql } from 'drizzle-orm';
-import { isAnyOf } from '../database/prepared.js';
+import { given, isAnyOf, prepared } from '../database/prepared.js';
 import { assignments } from '../database/schema/planning.js';
 import { logs } from '../database/schema/records.js';
 import { collections } from './records.js';
@@ -7,12 +7,17 @@ import { collections } from './records.js';
 export const isLogged = async (db, { athleteId, id }) =>
     (await db.$count(logs, and(eq(logs.ownerId, athleteId), eq(logs.assignmentId, id)))) > 0;
 
-export const amendAssignment = (db, { athleteId, id }, fields) =>
+const updateProgress = prepared('store progress', (db) =>
     collections.assignments.amend(
         db,
-        and(eq(assignments.ownerId, athleteId), eq(assignments.id, id)),
-        fields,
-    );
+        and(eq(assignments.ownerId, given('athleteId')), eq(assignments.id, given('id'))),
+        { logged: given('logged'), status: given('status') },
+    ),
+);
+
+/** Stores `logged` and `status`, and answers false if the assignment is gone. */
+export const storeProgress = async (db, assignment) =>
+    (await updateProgress(db, assignment)).rowCount === 1;
 
 /** What an athlete has already done stays theirs. */
 export const withdrawAssignmentsFrom = (db, { coachId, athleteIds, date }) =>

@@ -1,13 +1,12 @@
 // The queries that every synced collection shares.
 import { tombstoneOf } from '@plimsoll/core';
 import { and, between, eq, getTableColumns, getTableName, lte, not, sql } from 'drizzle-orm';
-import { prepared } from '../database/prepared.js';
+import { alias } from 'drizzle-orm/pg-core';
+import { given, prepared } from '../database/prepared.js';
 import { users } from '../database/schema/accounts.js';
 import { unjudgedWrites } from '../database/schema/alerts.js';
 import { assignments, templates } from '../database/schema/planning.js';
 import * as tables from '../database/schema/records.js';
-
-const given = (name) => sql`${sql.placeholder(name)}`;
 
 const mapColumns = (columns, valueOf) =>
     Object.fromEntries(Object.keys(columns).map((key) => [key, valueOf(key)]));
@@ -62,29 +61,21 @@ const collectionOn = (table, ownerField, { isJudged = false } = {}) => {
                     .insert(unjudgedWrites)
                     .values({ athleteId: given('ownerId'), checkInDate: given('checkInDate') }),
             );
-        const set = {
+        const row = {
             ...mapColumns({ ...content, updatedAt, deleted }, given),
             changeNumber: sql`(select change_number from ${counter})`,
         };
+        const proposed = alias(table, 'excluded');
         return db
             .with(...(isJudged ? [counter, unjudged] : [counter]))
             .insert(table)
-            .values({ ...set, ownerId: given('ownerId'), id: given('id') })
+            .values({ ...row, ownerId: given('ownerId'), id: given('id') })
             .onConflictDoUpdate({
                 target: [ownerId, id],
-                set,
+                set: mapColumns(row, (key) => sql`${proposed[key]}`),
                 setWhere: eq(changeNumber, given('version')),
             });
     });
-
-    const selectLive = async (db, owner, condition) => {
-        const rows = await db
-            .select()
-            .from(table)
-            .where(and(eq(ownerId, owner), not(deleted), condition))
-            .orderBy(...[table.date, table.createdAt, id].filter(Boolean));
-        return rows.map(toRecord);
-    };
 
     return {
         table,
@@ -119,9 +110,14 @@ const collectionOn = (table, ownerField, { isJudged = false } = {}) => {
             selectChanges(db, { ownerId: owner, ...after, upTo, limit }),
 
         /** Oldest first. */
-        listAll: (db, owner) => selectLive(db, owner),
-
-        listBetween: (db, owner, from, to) => selectLive(db, owner, between(table.date, from, to)),
+        listBetween: async (db, owner, from, to) => {
+            const rows = await db
+                .select()
+                .from(table)
+                .where(and(eq(ownerId, owner), between(table.date, from, to)))
+                .orderBy(table.date, table.createdAt, id);
+            return rows.map(toRecord);
+        },
 
         /** Changes rows of locked owners. Phones hear of it, and `updatedAt` stays as it is. */
         amend: (db, condition, fields) =>

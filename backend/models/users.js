@@ -1,12 +1,8 @@
 import { eq, inArray, or, sql } from 'drizzle-orm';
-import { firstRow, isAnyOf } from '../database/prepared.js';
+import { firstRow, isAnyOf, prepared } from '../database/prepared.js';
 import { identities, signInCodes, users } from '../database/schema/accounts.js';
 
-/**
- * The first step of a transaction: locks every user that it affects, in one order so that two
- * can't deadlock, and moves each one's change counter on. Returns those that still exist.
- */
-export const lockUsers = (db, ids) =>
+const lockAndCount = prepared('lock users', (db) =>
     db
         .update(users)
         .set({ changeNumber: sql`${users.changeNumber} + 1` })
@@ -16,12 +12,19 @@ export const lockUsers = (db, ids) =>
                 db
                     .select({ id: users.id })
                     .from(users)
-                    .where(isAnyOf(users.id, ids))
+                    .where(isAnyOf(users.id, sql.placeholder('ids')))
                     .orderBy(users.id)
                     .for('no key update'),
             ),
         )
-        .returning({ id: users.id, timeZone: users.timeZone });
+        .returning({ id: users.id, timeZone: users.timeZone }),
+);
+
+/**
+ * The first step of a transaction: locks every user that it affects, in one order so that two
+ * can't deadlock, and moves each one's change counter on. Returns those that still exist.
+ */
+export const lockUsers = (db, ids) => lockAndCount(db, { ids });
 
 export const findUser = (db, id) => firstRow(db.select().from(users).where(eq(users.id, id)));
 

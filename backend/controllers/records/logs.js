@@ -1,33 +1,32 @@
 import { assignmentStatus, isLive } from '@plimsoll/core';
-import { amendAssignment, isLogged } from '../../models/assignments.js';
+import { isLogged, storeProgress } from '../../models/assignments.js';
 import { collections } from '../../models/records.js';
 
-const linkedIds = ({ stored, record }) =>
-    new Set([stored?.assignmentId, record.assignmentId].filter(Boolean));
+const linkOf = (log) => log?.assignmentId ?? null;
 
-const findAssignment = async (db, ownerId, id) => {
-    const { stored } = await collections.assignments.find(db, ownerId, id);
-    return isLive(stored) ? stored : null;
-};
+const keepsItsLink = ({ stored, record }) => linkOf(stored) === linkOf(record);
+
+const markLogged = (db, assignment, logged) =>
+    storeProgress(db, {
+        ...assignment,
+        logged,
+        status: assignmentStatus({ ...assignment, logged }),
+    });
 
 export const logConsequences = {
-    isAlone: (change) => linkedIds(change).size === 0,
+    isAlone: keepsItsLink,
 
     // The session was still done, though the coach may have cancelled it meanwhile.
-    before: async (db, { ownerId, record }) =>
-        record.assignmentId && !(await findAssignment(db, ownerId, record.assignmentId))
-            ? { ...record, assignmentId: null }
-            : record,
+    before: async (db, { ownerId: athleteId, record }) => {
+        const id = linkOf(record);
+        const isGone = id && !(await markLogged(db, { athleteId, id }, true));
+        return isGone ? { ...record, assignmentId: null } : record;
+    },
 
     after: async (db, change) => {
-        for (const id of linkedIds(change)) {
-            const assignment = await findAssignment(db, change.ownerId, id);
-            if (!assignment) continue;
-            const logged = await isLogged(db, assignment);
-            await amendAssignment(db, assignment, {
-                logged,
-                status: assignmentStatus({ ...assignment, logged }),
-            });
-        }
+        const formerId = linkOf(change.stored);
+        if (!formerId || keepsItsLink(change)) return;
+        const { stored: former } = await collections.assignments.find(db, change.ownerId, formerId);
+        if (isLive(former)) await markLogged(db, former, await isLogged(db, former));
     },
 };
