@@ -60,10 +60,13 @@ export const dayInZone = (time, timeZone) => {
     return `${year}-${month}-${day}`;
 };
 
-/** IANA names only: newer runtimes also take offsets, which know no daylight saving. */
+/**
+ * IANA names only: newer runtimes also take offsets, which know no daylight saving. And ASCII only,
+ * or a name with the Kelvin sign would pass by the formatter that is kept for its twin with a K.
+ */
 export const isTimeZone = (name) => {
     try {
-        return /^[a-z]/i.test(name) && Boolean(zoneFormat(name));
+        return /^[a-z][\w/+-]*$/i.test(name) && Boolean(zoneFormat(name));
     } catch {
         return false;
     }

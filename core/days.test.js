@@ -73,3 +73,8 @@ test('a time zone is an IANA name, never an offset', () => {
         'UTC',
     ]);
 });
+
+test('a look-alike of a zone that is in use is no zone', () => {
+    const real = ['Asia/Kolkata', 'Etc/GMT+5', 'America/Port-au-Prince', 'America/New_York'];
+    assert.deepEqual([...real, 'Asia/\u212Aolkata'].filter(isTimeZone), real);
+});
