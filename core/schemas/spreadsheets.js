@@ -16,13 +16,22 @@ export const exportQuery = fieldsOf({
     error: "The end can't be before the start.",
 });
 
+// Counted before they are checked: a large body has room for millions, which would take seconds.
+const refuseTooMany = (choices, context) => {
+    if (typeof choices === 'object' && Object.keys(choices).length > MOST_CHOICES)
+        context.addIssue({ code: 'custom', message: 'Give at most 10,000 answers.' });
+    return choices;
+};
+
 export const importSchema = fieldsOf({
     text: z.string("Give the file's text."),
     teamId: idField.nullish(),
     fileName: freeText(LONGEST_FILE_NAME).nullish(),
     choices: z
-        .record(z.string(), z.string("Answer with one of the question's options."))
-        .refine((choices) => Object.keys(choices).length <= MOST_CHOICES, 'Too many answers.')
+        .preprocess(
+            refuseTooMany,
+            z.record(z.string(), z.string("Answer with one of the question's options.")),
+        )
         .nullish(),
 });
 
