@@ -1,7 +1,7 @@
 import { DEFAULT_NOTIFICATIONS } from '@plimsoll/core';
 import { dropJobsAbout, enqueueJobs } from '../models/jobs.js';
 import { findPlan, listCountedIds } from '../models/plans.js';
-import { eraseUser, findUser, lockUsers, updateUser } from '../models/users.js';
+import { eraseUser, findUser, lockCoachWith, updateUser } from '../models/users.js';
 import { withdrawComingSessions } from './coachings.js';
 import { signedOut } from './sessions.js';
 
@@ -19,16 +19,16 @@ export const updateAccount = async ({ db }, { user, body }) =>
 
 export const deleteAccount = ({ transaction, clock }, { user }) =>
     transaction(async (db) => {
-        const locked = await lockUsers(db, [
-            user.id,
-            ...(await listCountedIds(db, user.id, 'athletes')),
-        ]);
+        const locked = await lockCoachWith(db, user.id, () =>
+            listCountedIds(db, user.id, 'athletes'),
+        );
         await withdrawComingSessions(db, user.id, locked, clock());
         const plan = await findPlan(db, user.id);
         if (plan?.receipt) {
             const { externalCustomerId, receipt } = plan;
             await enqueueJobs(db, 'cancelSubscription', [{ externalCustomerId, receipt }]);
         }
-        await dropJobsAbout(db, user.id);
         await eraseUser(db, presentUser(await findUser(db, user.id)));
+        // Last, since erasing waits for a judging run that may yet queue a notice.
+        await dropJobsAbout(db, user.id);
     });

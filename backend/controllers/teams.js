@@ -9,7 +9,7 @@ import {
     setInviteCode,
     updateTeam,
 } from '../models/teams.js';
-import { lockUsers } from '../models/users.js';
+import { lockCoachWith, lockUsers } from '../models/users.js';
 import { settleDepartures } from './coachings.js';
 import { requireRoom } from './planLimits.js';
 import { randomCode } from './secrets.js';
@@ -73,17 +73,17 @@ export const saveTeam = ({ transaction, clock }, { user, params: { id }, body: {
 export const renewInviteCode = async ({ db, clock }, { user, params: { id } }) => {
     await requireTeam(db, user, id);
     await requireRoom(db, user.id, 'teams', [id], clock());
-    return setInviteCode(db, id, newInviteCode());
+    const team = await setInviteCode(db, id, newInviteCode());
+    if (!team) throw notFound('team');
+    return team;
 };
 
 export const deleteTeam = ({ transaction, clock }, { user, params: { id } }) =>
     transaction(async (db) => {
         await requireTeam(db, user, id);
-        const lockEveryone = async () =>
-            lockUsers(db, [user.id, ...(await listMembers(db, id)).map((member) => member.id)]);
-        await lockEveryone();
-        // Again, for anyone who joined while this waited for the coach's lock.
-        const locked = await lockEveryone();
+        const locked = await lockCoachWith(db, user.id, async () =>
+            (await listMembers(db, id)).map((member) => member.id),
+        );
         await eraseTeam(db, id);
         await settleDepartures(db, user.id, locked, clock());
     });

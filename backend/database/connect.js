@@ -3,6 +3,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
 const DEADLOCK = '40P01';
+const BROKEN_CONSTRAINT = /^23/;
 const ATTEMPTS = 3;
 // SQLSTATEs: connection, read-only standby, login, no such database, resources, closed, operator.
 const OUTAGE = /^(08|25006|28|3D|53|55000|57)/;
@@ -22,6 +23,8 @@ export const isDatabaseOutage = (error) => {
     if (!(error instanceof DrizzleQueryError)) return error instanceof NoConnectionError;
     return !(error.cause instanceof pg.DatabaseError) || OUTAGE.test(error.cause.code);
 };
+
+export const isBrokenConstraint = (error) => BROKEN_CONSTRAINT.test(error.cause?.code);
 
 export const createPool = (connectionString, { max, log }) => {
     const pool = new pg.Pool({

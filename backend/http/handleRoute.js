@@ -12,6 +12,7 @@
 import { pipeline } from 'node:stream/promises';
 import { hasFeature, needsUpgrade, parseOrRefuse, Refusal } from '@plimsoll/core';
 import { identifyCaller } from '../controllers/sessions.js';
+import { isBrokenConstraint } from '../database/connect.js';
 import { createBodyReader } from './readBody.js';
 
 const admitCaller = async (context, { access, feature }, request) => {
@@ -23,6 +24,17 @@ const admitCaller = async (context, { access, feature }, request) => {
         throw new Refusal('forbidden', 'This needs the coach role.');
     if (feature && !hasFeature(caller.user.tier, feature)) throw needsUpgrade(feature);
     return caller;
+};
+
+const runController = async (context, route, input) => {
+    try {
+        return await route.handle(context, input);
+    } catch (error) {
+        // A row can't refer to a session or an account that ended during the request. That is a 401.
+        if (input.session && isBrokenConstraint(error))
+            await identifyCaller(context, input.session.token);
+        throw error;
+    }
 };
 
 const sendDownload = ({ stream, fileName }, response) =>
@@ -47,7 +59,7 @@ export const handleRoute = (context, route) => {
             input.body = parseOrRefuse(bodySchemaOf(route, context.clock()), body);
         }
 
-        const answer = await route.handle(context, input);
+        const answer = await runController(context, route, input);
         if (answer === undefined) response.status(204).end();
         else if (answer.stream) await sendDownload(answer, response);
         else if (Buffer.isBuffer(answer)) response.type('json').send(answer);

@@ -26,14 +26,22 @@ const lockAndCount = prepared('lock users', (db) =>
  */
 export const lockUsers = (db, ids) => lockAndCount(db, { ids });
 
+/** Locks a coach and those whom `listIds` names, also any who came while this waited for the coach. */
+export const lockCoachWith = async (db, coachId, listIds) => {
+    await lockUsers(db, [coachId, ...(await listIds())]);
+    return lockUsers(db, [coachId, ...(await listIds())]);
+};
+
 export const findUser = (db, id) => firstRow(db.select().from(users).where(eq(users.id, id)));
 
+/** The account can't be erased before the transaction ends. */
 export const findUserBySubject = async (db, subject) => {
     const [row] = await db
         .select({ user: users })
         .from(identities)
         .innerJoin(users, eq(users.id, identities.userId))
-        .where(eq(identities.subject, subject));
+        .where(eq(identities.subject, subject))
+        .for('key share', { of: users });
     return row?.user;
 };
 

@@ -1,4 +1,5 @@
 import { overLimit } from '@plimsoll/core';
+import { listMembers } from '../../models/memberships.js';
 import { claimReminders } from '../../models/reminders.js';
 import { lockUsers } from '../../models/users.js';
 import { queueNotices } from '../notices.js';
@@ -16,14 +17,14 @@ export const remindTeam = async (context, request) => {
     const withinPlan = owing.filter(({ id }) => fits(id));
 
     return context.transaction(async (db) => {
-        const locked = await lockUsers(
+        await lockUsers(
             db,
             withinPlan.map(({ id }) => id),
         );
-        const existing = new Set(locked.map(({ id }) => id));
+        const remaining = new Set((await listMembers(db, team.id)).map(({ id }) => id));
         const claimed = await claimReminders(
             db,
-            withinPlan.filter(({ id }) => existing.has(id)),
+            withinPlan.filter(({ id }) => remaining.has(id)),
         );
         if (claimed.size === 0 && withinPlan.length < owing.length)
             throw overLimit(tier, 'athletes');

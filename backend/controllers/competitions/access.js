@@ -1,7 +1,7 @@
 import { notFound } from '@plimsoll/core';
 import { findCompetition } from '../../models/competitions.js';
 import { listEntrants } from '../../models/entries.js';
-import { lockUsers } from '../../models/users.js';
+import { lockCoachWith } from '../../models/users.js';
 
 export const requireCompetition = async (db, coach, id) => {
     const competition = await findCompetition(db, coach.id, id);
@@ -10,12 +10,8 @@ export const requireCompetition = async (db, coach, id) => {
 };
 
 /** Locks the coach, and everyone whose results a change to their competition could reach. */
-export const lockEntrants = async (db, coach, competitionId, newcomerIds = []) => {
-    const lock = async () => {
+export const lockEntrants = (db, coach, competitionId, newcomerIds = []) =>
+    lockCoachWith(db, coach.id, async () => {
         const [entered] = await listEntrants(db, [competitionId]);
-        await lockUsers(db, [coach.id, ...newcomerIds, ...(entered?.athleteIds ?? [])]);
-    };
-    await lock();
-    // Again, for anyone who was entered while this waited for the coach's lock.
-    await lock();
-};
+        return [...newcomerIds, ...(entered?.athleteIds ?? [])];
+    });

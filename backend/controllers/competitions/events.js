@@ -34,6 +34,8 @@ export const saveEvent = ({ transaction, clock }, { user, params: { id, eventId 
         const { teamId } = await requireCompetition(db, user, id);
         const athleteIds = idsOf(await requireRecipients(db, user, { teamId, athleteIds: wanted }));
         await lockEntrants(db, user, id, athleteIds);
+        // Again, since an athlete may have left while this waited for the locks.
+        await requireRecipients(db, user, { teamId, athleteIds });
         const competition = await requireCompetition(db, user, id);
         const now = clock();
 
