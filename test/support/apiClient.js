@@ -1,22 +1,29 @@
 import assert from 'node:assert/strict';
 
+/** Answers `{ status, headers, text }`. A request's `bytes` are sent as they are, in place of a `body`. */
+export const sendRequest = async (url, token, { method, path, body, bytes, headers }) => {
+    const response = await fetch(url + path, {
+        method: method.toUpperCase(),
+        headers: {
+            'content-type': 'application/json',
+            ...(token && { authorization: `Bearer ${token}` }),
+            ...headers,
+        },
+        body: bytes ?? JSON.stringify(body),
+    });
+    // Not `text()`, which would drop a byte-order mark.
+    const text = Buffer.from(await response.arrayBuffer()).toString();
+    return { status: response.status, headers: response.headers, text };
+};
+
 /**
  * Calls the API with one token. `call` answers `{ status, body, headers }` whatever the status;
  * `get`, `put`, `post` and `delete` insist on success and answer the body.
  */
 export const apiClient = (url, token) => {
     const call = async (method, path, body) => {
-        const response = await fetch(`${url}/v1${path}`, {
-            method: method.toUpperCase(),
-            headers: {
-                'content-type': 'application/json',
-                ...(token && { authorization: `Bearer ${token}` }),
-            },
-            body: JSON.stringify(body),
-        });
-        const { status, headers } = response;
-        // Not `text()`, which would drop a byte-order mark.
-        const text = Buffer.from(await response.arrayBuffer()).toString();
+        const request = { method, path: `/v1${path}`, body };
+        const { status, headers, text } = await sendRequest(url, token, request);
         return {
             status,
             headers,
