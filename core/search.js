@@ -3,7 +3,7 @@ import { foldText } from './text.js';
 const READ_AT_A_GLANCE = 8;
 
 /** Every word of the query must be there, in any order, whatever its case or accents. */
-const matcherFor = (query) => {
+export const matcherFor = (query) => {
     const words = foldText(query)
         .split(/[\s,'’-]+/)
         .filter(Boolean);

@@ -10,7 +10,7 @@ import { AccountContext, ServicesContext, StoresContext } from './src/context/ap
 import './src/i18n/index.js';
 import { openStores } from './src/stores/index.js';
 
-const OpenApp = ({ stores }) => {
+const OpenApp = ({ stores, navigationRef }) => {
     const account = useStore(stores.session.store);
     const theme = useStore(stores.preferences.store, (preferences) => preferences.theme);
     useEffect(() => () => stores.session.store.getState().workspace?.close(), [stores]);
@@ -18,7 +18,7 @@ const OpenApp = ({ stores }) => {
         <StoresContext value={stores}>
             <AccountContext value={account}>
                 <AppearanceProvider choice={theme}>
-                    <AppNavigator />
+                    <AppNavigator navigationRef={navigationRef} />
                 </AppearanceProvider>
             </AccountContext>
         </StoresContext>
@@ -43,7 +43,7 @@ const Opening = ({ hasFailed, onRetry }) => {
 };
 
 /** `services` are described in src/services/interfaces.js. */
-const App = ({ services }) => {
+const App = ({ services, navigationRef }) => {
     const [{ stores, hasFailed }, setOpened] = useState({});
     const open = useCallback(() => {
         openStores(services).then(
@@ -58,7 +58,7 @@ const App = ({ services }) => {
             <SafeAreaProvider>
                 <ServicesContext value={services}>
                     {stores ? (
-                        <OpenApp stores={stores} />
+                        <OpenApp stores={stores} navigationRef={navigationRef} />
                     ) : (
                         <Opening hasFailed={hasFailed} onRetry={open} />
                     )}
