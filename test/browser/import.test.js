@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { lastDays, LIMITS } from '@plimsoll/core';
 import { appForTests } from '../support/browserTests.js';
+import { atOnce } from '../support/samples.js';
 import {
     chooseFile,
     importFile,
@@ -128,4 +129,24 @@ test("an athlete's phone shows who imported a record, and loses it with the undo
     await undo();
     await phone.bringToFront();
     await phone.see('Add check-in');
+});
+
+test('a name is found in a long roster, and asked about again when its athlete leaves', async () => {
+    const { coach, team, athlete } = await newSquad(server);
+    await atOnce(21, (index) => server.newAthlete({ team, displayName: `Løper ${index + 10}` }));
+    const phone = await open(coach);
+    await phone.openTab('Insights');
+    await phone.tap(/^Import/);
+    await chooseFile(phone, sessionsFile(`Ingrid Dahl,${TODAY},60,5`, `Speedy,${TODAY},60,5`));
+    await phone.tap('Which athlete is "Speedy"? Choose');
+    await phone.sheet.fill('Search', 'loper 27');
+    await phone.sheet.tap(/^Løper/);
+    await phone.see('Import 2 records');
+
+    await athlete.put(`/teams/${team.id}/members/${athlete.id}`, { status: 'removed' });
+    await phone.tap('Import 2 records');
+    await phone.tap('Which athlete is "Ingrid Dahl"? Choose');
+    await phone.sheet.tap('Skip these rows');
+    await phone.tap('Import 1 record');
+    await phone.see('1 record imported');
 });

@@ -5,6 +5,7 @@ import { parseNumber } from '../cells/number.js';
 import { mentionsStatus } from '../cells/status.js';
 import { tidy, toWords } from '../cells/text.js';
 import { splitTimeOfDay } from '../cells/timeOfDay.js';
+import { tally } from '../table/column.js';
 import { HINT } from './headerRules.js';
 import { rankHeader } from './rankHeader.js';
 
@@ -38,7 +39,6 @@ const valueChecks = (parseStamp) => ({
     painArea: some(parsePainArea),
     painSide: some(parsePainSide),
     type: most((cell) => parseNumber(cell) === null),
-    status: (samples) => samples.some(mentionsStatus) || samples.every(isTick),
     answeredAt: most((cell) => parseStamp(cell) ?? splitTimeOfDay(tidy(cell))),
 });
 
@@ -51,13 +51,20 @@ const subjectOf = ({ header, words }, fields) => {
 };
 
 /** Makes the function that ranks a field's possible columns, as `[{ column, rank }]`, best first. */
-export const createRanker = (columns, fields, parseStamp) => {
-    const checks = valueChecks(parseStamp);
+export const createRanker = ({ columns, rows, parseStamp }, fields) => {
+    const checks = {
+        ...valueChecks(parseStamp),
+        // The whole column, since the first "Cancelled" may come after months of "OK".
+        status: (samples, column) =>
+            samples.every(isTick) || tally(rows, column, mentionsStatus).some(({ value }) => value),
+    };
     const subjects = columns.map((column) => subjectOf(column, fields));
 
-    const rankOf = (field, { index, samples }) => {
+    const rankOf = (field, column) => {
+        const { index, samples } = column;
         const rank = rankHeader(field, subjects[index]);
-        const isBelied = rank > 0 && samples.length > 0 && checks[field]?.(samples) === false;
+        const isBelied =
+            rank > 0 && samples.length > 0 && checks[field]?.(samples, column) === false;
         return isBelied ? 0 : rank;
     };
 

@@ -25,7 +25,7 @@ const chosenColumns = (columns, fields, choices) =>
 
 /** Which column holds each field: `{ groups, mapping }`. A column holds one field at most. */
 export const mapColumns = ({ columns, rows, choices, decide, parseStamp }) => {
-    const candidatesFor = remember(createRanker(columns, FIELDS, parseStamp));
+    const candidatesFor = remember(createRanker({ columns, rows, parseStamp }, FIELDS));
     const groups = decideContents((field) => candidatesFor(field).length > 0, decide);
     const required = ['date', ...groups.flatMap((group) => group.required)];
     const wanted = [...SHARED_FIELDS, ...required, ...groups.flatMap((group) => group.optional)];

@@ -60,3 +60,11 @@ test("a skipped session keeps its row's check-in, and says nothing of the file's
         { line: 2, reason: 'Session: It wasn\'t done: "status" is "Planned".' },
     ]);
 });
+
+test('a cancellation far down the column is found', () => {
+    const rows = [...Array(80).fill('OK'), 'Cancelled'].map((cell) => `2026-03-10,60,5,${cell}`);
+    const read = readOwn(['date,minutes,rpe,status', ...rows].join('\n'), {
+        'status:D:ok': 'Yes, import them',
+    });
+    assert.deepEqual([read.logs.length, pluck(read.skipped, 'line')], [80, [82]]);
+});

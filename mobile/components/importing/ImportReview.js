@@ -17,7 +17,8 @@ const ImportReview = ({ file, team, onImported, onLeave }) => {
     const { t } = useTranslation();
     const { confirm } = usePrompts();
     const reading = useImportPreview(file);
-    const sending = useSendImport({ onDone: onImported });
+    // A refusal means that the team or the plan has changed since the preview.
+    const sending = useSendImport({ onDone: onImported, onRefusal: reading.retry });
     const { preview, choices, importId, answer } = reading;
 
     const handleImport = () => sending.run(importId, { ...file, choices: preview.choices });

@@ -29,11 +29,14 @@ export const useFileChoice = ({ onFile, onRefusal }) => {
 };
 
 /** `run(id, file)` imports. `sent` is the share of the file that has been uploaded. */
-export const useSendImport = (options) => {
+export const useSendImport = ({ onRefusal, ...options }) => {
     const [sent, setSent] = useState(0);
     const action = useServerAction((api, id, file) => {
         setSent(0);
-        return sendImport(api, id, file, setSent);
+        return sendImport(api, id, file, setSent).catch((failure) => {
+            if (failure.isRefusal) onRefusal();
+            throw failure;
+        });
     }, options);
     return { ...action, sent };
 };
