@@ -21,7 +21,11 @@ const JOURNAL = [
         ['recovery'],
     ],
     ['Indoor goals', 'Under 7.70 over 60 m by March, and no missed strength sessions.', ['goals']],
-    ['Race nerves', 'Two long breaths behind the blocks helped. Keep that.', ['racing', 'starts']],
+    [
+        'Race nerves',
+        'Two long breaths behind the blocks helped. Keep that.',
+        ['competition', 'starts'],
+    ],
 ];
 
 const block = (type, text, attrs) => ({ type, attrs, content: [{ type: 'text', text }] });

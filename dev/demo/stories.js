@@ -2,13 +2,13 @@ const USUAL = { days: 100, checksIn: 0.9, trains: 0.92, volume: 1, feeling: 0 };
 
 // Each gives what differs from the usual, a number of days ago.
 const STORIES = {
-    veteran: (ago) => ({ days: 400, checksIn: ago === 0 ? 0 : 0.94 }),
+    veteran: (ago) => ({ days: 400, checksIn: Number(ago % 19 !== 0) }),
     spike: (ago) => ({
         trains: 1,
         ...(ago < 8 && { volume: 1.5, feeling: -0.05 * (8 - ago) }),
         extra: ago === 1 && { minutes: 200, rpe: 9 },
     }),
-    building: (ago) => ({ trains: 1, volume: ago < 8 ? 1.55 : 1 }),
+    building: (ago) => ({ trains: 1, volume: ago < 8 ? 1.5 : 1 }),
     slump: (ago) =>
         ago < 4 && {
             feeling: -2 + 0.3 * ago,

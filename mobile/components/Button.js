@@ -41,7 +41,8 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         gap: SMALL_GAP,
     },
-    filling: { flex: 1 },
+    // Two in a row share it about evenly, unless one's words need more to stay on a line.
+    filling: { flexGrow: 1, flexShrink: 1, minWidth: '38%' },
     label: { flexShrink: 1 },
 });
 

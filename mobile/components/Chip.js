@@ -35,7 +35,7 @@ const stylesFor = (palette) => ({
         gap: 6,
         borderRadius: RADIUS.chip,
         borderWidth: 1,
-        borderColor: palette.outline,
+        borderColor: palette.track,
         backgroundColor: palette.card,
     },
     chosen: { borderColor: palette.violet, backgroundColor: tintOf(palette, 'violet') },

@@ -10,10 +10,14 @@ const SectionHeading = ({ title, action, variant = 'section' }) => (
         <AppText variant={variant} role="heading" style={styles.title}>
             {title}
         </AppText>
-        {action && <LinkButton {...action} />}
+        {action && <LinkButton style={styles.action} {...action} />}
     </Row>
 );
 
-const styles = StyleSheet.create({ heading: { marginTop: SMALL_GAP }, title: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+    heading: { marginTop: SMALL_GAP },
+    title: { flexShrink: 1 },
+    action: { justifyContent: 'flex-end' },
+});
 
 export default SectionHeading;

@@ -31,7 +31,7 @@ test('the roster shows the morning, finds a name without its accents, and can be
     await phone
         .control(/^Zoë Müller Pain Checked in today Left hamstring.* Readiness 75/)
         .waitFor();
-    await phone.see('Checked in 3 days ago · was 56');
+    await phone.see('Readiness 56, 3 days ago');
     await phone.see('No check-in yet');
 
     await phone.fill('Search athletes', 'MULLER zoe');
@@ -47,7 +47,7 @@ test('the roster shows the morning, finds a name without its accents, and can be
     await phone.restart();
     await phone.openTab('Squad');
     await phone.see(/^Offline\. Last updated/);
-    await phone.see('Checked in 3 days ago · was 56');
+    await phone.see('Readiness 56, 3 days ago');
 });
 
 test('a coach marks an athlete out and then removes them, which wipes them from the phone', async () => {

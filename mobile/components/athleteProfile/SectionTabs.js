@@ -32,7 +32,7 @@ const SectionTabs = ({ options, value, onChange }) => {
 const stylesFor = (palette) => ({
     tabs: { borderBottomWidth: 1, borderColor: palette.outline },
     tab: {
-        flex: 1,
+        flexGrow: 1,
         minHeight: TOUCH_SIZE,
         justifyContent: 'center',
         borderBottomWidth: 2,

@@ -1,16 +1,21 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { RADIUS, tintOf, useStyles } from '../../src/theme/index.js';
 import AppText from '../AppText.js';
 import Row from '../Row.js';
 import Tappable from '../Tappable.js';
 import Labelled from './Labelled.js';
 
+// Below this width two words would touch a tile's edges.
+const ROOMY_WIDTH = 360;
+
 /** RPE from 1 to 10, each with its word. */
 const EffortField = ({ control, name, label }) => {
     const { t } = useTranslation();
     const styles = useStyles(stylesFor);
     const { field, fieldState } = useController({ control, name });
+    const isNarrow = useWindowDimensions().width < ROOMY_WIDTH;
     const words = t('terms.efforts', { returnObjects: true });
 
     return (
@@ -41,7 +46,7 @@ const EffortField = ({ control, name, label }) => {
                                 maxFontSizeMultiplier={1.2}
                                 style={styles.word}
                             >
-                                {word}
+                                {isNarrow ? word.replace(' ', '\n') : word}
                             </AppText>
                         </Tappable>
                     );
@@ -61,7 +66,7 @@ const stylesFor = (palette) => ({
         alignItems: 'center',
         borderRadius: RADIUS.control,
         borderWidth: 1,
-        borderColor: palette.outline,
+        borderColor: palette.track,
         backgroundColor: palette.card,
     },
     word: { letterSpacing: -0.3 },

@@ -47,7 +47,7 @@ const stylesFor = (palette) => ({
         padding: GAP,
         borderRadius: RADIUS.card,
         borderWidth: 1,
-        borderColor: palette.outline,
+        borderColor: palette.track,
         backgroundColor: palette.card,
     },
     chosen: { borderColor: palette.violet, backgroundColor: tintOf(palette, 'violet') },

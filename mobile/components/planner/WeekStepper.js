@@ -31,12 +31,14 @@ const WeekStepper = ({ monday, today, onChange, style }) => {
             <IconButton
                 icon="chevron-left"
                 size={28}
+                tone="blue"
                 label={t('planner.week.earlier')}
                 onPress={() => onChange(addDays(monday, -7))}
             />
             <IconButton
                 icon="chevron-right"
                 size={28}
+                tone="blue"
                 label={t('planner.week.later')}
                 onPress={() => onChange(addDays(monday, 7))}
             />

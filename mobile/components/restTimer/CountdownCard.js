@@ -1,16 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useCountdown, useRestTimer } from '../../src/hooks/useRestTimer.js';
 import { formatSeconds } from '../../src/i18n/format.js';
 import { CONTROL_HEIGHT, GUTTER } from '../../src/theme/index.js';
 import AppText from '../AppText.js';
 import Button from '../Button.js';
+import Callout from '../Callout.js';
 import Card from '../Card.js';
 import ProgressRing from '../ProgressRing.js';
 import Row from '../Row.js';
 import { PHASE_TONES } from './phaseTones.js';
 
 const EXTRA_SECONDS = 15;
+// Below this height an idle ring would push the presets out of view.
+const ROOMY_HEIGHT = 660;
 const IDLE = { phase: 'idle', secondsLeft: 0, fraction: 0 };
 
 const Controls = ({ phase }) => {
@@ -47,6 +50,9 @@ const CountdownCard = () => {
     const { phase, secondsLeft, fraction } = useCountdown(rest) ?? IDLE;
     const time = formatSeconds(secondsLeft);
     const caption = t(`restTimer.phases.${phase}`);
+    const isShort = useWindowDimensions().height < ROOMY_HEIGHT;
+    if (phase === 'idle' && isShort)
+        return <Callout icon="timer-outline" text={t('restTimer.hint')} />;
     return (
         <Card style={styles.card}>
             <AppText variant="section" numberOfLines={1}>

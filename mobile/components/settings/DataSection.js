@@ -25,7 +25,7 @@ const DataSection = () => {
                 />
                 {role === 'athlete' && (
                     <SettingsRow
-                        icon="file-table-outline"
+                        icon="file-import-outline"
                         {...t('settings.import', { returnObjects: true })}
                         onPress={() => navigation.navigate('Import')}
                     />

@@ -29,10 +29,10 @@ const RosterRow = ({ member }) => {
     const readiness = lastCheckIn?.date === date ? lastCheckIn.readiness : null;
 
     const checkInLine = lastCheckIn
-        ? joinDetails(
-              t('roster.checkedIn', { when: whenText(t, lastCheckIn.date, date) }),
-              readiness === null && t('roster.readinessThen', lastCheckIn),
-          )
+        ? t(readiness === null ? 'roster.readinessThen' : 'roster.checkedIn', {
+              readiness: lastCheckIn.readiness,
+              when: whenText(t, lastCheckIn.date, date),
+          })
         : t('roster.noCheckIn');
     const reportLine =
         report && joinDetails(describeReport(t, report), whenText(t, report.date, date));

@@ -79,8 +79,10 @@ const MonthCard = ({ date, today, onChoose }) => {
 const styles = StyleSheet.create({
     card: { paddingVertical: 10, gap: SMALL_GAP },
     edgeToEdge: {
+        marginTop: -GUTTER,
         marginHorizontal: -GUTTER,
         borderRadius: 0,
+        borderTopWidth: 0,
         borderLeftWidth: 0,
         borderRightWidth: 0,
     },

@@ -30,6 +30,8 @@ const MonthHeading = ({ date, today, summary, onChoose }) => {
         <Row gap={0}>
             <IconButton
                 icon="chevron-left"
+                size={28}
+                tone="blue"
                 label={t('training.previousMonth')}
                 onPress={() => handleStep(-1)}
             />
@@ -47,6 +49,8 @@ const MonthHeading = ({ date, today, summary, onChoose }) => {
             </Tappable>
             <IconButton
                 icon="chevron-right"
+                size={28}
+                tone="blue"
                 label={t('training.nextMonth')}
                 onPress={() => handleStep(1)}
             />

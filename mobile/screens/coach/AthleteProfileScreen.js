@@ -14,19 +14,27 @@ import SnapshotGate from '../../components/states/SnapshotGate.js';
 import MemberControls from '../../components/teams/MemberControls.js';
 import { useAthlete } from '../../src/hooks/useInsights.js';
 
+const Overview = ({ athlete, ...props }) => (
+    <>
+        {athlete.risk && <RiskCard athlete={athlete} />}
+        <LatestCheckIns athlete={athlete} />
+        <ProfileTrends athlete={athlete} {...props} />
+    </>
+);
+
 const Manage = ({ athlete: { id, displayName } }) => (
     <MemberControls athleteId={id} displayName={displayName} />
 );
 
-const READ_ONLY_SECTIONS = { trends: ProfileTrends, activity: Activity, results: ProfileResults };
+const READ_ONLY_SECTIONS = { overview: Overview, activity: Activity, results: ProfileResults };
 const ALL_SECTIONS = { ...READ_ONLY_SECTIONS, manage: Manage };
 
 const Profile = ({ athlete, isStale }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const [chosen, setChosen] = useState('trends');
+    const [chosen, setChosen] = useState('overview');
     const sections = isStale ? READ_ONLY_SECTIONS : ALL_SECTIONS;
-    const section = chosen in sections ? chosen : 'trends';
+    const section = chosen in sections ? chosen : 'overview';
     const Section = sections[section];
     const { id: athleteId, today } = athlete;
     const handlePickDay = useCallback(
@@ -41,8 +49,6 @@ const Profile = ({ athlete, isStale }) => {
                 load={athlete.week.total}
                 loadCaption={t('athleteProfile.weekLoad')}
             />
-            {athlete.risk && <RiskCard athlete={athlete} />}
-            <LatestCheckIns athlete={athlete} />
             <SectionTabs
                 options={Object.keys(sections).map((value) => ({
                     value,

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
-import Icon from '../../components/Icon.js';
-import ListRow from '../../components/ListRow.js';
 import Page from '../../components/Page.js';
 import RowGroup from '../../components/RowGroup.js';
+import SettingsRow from '../../components/settings/SettingsRow.js';
 import EmptyState from '../../components/states/EmptyState.js';
 import SnapshotGate from '../../components/states/SnapshotGate.js';
 import InvitePanel from '../../components/teams/InvitePanel.js';
@@ -17,10 +16,6 @@ import { usePrompts } from '../../src/context/appContexts.js';
 import { useDeleteTeam } from '../../src/hooks/useTeamActions.js';
 import { useTeams } from '../../src/hooks/useTeams.js';
 import { GAP } from '../../src/theme/index.js';
-
-const ActionRow = ({ icon, ...props }) => (
-    <ListRow leading={<Icon name={icon} tone="violet" />} titleVariant="strong" {...props} />
-);
 
 const TeamPage = ({ team, isStale, onChoose }) => {
     const { t } = useTranslation();
@@ -58,20 +53,20 @@ const TeamPage = ({ team, isStale, onChoose }) => {
                 </Card>
             )}
             <RowGroup>
-                <ActionRow
+                <SettingsRow
                     icon="account-group-outline"
                     title={t('teams.squad')}
                     onPress={handleSquad}
                 />
                 {canChange && (
-                    <ActionRow
+                    <SettingsRow
                         icon="file-import-outline"
                         title={t('teams.import')}
                         onPress={() => navigation.navigate('Import', { teamId: team.id })}
                     />
                 )}
                 {canChange && (
-                    <ActionRow
+                    <SettingsRow
                         icon="pencil-outline"
                         title={t('teams.rename')}
                         onPress={() => setRenaming(true)}
@@ -81,7 +76,6 @@ const TeamPage = ({ team, isStale, onChoose }) => {
             {!isStale && (
                 <Button
                     variant="danger"
-                    icon="trash-can-outline"
                     label={t('teams.delete.action')}
                     isBusy={erase.isBusy}
                     onPress={handleDelete}

@@ -67,7 +67,7 @@ const longNames = {
     alerts: [/^Alerts/],
     roster: [tab('Squad')],
     matrix: ['Matrix'],
-    profile: [/^Maria/, 'Manage'],
+    profile: [/^Maria/],
     assign: [tab('Sessions'), 'Assign', fill('Planned minutes', 90), /^RPE 9,/],
 };
 

@@ -1,6 +1,6 @@
 export default {
     weekLoad: '7-day load',
-    sections: { trends: 'Trends', activity: 'Activity', results: 'Results', manage: 'Manage' },
+    sections: { overview: 'Overview', activity: 'Activity', results: 'Results', manage: 'Manage' },
     risk: { title: 'Risk group', zone: 'Workload zone' },
     showEarlier: 'Show earlier days',
     results: 'Latest results and PRs',

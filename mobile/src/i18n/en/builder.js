@@ -1,7 +1,7 @@
 export default {
     title: 'Session builder',
     name: 'Name',
-    nameExample: 'Lower-body strength',
+    nameExample: 'e.g. Lower-body strength',
     noExercises: 'Add them in the order that athletes should do them.',
     reorder: 'Reorder',
     stopReordering: 'Finish',

@@ -64,6 +64,8 @@ export default {
         dayNumber: 'D',
         time: 'HH:mm',
     },
+    view: 'View',
+    views: { roster: 'Roster', matrix: 'Matrix', week: 'Week', templates: 'Templates' },
     tabs: {
         AthleteHome: 'Home',
         Training: 'Training',

@@ -1,5 +1,4 @@
 export default {
-    views: { label: 'View', roster: 'Roster', matrix: 'Matrix' },
     silent: 'No recent check-in',
     columns: { athlete: 'Athlete', workload: 'ACWR, zone' },
     workload: '{{acwr}} {{zone}}',

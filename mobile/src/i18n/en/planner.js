@@ -1,5 +1,4 @@
 export default {
-    views: { label: 'View', week: 'Week', templates: 'Templates' },
     templates: {
         create: 'New template',
         search: 'Search templates',
@@ -90,7 +89,7 @@ export default {
         minutes: 'Planned minutes',
         rpe: 'Planned RPE',
         note: 'Note',
-        noteExample: 'Bring spikes.',
+        noteExample: 'e.g. Bring spikes',
         repeat: 'Repeat weekly',
         once: 'Once',
         weeks: '{{count}} weeks',

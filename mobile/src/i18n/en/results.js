@@ -27,7 +27,7 @@ export default {
         addTitle: 'New result',
         editTitle: 'Edit result',
         event: 'Event',
-        eventExample: '100 m, Long jump, Back squat',
+        eventExample: 'e.g. 100 m or Back squat',
         commonEvents: [
             '100 m',
             '200 m',

@@ -11,7 +11,7 @@ export default {
     },
     checkedIn: 'Checked in {{when}}',
     noCheckIn: 'No check-in yet',
-    readinessThen: 'was {{readiness}}',
+    readinessThen: 'Readiness {{readiness}}, {{when}}',
     readOnly_one: "{{count}} athlete is above your plan's limits, and can't be given sessions.",
     readOnly_other: "{{count}} athletes are above your plan's limits, and can't be given sessions.",
     onTeam: 'On {{team}}',

@@ -24,7 +24,7 @@ export default {
     },
     account: 'Account',
     teams: { title: 'My teams', detail: 'Join one, or leave' },
-    plans: { title: 'Plans', detail: 'Your plan, its limits and renewal' },
+    plans: { title: 'Plans', detail: 'Limits and renewal' },
     theme: { heading: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
     notifications: {
         heading: 'Notifications',

@@ -37,5 +37,5 @@ export default {
     },
     displayName: 'Display name',
     sport: 'Sport',
-    sportExample: 'Athletics, football, rowing…',
+    sportExample: 'e.g. Athletics or rowing',
 };
