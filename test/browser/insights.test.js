@@ -33,7 +33,7 @@ test("acceptance check 10: a coach sees an athlete's profile, and finds nothing 
     await chartOf(phone, /Readiness: 75, on one day/).see();
     await phone.seeNo(/^ACWR: |^Workload ratio$/);
     for (const [section, content] of [
-        ['Trends', 'Total load: 300'],
+        ['Overview', 'Total load: 300'],
         ['Results', '100m'],
         ['Activity', 'Tight calf'],
     ]) {
