@@ -1,4 +1,4 @@
-import { and, count, countDistinct, desc, eq, not, sql } from 'drizzle-orm';
+import { and, count, countDistinct, desc, eq, gte, not, sql } from 'drizzle-orm';
 import { firstRow, isAnyOf } from '../database/prepared.js';
 import { users } from '../database/schema/accounts.js';
 import { competitionEvents, competitions, entries } from '../database/schema/competitions.js';
@@ -27,6 +27,10 @@ const WITH_RESULT = {
     updatedAt: sql`coalesce(${results.updatedAt}, ${entries.clearedAt})`.mapWith(entries.clearedAt),
 };
 
+// With the limit each is found by index. For a plain join, PostgreSQL reads every season's results.
+const resultOfEntry = (db) =>
+    db.select().from(results).where(eq(results.entryId, entries.id)).limit(1).as('results');
+
 // Every read starts here, so nobody sees an entry of an athlete who is no longer on the team.
 const selectActive = (db, columns, condition) =>
     db
@@ -43,7 +47,7 @@ const selectActive = (db, columns, condition) =>
             ),
         )
         .leftJoin(users, eq(users.id, entries.athleteId))
-        .leftJoin(results, eq(results.entryId, entries.id))
+        .leftJoinLateral(resultOfEntry(db), sql`true`)
         .where(condition);
 
 export const findEntry = (db, id) => firstRow(selectActive(db, WITH_RESULT, eq(entries.id, id)));
@@ -56,11 +60,11 @@ export const listEntries = (db, competitionId) =>
     );
 
 /** Latest competition first. */
-export const listEntriesOf = (db, athleteId, limit) =>
+export const listEntriesOf = (db, athleteId, { from, limit } = {}) =>
     selectActive(
         db,
         { ...ENTRY, competitionName: competitions.name, location: competitions.location },
-        eq(entries.athleteId, athleteId),
+        and(eq(entries.athleteId, athleteId), from && gte(competitions.date, from)),
     )
         .orderBy(desc(competitions.date), competitionEvents.createdAt)
         .limit(limit);

@@ -52,13 +52,21 @@ export const storeReply = (db, key, fields) =>
 export const eraseResponsesTo = (db, ownerId, id) =>
     db.delete(responses).where(and(eq(athleteId, ownerId), eq(checkInId, id)));
 
-/** After these athletes' check-ins were deleted in bulk. */
-export const eraseOrphanedResponses = (db, athleteIds) => {
+/** After these athletes' check-ins between two dates were deleted in bulk. */
+export const eraseOrphanedResponses = (db, athleteIds, { firstDate, lastDate }) => {
     const tombstone = db
         .select({ id: checkIns.id })
         .from(checkIns)
         .where(and(itsCheckIn, checkIns.deleted));
-    return db.delete(responses).where(and(isAnyOf(athleteId, athleteIds), exists(tombstone)));
+    return db
+        .delete(responses)
+        .where(
+            and(
+                isAnyOf(athleteId, athleteIds),
+                between(date, firstDate, lastDate),
+                exists(tombstone),
+            ),
+        );
 };
 
 export const listResponsesBy = (db, pair, from, to) =>

@@ -106,7 +106,10 @@ test('after a delete in bulk, only the responses to check-ins that remain are ke
     await respond(kept, { reply: 'Kept' });
     await respond(buried, { reply: 'Buried' });
     await collections['check-ins'].bury(server.context.db, eq(checkIns.id, buried.id));
-    await eraseOrphanedResponses(server.context.db, [athlete.id]);
+    await eraseOrphanedResponses(server.context.db, [athlete.id], {
+        firstDate: buried.date,
+        lastDate: buried.date,
+    });
     assert.deepEqual([await repliesTo(athlete), await rowsAbout(athlete)], [['Kept'], 1]);
 });
 

@@ -6,7 +6,7 @@ import { listPersonalRecordsOf } from '../../models/results.js';
 import { requireTeam } from '../teams.js';
 import { requireCompetition } from './access.js';
 
-const USUAL_LIMIT = 50;
+const USUAL_LIMIT = 20;
 const NO_ENTRIES = { athleteCount: 0, entryCount: 0, resultCount: 0, prCount: 0 };
 
 const recordKey = (result) => `${result.athleteId} ${resultGroupKey(result)}`;

@@ -28,7 +28,7 @@ const undo = async (db, user, id) => {
     if (athleteIds.length === 0 || past.removed !== null) return past?.removed ?? 0;
 
     const removed = await buryImportedRecords(db, past, athleteIds);
-    await eraseOrphanedResponses(db, athleteIds);
+    await eraseOrphanedResponses(db, athleteIds, past);
     await markUndone(db, id, removed);
     if (removed > 0) await noteForJudging(db, athleteIds);
     return removed;

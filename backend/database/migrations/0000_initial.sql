@@ -393,7 +393,7 @@ CREATE INDEX "responses_athlete_id_date_index" ON "responses" USING btree ("athl
 CREATE INDEX "responses_athlete_id_seen_at_index" ON "responses" USING btree ("athlete_id","seen_at");--> statement-breakpoint
 CREATE INDEX "competition_events_competition_id_index" ON "competition_events" USING btree ("competition_id");--> statement-breakpoint
 CREATE INDEX "competitions_team_id_date_index" ON "competitions" USING btree ("team_id","date");--> statement-breakpoint
-CREATE INDEX "entries_event_id_index" ON "entries" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "entries_event_id_athlete_id_index" ON "entries" USING btree ("event_id","athlete_id");--> statement-breakpoint
 CREATE INDEX "entries_athlete_id_index" ON "entries" USING btree ("athlete_id");--> statement-breakpoint
 CREATE INDEX "import_athletes_athlete_id_index" ON "import_athletes" USING btree ("athlete_id");--> statement-breakpoint
 CREATE INDEX "imports_importer_id_index" ON "imports" USING btree ("importer_id");--> statement-breakpoint

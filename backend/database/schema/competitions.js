@@ -44,5 +44,5 @@ export const entries = pgTable(
         // The stamp that last took its result away. A tombstone no longer names its entry.
         clearedAt: instant(),
     },
-    (table) => [index().on(table.eventId), index().on(table.athleteId)],
+    (table) => [index().on(table.eventId, table.athleteId), index().on(table.athleteId)],
 );
