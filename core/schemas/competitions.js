@@ -57,6 +57,8 @@ export const competitionsQuery = fieldsOf({
         .optional(),
 });
 
+export const entriesQuery = fieldsOf({ from: dateField.optional() });
+
 export const eventParams = fieldsOf({ id: idField, eventId: idField });
 
 export const eventSchema = fieldsOf({

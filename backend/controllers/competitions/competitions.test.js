@@ -53,6 +53,14 @@ test('competitions are listed latest first with their counts, and athletes see t
     );
 });
 
+test('an entry from over a year ago is listed only when it is asked for', async () => {
+    const { coach, ingrid, path, details } = await aMeet(server);
+    const date = addDays(TODAY, -366);
+    await coach.put(path, { ...details, date });
+    assert.deepEqual(await ingrid.get('/entries'), { from: addDays(date, 1), items: [] });
+    assert.equal((await ingrid.get(`/entries?from=${date}`)).items[0].date, date);
+});
+
 test('a new date moves the results and settles a tied PR, and phones hear of it', async () => {
     const { coach, ingrid, path, details, coachTypes } = await aMeet(server);
     await ingrid.write('results', { ...SPRINT, date: '2027-01-10', value: 7.52 });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { checkStamp, invalidField, LIMITS, notFound } from '@plimsoll/core';
+import { addDays, checkStamp, dayInZone, invalidField, LIMITS, notFound } from '@plimsoll/core';
 import { findCompetition } from '../../models/competitions.js';
 import { findEntry, listEntriesOf, markCleared } from '../../models/entries.js';
 import { lockUsers } from '../../models/users.js';
@@ -7,6 +7,8 @@ import { requireRoom } from '../planLimits.js';
 import { writeUnderLock } from '../records/write.js';
 import { hasBegun } from './fitResults.js';
 import { withRecords } from './sheet.js';
+
+const USUAL_DAYS_BACK = 365;
 
 const requireEntry = async (db, coach, id) => {
     const entry = await findEntry(db, id);
@@ -64,6 +66,7 @@ export const putEntryResult = (context, { user, params, body: { updatedAt, ...ma
 export const deleteEntryResult = (context, { user, params, query }) =>
     writeEntryResult(context, user, params.id, query);
 
-export const listOwnEntries = async ({ db }, { user }) => ({
-    items: await listEntriesOf(db, user.id, LIMITS.pageSize),
-});
+export const listOwnEntries = async ({ db, clock }, { user, query }) => {
+    const from = query.from ?? addDays(dayInZone(clock(), user.timeZone), -USUAL_DAYS_BACK);
+    return { from, items: await listEntriesOf(db, user.id, { from, limit: LIMITS.pageSize }) };
+};

@@ -18,7 +18,7 @@ const EventResultsScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
     const group = useResultGroups().find(({ key }) => key === route.params.groupKey);
     const meets = new Map(
-        useEntries()?.map(({ id, competitionName, round }) => [
+        useEntries(group?.results[0].date)?.map(({ id, competitionName, round }) => [
             id,
             joinDetails(competitionName, round),
         ]),

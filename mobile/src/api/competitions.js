@@ -12,4 +12,4 @@ export const storeEvent = (api, competitionId, id, fields) =>
 export const eraseEvent = (api, competitionId, id) =>
     api.delete(`/competitions/${competitionId}/events/${id}`);
 
-export const fetchEntries = (api) => api.get('/entries');
+export const fetchEntries = (api, from) => api.get('/entries', { from });

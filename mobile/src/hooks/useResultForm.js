@@ -30,8 +30,8 @@ export const useResultForm = ({ id, values, refused } = {}) => {
     const { clock } = useStores();
     const { notify } = usePrompts();
     const record = useRecord('results', id);
-    const entries = useEntries();
     const start = refused?.write ?? record ?? values ?? {};
+    const entries = useEntries(start.date);
 
     const handleSaved = (saved) =>
         notify(

@@ -1,4 +1,4 @@
-import { groupResults } from '@plimsoll/core';
+import { groupResults, LIMITS } from '@plimsoll/core';
 import { useMemo } from 'react';
 import { fetchEntries } from '../api/competitions.js';
 import { useRecords } from './useRecords.js';
@@ -9,9 +9,17 @@ export const useResultGroups = () => {
     return useMemo(() => groupResults(results), [results]);
 };
 
-/** The athlete's entries as last heard, latest first, each with its `result` if it has one. */
-export const useEntries = () => {
-    const entries = useSnapshot('entries', fetchEntries).data?.items;
+/**
+ * The athlete's entries as last heard, latest first, each with its `result` if it has one. They are
+ * the last year's, unless `since` is an earlier date.
+ */
+export const useEntries = (since) => {
+    const recent = useSnapshot('entries', (api) => fetchEntries(api)).data;
+    const needsAll = since < recent?.from;
+    const all = useSnapshot(needsAll && 'entries/all', (api) =>
+        fetchEntries(api, LIMITS.earliestDate),
+    ).data;
+    const entries = (all ?? recent)?.items;
     const results = useRecords('results');
     return useMemo(() => {
         const byEntry = new Map(results.map((result) => [result.entryId, result]));
