@@ -54,7 +54,7 @@ test('an athlete pastes cells, corrects an answer and a column, imports, and und
     await phone.tap('Month first');
     await phone.see('4 Mar 2026 · 60 min · RPE 5');
     await phone.tap('Day first');
-    await phone.tap('Column Felt: Not used');
+    await phone.tap(/^Felt.*Not used/);
     await phone.sheet.tap('RPE');
     await phone.see('3 Apr 2026 · 60 min · RPE 8');
     await phone.tap('Back');

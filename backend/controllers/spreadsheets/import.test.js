@@ -12,6 +12,7 @@ import {
 } from '@plimsoll/test/support/spreadsheets.js';
 import { serverForTests, TODAY } from '@plimsoll/test/support/testServer.js';
 import { newSquad } from '@plimsoll/test/support/training.js';
+import { saveImport } from './import.js';
 
 const server = await serverForTests();
 
@@ -130,10 +131,13 @@ test('an import that fails half way leaves nothing', async (t) => {
     const athlete = await server.newAthlete();
     await server.query('alter table logs add constraint unlucky check (minutes <> 13)');
     t.after(() => server.query('alter table logs drop constraint unlucky'));
-    t.mock.method(server.context.log, 'error', () => {});
     const text = `date,sleep,energy,soreness (5 = none),mood,minutes,rpe\n${TODAY},4,4,4,4,13,5`;
+    const request = { user: athlete, params: { id: randomUUID() }, body: { text } };
 
-    await assert.rejects(importFile(athlete, text), /answered 500/);
+    await assert.rejects(
+        saveImport(server.context, request),
+        ({ cause }) => cause.constraint === 'unlucky',
+    );
     for (const list of ['/check-ins', '/imports'])
         assert.deepEqual((await athlete.get(list)).items, []);
 });

@@ -15,13 +15,11 @@ const RangeFields = ({ form: { control, setValue }, today }) => {
     const starts = [
         ...QUICK_RANGES.map((days) => ({
             value: addDays(today, 1 - days),
-            label: t('charts.rangeShort', { days }),
-            'aria-label': t('charts.rangeLong', { days }),
+            label: t('charts.rangeLong', { days }),
         })),
         {
             value: LIMITS.earliestDate,
-            label: t('exporting.all'),
-            'aria-label': t('exporting.allDates'),
+            label: t('exporting.allDates'),
         },
     ];
     const handleStart = (start) => {
@@ -32,6 +30,7 @@ const RangeFields = ({ form: { control, setValue }, today }) => {
         <>
             <Labelled label={t('exporting.range')}>
                 <Choices
+                    isWrapping
                     label={t('exporting.range')}
                     options={starts}
                     value={to === today && from}

@@ -1,4 +1,4 @@
-import { foldText } from '@plimsoll/core';
+import { matcherFor } from '@plimsoll/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ShortList from '../ShortList.js';
@@ -13,8 +13,8 @@ const EASY_TO_SCAN = 20;
 const OptionSheet = ({ title, options, value, onChoose, onClose }) => {
     const { t } = useTranslation();
     const [search, setSearch] = useState('');
-    const wanted = foldText(search.trim());
-    const matches = options.filter((option) => foldText(option.title).includes(wanted));
+    const isWanted = matcherFor(search);
+    const matches = options.filter((option) => isWanted(option.title));
     const handleChoose = (chosen) => {
         onClose();
         if (chosen !== value) onChoose(chosen);

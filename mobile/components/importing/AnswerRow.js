@@ -21,7 +21,7 @@ const AnswerRow = ({ decision: { key, message, options }, value, onAnswer, ...pr
             <ListRow
                 title={title}
                 titleVariant="strong"
-                aria-label={`${messageText(message)} ${title}`}
+                aria-label={props.detail ? undefined : `${messageText(message)} ${title}`}
                 onPress={() => setOpen(true)}
                 {...props}
             />

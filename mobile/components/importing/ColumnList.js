@@ -52,7 +52,6 @@ const ColumnList = ({ preview: { columns, decisions }, onAnswer }) => {
                 title={title}
                 titleVariant="strong"
                 detail={sample}
-                aria-label={t('importing.columnAs', { header: title, field: label })}
                 trailing={<Badge label={label} tone={field ? 'violet' : 'soft'} />}
                 onPress={() => setChosen(column)}
             />

@@ -7,7 +7,6 @@ export default {
         load: { title: 'Training load', detail: 'Minutes, RPE and load of each session' },
     },
     range: 'Dates',
-    all: 'All',
     allDates: 'All dates',
     from: 'From',
     to: 'To',

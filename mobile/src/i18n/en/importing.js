@@ -54,10 +54,8 @@ export default {
     noMatch: 'Nothing matches that.',
     firstRows: 'First rows',
     provisional: 'These may change with your answers.',
-    rating: '{{item}}\u00a0{{word}}',
     columns: 'Columns',
     noHeader: 'No header',
-    columnAs: 'Column {{header}}: {{field}}',
     columnHolds: 'What does "{{header}}" hold?',
     fields: {
         notUsed: 'Not used',
