@@ -12,7 +12,7 @@ const scrollTo = (text) => (phone) => phone.text(text).evaluate((one) => one.scr
 export const PICTURES = {
     athlete: [
         ['Check in', answer, 'Half an hour more'],
-        ['Save check-in', 'No reminder', 'Rested', (phone) => phone.seeNo(/noted as a rest day/)],
+        ['Save check-in', 'No reminder', see('Everything is synced')],
         [/^Lower-body strength/],
         [theme('dark'), tab('History')],
     ],

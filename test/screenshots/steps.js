@@ -5,6 +5,7 @@ export const tab = (name) => (phone) => phone.openTab(name);
 export const see = (text) => (phone) => phone.see(text);
 export const fill = (name, value) => (phone) => phone.fill(name, value);
 export const inSheet = (name) => (phone) => phone.sheet.tap(name);
+export const untilNoticeGoes = ({ page }) => page.getByRole('alert').waitFor({ state: 'detached' });
 
 export const CLOSE = inSheet('Close');
 export const DISCARD = inSheet('Discard');

@@ -20,7 +20,7 @@ const ForecastCard = ({ athlete, competitions }) => {
         outlook &&
         t('analytics.forecast.peak', {
             count: outlook.daysToPeak,
-            day: formatDate(addDays(date, outlook.daysToPeak), 'weekday'),
+            day: formatDate(addDays(date, outlook.daysToPeak)),
         });
     return (
         <Card isFlush role="group" aria-label={t('charts.forecastOf', { label: displayName })}>

@@ -30,6 +30,7 @@ const RollCallRow = ({ athlete, reasons, onPress }) => {
                     hasNote && t('brief.rollCall.hasNote'),
                 )}
                 trailing={score}
+                endIcon={null}
                 onPress={onPress}
             />
         </Card>

@@ -59,7 +59,13 @@ const DateField = ({
 };
 
 const stylesFor = (palette) => ({
-    box: { ...inputBox(palette), flexDirection: 'row', alignItems: 'center', gap: SMALL_GAP },
+    box: {
+        ...inputBox(palette),
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SMALL_GAP,
+        paddingRight: 0,
+    },
     date: { flexShrink: 1 },
 });
 

@@ -52,6 +52,7 @@ const RosterRow = ({ member }) => {
                 badge={badges}
                 detail={[checkInLine, reportLine].filter(Boolean).join('\n')}
                 trailing={readiness !== null && <ReadinessDisc readiness={readiness} />}
+                endIcon={null}
                 onPress={() => navigation.navigate('AthleteProfile', { athleteId: id })}
             />
         </Card>

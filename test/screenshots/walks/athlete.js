@@ -20,8 +20,10 @@ const morning = {
 const training = {
     training: [tab('Training')],
     'rest-timer': ['Rest timer'],
+    'rest-timer-running': [/^Start Long/],
     'preset-sheet': ['New preset'],
-    history: [CLOSE, tab('History')],
+    'rest-bar': [CLOSE, 'Back'],
+    history: ['End the rest', tab('History')],
     day: ['Day by day', 'Day before', 'Day before', 'Day before'],
     'day-ahead': ['Back', 'Day by day', 'Day after'],
 };

@@ -1,4 +1,4 @@
-import { CLOSE, fill, see, tab } from '../steps.js';
+import { CLOSE, fill, see, tab, untilNoticeGoes } from '../steps.js';
 
 const signingIn = {
     welcome: [see('Continue with Apple')],
@@ -35,8 +35,8 @@ const coach = {
     'first-steps': [
         fill('Team name', 'Throwers'),
         'Create team',
-        see(/is ready/),
-        (phone) => phone.seeNo(/is ready/),
+        see('Invite athletes'),
+        untilNoticeGoes,
     ],
     alerts: [/^Alerts/],
     roster: [tab('Squad')],

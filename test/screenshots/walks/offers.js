@@ -5,13 +5,14 @@ const stops = {
     home: [see(/checked in$/)],
     'upgrade-sheet': ['New team'],
     plans: [CLOSE, /^Free · /],
-    alerts: ['Back', /^Alerts/],
-    matrix: [tab('Squad'), 'Matrix'],
+    alerts: ['Back', /^Alerts/, CLOSE],
+    'feature-sheet': [tab('Squad'), 'Matrix'],
+    matrix: [CLOSE],
     assign: [tab('Sessions'), 'Assign'],
-    competitions: [tab('Compete')],
+    competitions: [tab('Compete'), CLOSE],
     insights: [tab('Insights')],
-    analytics: [/^Advanced analytics/],
-    export: ['Back', /^Export/],
+    analytics: [/^Advanced analytics/, CLOSE],
+    export: ['Back', /^Export/, CLOSE],
 };
 
 export default [{ who: 'free', stops }];

@@ -1,5 +1,5 @@
 export default {
-    title: 'Analytics',
+    title: 'Advanced analytics',
     tools: {
         Analytics: {
             title: 'Advanced analytics',
@@ -8,7 +8,7 @@ export default {
         Export: { title: 'Export', detail: 'Wellness, results or training load as a CSV file' },
         Import: {
             title: 'Import',
-            detail: 'Bring in past check-ins and sessions from a spreadsheet',
+            detail: 'Past check-ins and sessions, from a spreadsheet',
         },
     },
     noAthletes: 'Trends and forecasts appear once athletes join and log their training.',
