@@ -28,14 +28,13 @@ const routesNotAnswering = async (statuses, tokenFor) => {
     return others;
 };
 
-/** The owners' ids, and every way to swap some of them, but not all, for the caller's own. */
+/** The owners' ids, and every way to swap some or all of them for the caller's own. */
 const mixturesFor = (request, own) => {
     const names = own ? placeholdersIn(request).filter((name) => name in owners) : [];
-    const mixtures = names.reduce(
+    return names.reduce(
         (earlier, name) => earlier.flatMap((ids) => [ids, { ...ids, [name]: own[name] }]),
         [owners],
     );
-    return names.length > 0 ? mixtures.slice(0, -1) : mixtures;
 };
 
 test('every route is in the table of requests', () => {

@@ -59,7 +59,9 @@ export const REQUESTS = [
         notes: 'Woke early',
         source: 'phone',
     }),
-    athlete('put /check-ins/$new', { ...SAMPLES['check-ins'], updatedAt: '$now' }),
+    ...['daily', 'pre'].map((kind) =>
+        athlete('put /check-ins/$new', { ...SAMPLES['check-ins'], kind, updatedAt: '$now' }),
+    ),
     ...recordRequests(athlete, 'logs', '$log', { assignmentId: '$assignment', exercises }),
     ...recordRequests(athlete, 'results', '$result', { entryId: '$entry' }),
     ...recordRequests(athlete, 'journal-entries', '$journalEntry'),
