@@ -42,7 +42,7 @@ test('a Free coach upgrades, is told when offline, and exports one day of a seco
     const phone = await openExport(coach, { timeZone, width: 320 });
     await phone.sheet.tap('Upgrade to Pro');
 
-    await phone.tap('Training load');
+    await phone.tap(/^Training load/);
     await phone.tap(/^Sprint group \d/);
     await phone.sheet.tap(/^Juniors/);
     for (const end of [/^From/, /^To:/]) {
