@@ -72,6 +72,7 @@ test('ids in upper case, and ids repeated in a list, do what plain ones do', asy
 
 test('a huge body, a deeply nested one and a very long list are refused', async () => {
     const nested = '{"content":['.repeat(20_000) + ']}'.repeat(20_000);
+    const padding = ['\\"', ...Array(400_000).fill({})];
     const longList = Array(400_000).fill(0);
 
     for (const request of withBodies) {
@@ -83,6 +84,7 @@ test('a huge body, a deeply nested one and a very long list are refused', async 
 
         await refuses(413, { body: { ...valid.body, text } });
         await refuses(400, { bytes: `[${nested}]` });
+        if (isImport) await refuses(400, { body: { ...valid.body, padding } });
         for (const { value, replace } of partsOf(valid.body)) {
             if (!Array.isArray(value)) continue;
             await refuses(400, { body: replace(longList) });

@@ -71,7 +71,7 @@ export const REQUESTS = [
     athlete('put /assignments/$assignment', { status: 'skipped', updatedAt: '$now' }),
     athlete('get /cursor?cursor=0.0'),
     athlete(`get /today?date=${TODAY}`),
-    athlete('get /entries'),
+    athlete(`get /entries?from=${inDays(-60)}`),
     athlete('get /replies'),
 
     athlete('get /invites/$invite'),
