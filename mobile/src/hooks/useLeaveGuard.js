@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePrompts } from '../context/appContexts.js';
 
@@ -7,9 +7,10 @@ import { usePrompts } from '../context/appContexts.js';
 export const useLeaveGuard = (hasChanges) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const { confirm } = usePrompts();
+    const { confirm, noteUnsavedForm } = usePrompts();
     const isReleased = useRef(false);
 
+    useEffect(() => (hasChanges ? noteUnsavedForm() : undefined), [hasChanges, noteUnsavedForm]);
     usePreventRemove(hasChanges, async ({ data }) => {
         if (
             isReleased.current ||
