@@ -62,7 +62,7 @@ test('a formatted, tagged entry written offline outlasts a reload, and reaches t
 
     await phone.restart();
     await phone.openTab('Journal');
-    await phone.see(/^Sat 9 Jan 2027 · Hills · abc d e f · .*Not sent yet$/);
+    await phone.control(/^Sat 9 Jan 2027 Hills abc d e f .*Not sent yet$/).waitFor();
     await phone.goOnline();
     await serverGets(athlete, 'Hills');
     const [{ date, tags, body }] = await entriesOf(athlete);

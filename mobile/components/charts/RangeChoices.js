@@ -8,8 +8,7 @@ const RangeChoices = ({ ranges, isPinned, ...choice }) => {
     const { t } = useTranslation();
     const options = ranges.map((days) => ({
         value: days,
-        label: t('charts.rangeShort', { days }),
-        'aria-label': t('charts.rangeLong', { days }),
+        label: t('charts.rangeLong', { days }),
     }));
     return (
         <View style={isPinned && styles.pinned}>

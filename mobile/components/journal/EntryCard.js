@@ -1,45 +1,29 @@
 import { previewOfEntry, timeOnDevice } from '@plimsoll/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { formatDate, joinDetails } from '../../src/i18n/format.js';
-import { GAP, RADIUS, tintOf, useStyles } from '../../src/theme/index.js';
+import { StyleSheet } from 'react-native';
+import { GAP } from '../../src/theme/index.js';
 import AppText from '../AppText.js';
 import Badge from '../Badge.js';
 import Card from '../Card.js';
 import Column from '../Column.js';
+import DateTile from '../DateTile.js';
 import PendingBadge from '../PendingBadge.js';
 import Tappable from '../Tappable.js';
 import { formatTags } from './formatTags.js';
-import MarkedText, { textOfRuns } from './MarkedText.js';
+import MarkedText from './MarkedText.js';
 
 const EntryCard = ({ entry, terms, onOpen }) => {
     const { t } = useTranslation();
-    const styles = useStyles(stylesFor);
     const { id, isDraft, pending } = entry;
     const noon = timeOnDevice(entry.date, '12:00');
     const { title, excerpt } = previewOfEntry(entry, terms);
     const tags = formatTags(...entry.tags);
-    const spoken = joinDetails(
-        formatDate(noon, 'full'),
-        textOfRuns(title),
-        textOfRuns(excerpt),
-        tags,
-        isDraft && t('journal.draft'),
-        pending && t('common.pending'),
-    );
 
     return (
-        <Tappable aria-label={spoken} onPress={() => onOpen(id)}>
+        <Tappable onPress={() => onOpen(id)}>
             <Card stripe={isDraft ? 'caution' : undefined} style={styles.card}>
-                <View style={styles.date}>
-                    <AppText variant="label" tone="violet">
-                        {formatDate(noon, 'dayName')}
-                    </AppText>
-                    <AppText variant="stat" tone="violet">
-                        {formatDate(noon, 'dayNumber')}
-                    </AppText>
-                </View>
+                <DateTile date={noon} above="dayName" />
                 <Column isFilling gap={4}>
                     <MarkedText runs={title} variant="row" numberOfLines={2} />
                     <MarkedText
@@ -64,16 +48,8 @@ const EntryCard = ({ entry, terms, onOpen }) => {
     );
 };
 
-const stylesFor = (palette) => ({
+const styles = StyleSheet.create({
     card: { flexDirection: 'row', alignItems: 'flex-start', gap: GAP },
-    date: {
-        minWidth: 48,
-        alignItems: 'center',
-        paddingTop: 7,
-        paddingBottom: 3,
-        borderRadius: RADIUS.control,
-        backgroundColor: tintOf(palette, 'violet'),
-    },
 });
 
 export default memo(EntryCard);

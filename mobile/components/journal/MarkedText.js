@@ -3,8 +3,6 @@ import { Text } from 'react-native';
 import { tintOf, useStyles } from '../../src/theme/index.js';
 import AppText from '../AppText.js';
 
-export const textOfRuns = (runs) => runs.map(({ text }) => text).join(' ');
-
 /** Text with what a search found highlighted. `runs` are those of core's `previewOfEntry`. */
 const MarkedText = ({ runs, ...props }) => {
     const styles = useStyles(stylesFor);

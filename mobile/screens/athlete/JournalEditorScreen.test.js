@@ -43,8 +43,9 @@ test('a full disk is said at once, and the text waits in the list until there is
     expect(await screen.findByText(/Check its free space/)).toBeOnTheScreen();
 
     app.services.storage.isFull = () => false;
-    await app.tap(/Hills · Not saved/);
+    await app.tap(/Not saved/);
     await app.tap('Done');
-    expect(await screen.findByLabelText(/Hills$/)).toBeOnTheScreen();
+    expect(await screen.findByText('Hills')).toBeOnTheScreen();
+    expect(screen.queryByText('Not saved')).toBeNull();
     await app.expectStored('Hills');
 });
