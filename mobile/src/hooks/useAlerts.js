@@ -16,7 +16,7 @@ const withWrite = (alert, write) =>
 /** `alerts` are the unresolved ones, newest first, with unsent changes laid over them. */
 export const useAlerts = () => {
     const { has } = usePlan();
-    const snapshot = useSnapshot(has('alerts') && ALERTS, fetchAlerts);
+    const snapshot = useSnapshot(has('alerts') && ALERTS, fetchAlerts, { withProgress: true });
     const writes = useWaitingWrites(ALERTS);
     const fetched = snapshot.data?.items;
     const lists = useMemo(() => {

@@ -8,7 +8,8 @@ import { useSnapshot } from './useSnapshot.js';
 
 export const usePastImports = () => useSnapshot('imports', fetchImports);
 
-export const useImporters = (isWanted) => useSnapshot(isWanted && 'importers', fetchImporters);
+export const useImporters = (isWanted) =>
+    useSnapshot(isWanted && 'importers', fetchImporters, { withProgress: true });
 
 export const useUndoImport = (options) => useServerAction(undoImport, options);
 

@@ -24,11 +24,17 @@ export const useKeepInSync = () => {
     const reportFailure = useReportFailure();
     const refreshAll = useRefreshAll();
 
-    const catchUp = () => {
-        refreshAll();
+    const fetchOwn = () => {
+        sync.run();
         // Offline, the saved account serves, and the next catch-up tries again.
         refreshAccount(session).catch(() => {});
     };
+    const catchUp = () => {
+        snapshots.invalidate();
+        fetchOwn();
+    };
+    // The first screen is fetching its snapshots already.
+    const handleStart = useEffectEvent(fetchOwn);
     const handleConnection = useEffectEvent(catchUp);
 
     const handleSyncChange = useEffectEvent(({ news, isOffline }, before) => {
@@ -47,7 +53,7 @@ export const useKeepInSync = () => {
     useEffect(() => {
         // A failed read is tried again by the first save or sync.
         cache.loadAll().catch(() => {});
-        handleConnection();
+        handleStart();
         return connectivity.subscribe(() => handleConnection());
     }, [cache, connectivity]);
 };

@@ -1,14 +1,16 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent } from 'react';
-import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { useWorkspace } from '../context/appContexts.js';
+import { useStoreInView } from './useStoreInView.js';
 
 /**
- * The server's last answer to `fetch(api)`, kept under `key`: `{ data, fetchedAt, isFetching,
- * error }`. It is fetched again when its screen comes into view, and on every refresh while it
- * stays there. A falsy key fetches nothing.
+ * The server's last answer to `fetch(api)`, kept under `key`: `{ data, error }`, and with an error
+ * the data's `fetchedAt`. It is fetched again when its screen comes into view, and on every refresh
+ * while it stays there. A falsy key fetches nothing. A fetch that brings no news draws nothing,
+ * unless `isFetching` is asked for `withProgress`.
  */
-export const useSnapshot = (key, fetch) => {
+export const useSnapshot = (key, fetch, { withProgress } = {}) => {
     const { snapshots } = useWorkspace();
     const screen = useContext(NavigationContext);
     const refresh = useEffectEvent(() => {
@@ -27,5 +29,14 @@ export const useSnapshot = (key, fetch) => {
         return () => stops.forEach((stop) => stop?.());
     }, [key, screen, snapshots]);
 
-    return useStore(snapshots.store, ({ entries }) => entries[key]) ?? {};
+    const select = useShallow(({ entries }) => {
+        const { data, error, fetchedAt, isFetching } = entries[key] ?? {};
+        return {
+            data,
+            error,
+            fetchedAt: error && fetchedAt,
+            isFetching: withProgress && isFetching,
+        };
+    });
+    return useStoreInView(snapshots.store, select);
 };

@@ -1,15 +1,16 @@
 import { useCallback, useMemo } from 'react';
-import { useStore } from 'zustand';
 import { useWorkspace } from '../context/appContexts.js';
+import { useStoreInView } from './useStoreInView.js';
 
 /** `{ waiting, refused }`: the queue's entries. */
-export const useQueue = () => useStore(useWorkspace().queue.store);
+export const useQueue = () => useStoreInView(useWorkspace().queue.store);
 
 /** `{ isRunning, isOffline, syncedAt }` */
-export const useSyncState = () => useStore(useWorkspace().sync.store);
+export const useSyncState = () => useStoreInView(useWorkspace().sync.store);
 
 /** Whether the last attempt to reach the server failed. */
-export const useIsOffline = () => useStore(useWorkspace().sync.store, ({ isOffline }) => isOffline);
+export const useIsOffline = () =>
+    useStoreInView(useWorkspace().sync.store, ({ isOffline }) => isOffline);
 
 /** The latest waiting write for each id, to lay over a snapshot. */
 export const useWaitingWrites = (collection) => {

@@ -1,5 +1,5 @@
 import { isoTime, summariseDay } from '@plimsoll/core';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useServices, useStores, useWorkspace } from '../context/appContexts.js';
 import { useAssignments, useHistory, useRecordsProgress } from './useRecords.js';
 import { useSyncState } from './useSync.js';
@@ -22,10 +22,13 @@ export const useWatchLink = () => {
         if (!token) session.getWatchToken().then(setToken, () => {});
     }, [session, token, syncedAt]);
 
-    const summary = useMemo(
+    const summarise = useCallback(
         () => hasFetched && isWhole && JSON.stringify(summariseDay(history, today, assignments)),
         [hasFetched, isWhole, history, today, assignments],
     );
+    // Deferred, so that a save reaches the phone's own screen first.
+    const summariseLater = useDeferredValue(summarise);
+    const summary = useMemo(() => summariseLater(), [summariseLater]);
 
     useEffect(() => {
         if (!token || !summary) return;

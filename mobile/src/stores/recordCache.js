@@ -1,6 +1,7 @@
 // The server's records as last heard, tombstones included, on disk by collection and month.
 import { addDays, groupBy, SYNCED_COLLECTIONS } from '@plimsoll/core';
 import { createStore } from 'zustand/vanilla';
+import { isSameJson } from './isSameJson.js';
 import { takeTurns } from './takeTurns.js';
 
 const CURSORS = 'cursors';
@@ -54,10 +55,11 @@ export const openRecordCache = async (folder, today) => {
     await load([CURSORS, ...first], rest.length === 0);
     const loadRest = () => store.getState().isWhole || load(rest, true);
 
-    const keep = async (collection, items, { cursor, isEverything }) => {
+    const keep = async (collection, heard, { cursor, isEverything }) => {
         await loadRest();
         const before = store.getState();
         const old = before.records[collection];
+        const items = heard.filter((item) => isEverything || !isSameJson(old.get(item.id), item));
         const replaced = isEverything ? [...old.values()] : items.map(({ id }) => old.get(id));
         const touched = new Map(
             [...replaced, ...items]

@@ -8,6 +8,7 @@ import {
 } from '@plimsoll/core';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
+import { createSelectors } from './derivedRecords.js';
 
 const settleResults = (records) => {
     for (const result of settlePersonalRecords([...records.values()].filter(isLive)))
@@ -56,5 +57,9 @@ export const createRecordView = ({ cache, queue }) => {
     rebuild();
     cache.store.subscribe(rebuild);
     queue.store.subscribe(rebuild);
-    return { store, versionOf: (collection, id) => built[collection]?.records.get(id) };
+    return {
+        store,
+        select: createSelectors(),
+        versionOf: (collection, id) => built[collection]?.records.get(id),
+    };
 };

@@ -5,6 +5,7 @@
  */
 import { MS_PER_DAY } from '@plimsoll/core';
 import { createStore } from 'zustand/vanilla';
+import { isSameJson } from './isSameJson.js';
 
 const KEEP_MS = 7 * MS_PER_DAY;
 
@@ -26,7 +27,9 @@ export const createSnapshots = ({ folder, api, clock }) => {
     const update = (key, change) =>
         store.setState({ entries: { ...entries(), [key]: { ...entries()[key], ...change } } });
 
-    const keep = async (key, saved) => {
+    const keep = async (key, { data, fetchedAt }) => {
+        const held = entries()[key]?.data;
+        const saved = { data: isSameJson(held, data) ? held : data, fetchedAt };
         update(key, saved);
         // The answer is on screen; a full disk only means that it won't be there offline.
         await folder.write({ [key]: saved }).catch(() => {});
