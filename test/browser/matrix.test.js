@@ -84,7 +84,7 @@ test('a check-in at 00:30 on 1 January in Paris is on 1 January for a coach in N
     await (await server.newAthlete({ team, timeZone: 'Europe/Paris' })).checkIn();
 
     const phone = await openMatrix(coach);
-    await phone.within(/Today: no check-in/).see('Already 1 Jan there: readiness 75');
+    await phone.control(/Today: no check-in.* Already 1 Jan there: readiness 75$/).waitFor();
     await phone.travelTo('2027-01-01T13:00:00Z');
     await phone.see(/Today: 75, Yesterday: no check-in/);
 });

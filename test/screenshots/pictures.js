@@ -7,7 +7,11 @@ const GAP = 36;
 
 const theme = (colorScheme) => (phone) => phone.page.emulateMedia({ colorScheme });
 const answer = (phone) => answerCheckIn(phone, [5, 4, 3, 5]);
-const scrollTo = (text) => (phone) => phone.text(text).evaluate((one) => one.scrollIntoView());
+const scrollTo = (text) => (phone) =>
+    phone.text(text).evaluate((heading) => {
+        heading.style.scrollMargin = '16px';
+        heading.scrollIntoView();
+    });
 
 export const PICTURES = {
     athlete: [
@@ -35,7 +39,7 @@ export const PICTURES = {
 const pageOf = (shots) => `
     <style>
         body { display: flex; gap: ${GAP}px; margin: ${GAP}px; background: #ece4fb }
-        img { width: ${PHONE.width}px; border-radius: 30px; box-shadow: 0 0 0 7px #1a1a1a }
+        img { width: ${PHONE.width}px; margin: -7px; border: 7px solid; border-radius: 36px; background: #000 }
     </style>
     ${shots.map((shot) => `<img src="data:image/png;base64,${shot.toString('base64')}">`).join('')}`;
 

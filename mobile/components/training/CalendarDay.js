@@ -49,9 +49,10 @@ const CalendarDay = ({ day, isToday, isChosen, onChoose }) => {
 };
 
 const stylesFor = (palette) => ({
-    day: { flex: 1, padding: 2 },
+    day: { flex: 1 },
     tile: {
         minHeight: TOUCH_SIZE,
+        margin: 2,
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: RADIUS.control,

@@ -15,11 +15,15 @@ import { GAP } from '../../src/theme/index.js';
 
 const monthOf = (entry) => entry && !entry.isDraft && entry.date.slice(0, 7);
 
-const NothingFound = ({ search: { count, setQuery, chooseTag } }) => {
+const NothingFound = ({ search: { count, setQuery, chooseTag }, create }) => {
     const { t } = useTranslation();
     if (count === 0)
         return (
-            <EmptyState icon="notebook-outline" {...t('journal.empty', { returnObjects: true })} />
+            <EmptyState
+                icon="notebook-outline"
+                {...t('journal.empty', { returnObjects: true })}
+                action={create}
+            />
         );
 
     const { action, ...words } = t('journal.noMatch', { returnObjects: true });
@@ -44,6 +48,7 @@ const JournalScreen = ({ navigation }) => {
         (id) => navigation.navigate('JournalEditor', { id }),
         [navigation],
     );
+    const create = { icon: 'plus', label: t('journal.newEntry'), onPress: () => handleOpen() };
 
     const renderEntry = ({ item, index }) => (
         <Column gap={GAP}>
@@ -66,14 +71,8 @@ const JournalScreen = ({ navigation }) => {
                 initialNumToRender={5}
                 windowSize={3}
                 keyboardDismissMode="on-drag"
-                empty={<NothingFound search={search} />}
-                footer={
-                    <Button
-                        icon="pencil-outline"
-                        label={t('journal.newEntry')}
-                        onPress={() => handleOpen()}
-                    />
-                }
+                empty={<NothingFound search={search} create={create} />}
+                footer={count > 0 && <Button {...create} />}
             />
         </RecordsGate>
     );

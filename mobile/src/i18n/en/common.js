@@ -37,7 +37,7 @@ export default {
         "Your earlier records aren't on this device yet. They load when you're online.",
     noTeam: {
         title: 'No team yet',
-        hint: 'Make a team on Home, then invite your athletes.',
+        hint: 'Create a team on Home, then invite your athletes.',
         action: 'Go to Home',
     },
     discardChanges: {

@@ -17,7 +17,7 @@ export default {
                 row: 'Add the coach role',
                 title: 'Coach with Plimsoll too?',
                 message:
-                    'You can make a team on the free plan. Your own training stays as it is. Switch roles here in Settings.',
+                    'You can create a team on the free plan. Your own training stays as it is. Switch roles here in Settings.',
                 action: 'Add and switch',
             },
         },

@@ -51,7 +51,7 @@ export default {
         progress: '{{done}} of {{count}} done',
         hide: 'Hide',
         start: 'Create your first team',
-        team: { title: 'Make a team', hint: 'A squad, a group or a whole club.' },
+        team: { title: 'Create a team', hint: 'A squad, a group or a whole club.' },
         invite: { title: 'Invite your athletes', hint: 'They join with a code, free of charge.' },
         assign: { title: 'Assign a session', hint: 'It lands on their phones.' },
         importHint: "Add your athletes' past sessions, so ACWR works from the first day.",
