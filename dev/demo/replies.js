@@ -4,7 +4,7 @@ const SEEN_DAYS = 6;
 
 // To the athlete's last check-in before today.
 const REPLIES = {
-    'Ingrid Dahl': 'Good week so far. Keep the first sets light, and tell me how the legs feel.',
+    'Ingrid Dahl': 'Good work lately. Keep the first sets light, and tell me how the legs feel.',
     'Tom Berg': 'Exams come first. Halve the sessions this week, and get to bed.',
     'Amara Diallo': 'Thanks for telling me. Easy running only until the exams are over.',
 };

@@ -52,7 +52,7 @@ test('deleting a mistyped 1.09 offline gives 11.0 the PR, at once and then on th
         await athlete.write('results', { ...SAMPLES.results, value });
     const [phone, other] = await Promise.all([openResults(athlete), openResults(athlete)]);
     await other.control(/^100m .*1\.09\ss PR/).waitFor();
-    await phone.tap(/^100m 1\.09\ss PR/);
+    await phone.tap(/^100m .*1\.09\ss PR/);
     await phone.goOffline();
     await phone.tap(/^12 Jan 2027.*1\.09 s/);
     await phone.tap('Delete result');
@@ -81,6 +81,6 @@ test("an athlete's result reaches the coach's sheet, typed from the entry or as 
     await toms.see('This counts as your result at Winter Open.');
     await toms.fill('Result', 'dnf');
     await save(toms);
-    await toms.see('60 m: No mark yet');
+    await toms.control(/^60 m .*No mark yet/).waitFor();
     await waitUntil(async () => (await lineOf(tom)).status === 'DNF');
 });

@@ -28,7 +28,7 @@ const ImportedBy = ({ record, isInset }) => {
     if (!record?.importId) return null;
     return (
         <Row style={isInset && styles.inset}>
-            <Icon name="tray-arrow-down" size={16} tone="faint" />
+            <Icon name="file-table-outline" size={16} tone="faint" />
             <AppText variant="detail" style={styles.text}>
                 {joinDetails(
                     describeImporter(t, importers, record.importId),

@@ -1,5 +1,5 @@
 import { FEATURE_TIERS } from '@plimsoll/core';
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,6 +11,7 @@ import Button from '../Button.js';
 import Card from '../Card.js';
 import Column from '../Column.js';
 import Disc from '../Disc.js';
+import LinkButton from '../LinkButton.js';
 import Page from '../Page.js';
 import PointList from '../PointList.js';
 import { FEATURE_ICONS } from './featureIcons.js';
@@ -20,6 +21,7 @@ import { tierName } from './planWording.js';
 const FeatureOffer = ({ feature, isOffline }) => {
     const { t } = useTranslation();
     const { offerUpgrade } = usePrompts();
+    const navigation = useNavigation();
     const isFocused = useIsFocused();
     const hasOffered = useRef(false);
     const { name, pitch, points } = t(`plans.features.${feature}`, { returnObjects: true });
@@ -54,6 +56,11 @@ const FeatureOffer = ({ feature, isOffline }) => {
                 <Card style={styles.points}>
                     <PointList points={points} icon="check" tone="violet" />
                 </Card>
+                <LinkButton
+                    label={t('plans.seePlans')}
+                    onPress={() => navigation.navigate('Plans')}
+                    style={styles.link}
+                />
             </Column>
         </Page>
     );
@@ -61,6 +68,7 @@ const FeatureOffer = ({ feature, isOffline }) => {
 
 const styles = StyleSheet.create({
     offer: { flexGrow: 1, justifyContent: 'center' },
+    link: { alignSelf: 'center' },
     points: { gap: GAP },
 });
 

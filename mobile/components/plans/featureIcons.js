@@ -4,6 +4,6 @@ export const FEATURE_ICONS = {
     impact: 'scale-balance',
     alerts: 'bell-ring-outline',
     competitions: 'trophy-outline',
-    export: 'file-export-outline',
+    export: 'export-variant',
     analytics: 'chart-timeline-variant',
 };

@@ -25,7 +25,7 @@ const DataSection = () => {
                 />
                 {role === 'athlete' && (
                     <SettingsRow
-                        icon="file-import-outline"
+                        icon="file-table-outline"
                         {...t('settings.import', { returnObjects: true })}
                         onPress={() => navigation.navigate('Import')}
                     />

@@ -73,7 +73,7 @@ const FirstSteps = ({ team, hasAthletes, hasAssigned, onCreate }) => {
             {team && (
                 <Card isFlush>
                     <ListRow
-                        leading={<Disc icon="file-import-outline" tone="blue" size={36} />}
+                        leading={<Disc icon="file-table-outline" tone="blue" size={36} />}
                         title={t('teams.import')}
                         detail={t('teams.firstSteps.importHint')}
                         onPress={() => navigation.navigate('Import', { teamId: team.id })}

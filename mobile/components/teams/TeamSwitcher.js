@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSyncSummary } from '../../src/hooks/useSyncSummary.js';
 import { useTeams } from '../../src/hooks/useTeams.js';
 import { SMALL_GAP, TOUCH_SIZE } from '../../src/theme/index.js';
 import AppText from '../AppText.js';
@@ -8,15 +9,16 @@ import Icon from '../Icon.js';
 import Tappable from '../Tappable.js';
 import TeamSheet from './TeamSheet.js';
 
-// The title is centred, and must clear the two buttons at the right of the bar.
-const BUTTONS_WIDTH = 2 * (2 * TOUCH_SIZE + SMALL_GAP);
+// The title is centred, and must clear the bell, and the sync state when that shows.
+const widthOfButtons = (isSynced) => 2 * ((isSynced ? 1 : 2) * TOUCH_SIZE + SMALL_GAP);
 
 /** The title of a coach's tabs: the team that they show, and a way to another if there is one. */
 const TeamSwitcher = ({ fallback }) => {
     const { t } = useTranslation();
     const { teams, team, chooseTeam } = useTeams();
     const [isOpen, setOpen] = useState(false);
-    const room = { maxWidth: useWindowDimensions().width - BUTTONS_WIDTH };
+    const isSynced = useSyncSummary().state === 'synced';
+    const room = { maxWidth: useWindowDimensions().width - widthOfButtons(isSynced) };
 
     if (teams.length < 2) {
         return (

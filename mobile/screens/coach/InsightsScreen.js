@@ -12,8 +12,8 @@ import { useTeams } from '../../src/hooks/useTeams.js';
 
 const TOOLS = [
     { screen: 'Analytics', icon: 'chart-timeline-variant', feature: 'analytics' },
-    { screen: 'Export', icon: 'file-export-outline', feature: 'export' },
-    { screen: 'Import', icon: 'file-import-outline' },
+    { screen: 'Export', icon: 'export-variant', feature: 'export' },
+    { screen: 'Import', icon: 'file-table-outline' },
 ];
 
 const InsightsScreen = ({ navigation }) => {

@@ -60,7 +60,7 @@ const TeamPage = ({ team, isStale, onChoose }) => {
                 />
                 {canChange && (
                     <SettingsRow
-                        icon="file-import-outline"
+                        icon="file-table-outline"
                         title={t('teams.import')}
                         onPress={() => navigation.navigate('Import', { teamId: team.id })}
                     />

@@ -59,7 +59,8 @@ const insights = {
     analytics: [/^Advanced analytics/],
     export: ['Back', /^Export/],
     import: ['Back', /^Import/],
-    'import-review': [(phone) => chooseFile(phone, SEASON), see(/to answer$/)],
+    'paste-sheet': ['Paste cells'],
+    'import-review': [CLOSE, (phone) => chooseFile(phone, SEASON), see(/to answer$/)],
 };
 
 const longNames = {

@@ -1,3 +1,4 @@
+import { chooseFile } from '../../support/spreadsheets.js';
 import { CLOSE, fill, see, tab, untilNoticeGoes } from '../steps.js';
 
 const signingIn = {
@@ -26,6 +27,14 @@ const athlete = {
     'result-editor': ['Add result'],
     journal: [tab('Journal')],
     'journal-editor': ['New entry'],
+    'import-done': [
+        tab('Training'),
+        'Settings',
+        /^Import/,
+        (phone) => chooseFile(phone, 'Date,Minutes,RPE\n2027-01-04,60,7'),
+        'Import 1 record',
+        see('1 record imported'),
+    ],
 };
 
 const coach = {
