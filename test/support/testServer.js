@@ -79,6 +79,12 @@ export const startTestServer = async ({ clock = createTestClock(), ...parts } = 
 /** A test server that stops when the file's tests are done. */
 export const serverForTests = async (parts) => {
     const server = await startTestServer(parts);
-    after(server.stop);
+    // A hook that throws skips the later ones, and what they would have closed hangs the run.
+    after(() =>
+        server.stop().catch((error) => {
+            console.error(error);
+            process.exitCode = 1;
+        }),
+    );
     return server;
 };
