@@ -112,3 +112,26 @@ test('an overtaken answer is kept if the newer request fails, and never replaces
     assert.deepEqual(await overtake('meet', () => Promise.reject(new Error('offline'))), ['older']);
     assert.deepEqual(await overtake('team', async () => ['newer']), ['newer']);
 });
+
+test('what is heard a second time keeps its identity, and what has changed does not', async (context) => {
+    const athlete = await server.newAthlete();
+    const device = await deviceFor(context, server, athlete);
+    const { view, writer, snapshots } = device.workspace;
+    const history = () => view.select.history(view.store.getState());
+    const hear = async (items) => {
+        await snapshots.refresh('replies', async () => ({ items }));
+        return snapshots.store.getState().entries.replies.data;
+    };
+    assert.equal(await hear(['Rest']), await hear(['Rest']));
+    assert.deepEqual(await hear(['Train']), { items: ['Train'] });
+
+    await device.sync();
+    await writer.saveOnline('logs', aLog({ date: TODAY, minutes: 10, rpe: 5 }));
+    const afterSaving = history();
+    await device.sync();
+    assert.equal(history(), afterSaving);
+
+    await athlete.log({ date: TODAY, minutes: 20, rpe: 5 });
+    await device.sync();
+    assert.deepEqual([...history().loads.values()], [150]);
+});
