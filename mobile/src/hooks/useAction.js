@@ -24,19 +24,18 @@ export const useReportFailure = (form) => {
 };
 
 /**
- * Wraps what a button does. `run` ignores taps while it is busy, reports any failure to the user,
- * and resolves with whether it worked; `onDone` gets the result.
+ * Wraps what a button does. The answer ignores taps while it is busy, reports any failure to the
+ * user, and resolves with whether it worked; `onDone` gets the result.
  */
-export const useAction = (perform, { form, onDone } = {}) => {
+export const useQuickAction = (perform, { form, onDone, onBusy } = {}) => {
     const reportFailure = useReportFailure(form);
-    const [isBusy, setBusy] = useState(false);
     // State would still be stale on a second tap in the same frame.
     const running = useRef(false);
 
-    const run = async (...values) => {
+    return async (...values) => {
         if (running.current) return false;
         running.current = true;
-        setBusy(true);
+        onBusy?.(true);
         try {
             const result = await perform(...values);
             await onDone?.(result, ...values);
@@ -46,10 +45,15 @@ export const useAction = (perform, { form, onDone } = {}) => {
             return false;
         } finally {
             running.current = false;
-            setBusy(false);
+            onBusy?.(false);
         }
     };
-    return { run, isBusy };
+};
+
+/** The same as `run`, for a button that shows when it `isBusy`. */
+export const useAction = (perform, options) => {
+    const [isBusy, onBusy] = useState(false);
+    return { run: useQuickAction(perform, { ...options, onBusy }), isBusy };
 };
 
 /** An action that needs the server: `call(api, ...values)`. What is on screen refreshes after it. */

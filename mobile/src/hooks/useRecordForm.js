@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
 import { usePrompts, useStores, useWorkspace } from '../context/appContexts.js';
-import { useAction } from './useAction.js';
+import { useQuickAction } from './useAction.js';
 import { useLeaveGuard } from './useLeaveGuard.js';
 import { useSchemaForm } from './useSchemaForm.js';
 
@@ -37,21 +37,21 @@ export const useRecordForm = (collection, { blank, record, schema, onSaved }) =>
         if (navigation.isFocused()) navigation.goBack();
     };
 
-    const save = useAction(async (fields) => {
+    const save = useQuickAction(async (fields) => {
         const saved = await writer.save(collection, { ...fields, id });
         leave();
         onSaved?.(saved);
         if (refused) await queue.remove(refused);
     });
-    const remove = useAction(() => writer.remove(collection, id), { onDone: leave });
+    const remove = useQuickAction(() => writer.remove(collection, id), { onDone: leave });
 
     return {
         form,
         handleSave: form.handleSubmit(
-            (fields) => save.run(fields),
+            (fields) => save(fields),
             () => notify(t('common.checkFields'), 'bad'),
         ),
         handleDelete: async (question) =>
-            (await confirm({ action: t('common.delete'), ...question })) && remove.run(),
+            (await confirm({ action: t('common.delete'), ...question })) && remove(),
     };
 };
