@@ -1,4 +1,4 @@
-import { createLogger } from './config/logger.js';
+import { bufferedOutput, createLogger } from './config/logger.js';
 import { readSettings } from './config/settings.js';
 import { listen } from './http/listen.js';
 import { createSmtpMailer } from './mail/smtpMailer.js';
@@ -6,7 +6,7 @@ import { startService } from './service.js';
 
 const start = async () => {
     const settings = readSettings(process.env);
-    const log = createLogger(settings.logLevel);
+    const log = createLogger(settings.logLevel, bufferedOutput());
     const service = await startService({ settings, log, mailer: createSmtpMailer(settings) });
     const { url, close } = await listen(service.app, settings);
 

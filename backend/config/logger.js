@@ -17,3 +17,7 @@ const describeError = (error) => {
 /** Log an error under `failure`: pino copies the message of an `err` into the line. */
 export const createLogger = (level, destination) =>
     pino({ level, serializers: { failure: describeError } }, destination);
+
+/** Standard output, written ten times a second and at exit: a write for each request is costly. */
+export const bufferedOutput = () =>
+    pino.destination({ sync: false, minLength: 4096, periodicFlush: 100 });

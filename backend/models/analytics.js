@@ -10,7 +10,7 @@ const windowOf = (table) => sql`${table} where ${table.ownerId} = athlete.id
 
 // The weights are core's, so the model is still written once.
 const weightedLoad = (figure) => {
-    const weights = sql.param(loadWeights().map((weight) => weight[figure]));
+    const weights = sql.raw(`'{${loadWeights().map((weight) => weight[figure])}}'`);
     return sql`coalesce(sum(${logs.load} * (${weights}::float8[])[${sql.placeholder('next')}::date - ${logs.date}]), 0)`;
 };
 
