@@ -1,4 +1,5 @@
 import { and, count, countDistinct, desc, eq, gte, not, sql } from 'drizzle-orm';
+import { oneRowOf } from '../database/lookup.js';
 import { firstRow, isAnyOf } from '../database/prepared.js';
 import { users } from '../database/schema/accounts.js';
 import { competitionEvents, competitions, entries } from '../database/schema/competitions.js';
@@ -27,10 +28,6 @@ const WITH_RESULT = {
     updatedAt: sql`coalesce(${results.updatedAt}, ${entries.clearedAt})`.mapWith(entries.clearedAt),
 };
 
-// With the limit each is found by index. For a plain join, PostgreSQL reads every season's results.
-const resultOfEntry = (db) =>
-    db.select().from(results).where(eq(results.entryId, entries.id)).limit(1).as('results');
-
 // Every read starts here, so nobody sees an entry of an athlete who is no longer on the team.
 const selectActive = (db, columns, condition) =>
     db
@@ -47,7 +44,7 @@ const selectActive = (db, columns, condition) =>
             ),
         )
         .leftJoin(users, eq(users.id, entries.athleteId))
-        .leftJoinLateral(resultOfEntry(db), sql`true`)
+        .leftJoinLateral(oneRowOf(db, results, eq(results.entryId, entries.id)), sql`true`)
         .where(condition);
 
 export const findEntry = (db, id) => firstRow(selectActive(db, WITH_RESULT, eq(entries.id, id)));

@@ -2,6 +2,7 @@
 import { tombstoneOf } from '@plimsoll/core';
 import { and, between, eq, getTableColumns, getTableName, lte, not, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { lookup, oneRowOf } from '../database/lookup.js';
 import { given, prepared } from '../database/prepared.js';
 import { users } from '../database/schema/accounts.js';
 import { unjudgedWrites } from '../database/schema/alerts.js';
@@ -23,12 +24,12 @@ const collectionOn = (table, ownerField, { isJudged = false } = {}) => {
     const toRecord = ({ ownerId: owner, changeNumber: _number, deleted: isDeleted, ...fields }) =>
         isDeleted ? tombstoneOf(fields) : { ...fields, [ownerField]: owner };
 
-    const selectOne = statement('find', (db) =>
-        db
-            .select()
-            .from(table)
-            .where(and(eq(ownerId, given('ownerId')), eq(id, given('id')))),
-    );
+    const isAsked = sql`${ownerId} = asked.owner and ${id} = asked.record`;
+    const selectOne = lookup(`find ${getTableName(table)}`, {
+        key: sql`owner uuid, record uuid`,
+        fields: getTableColumns(table),
+        join: (db, query) => query.crossJoinLateral(oneRowOf(db, table, isAsked)),
+    });
 
     const selectChanges = statement('list', (db) =>
         db
@@ -85,7 +86,7 @@ const collectionOn = (table, ownerField, { isJudged = false } = {}) => {
 
         /** `version` is what `swap` needs in order to replace this record. */
         find: async (db, owner, recordId) => {
-            const [row] = await selectOne(db, { ownerId: owner, id: recordId });
+            const row = await selectOne(db, { owner, record: recordId });
             return { stored: row && toRecord(row), version: row?.changeNumber ?? null };
         },
 

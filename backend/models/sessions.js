@@ -1,38 +1,36 @@
-import { eq, lt, or, sql } from 'drizzle-orm';
-import { firstRow, prepared } from '../database/prepared.js';
+import { eq, lt, sql } from 'drizzle-orm';
+import { lookup, oneRowOf } from '../database/lookup.js';
 import { sessions, users } from '../database/schema/accounts.js';
 import { coachPlans } from '../database/schema/plans.js';
 
-const selectSession = prepared('find session', (db) =>
-    db
-        .select({
-            id: sessions.id,
-            tokenHash: sessions.tokenHash,
-            lastUsedAt: sessions.lastUsedAt,
-            user: {
-                id: users.id,
-                isCoach: sql`'coach' = any(${users.roles})`,
-                timeZone: users.timeZone,
-                changeNumber: users.changeNumber,
-            },
-            plan: {
-                tier: coachPlans.tier,
-                status: coachPlans.status,
-                currentPeriodEnd: coachPlans.currentPeriodEnd,
-            },
-        })
-        .from(sessions)
-        .innerJoin(users, eq(users.id, sessions.userId))
-        .leftJoin(coachPlans, eq(coachPlans.userId, sessions.userId))
-        .where(
-            or(
-                eq(sessions.tokenHash, sql.placeholder('hash')),
-                eq(sessions.watchTokenHash, sql.placeholder('hash')),
-            ),
-        ),
-);
+const hasAskedToken = sql`asked.hash in (${sessions.tokenHash}, ${sessions.watchTokenHash})`;
 
-export const findSession = (db, hash) => firstRow(selectSession(db, { hash }));
+const selectSession = lookup('find session', {
+    key: sql`hash text`,
+    fields: {
+        id: sessions.id,
+        tokenHash: sessions.tokenHash,
+        lastUsedAt: sessions.lastUsedAt,
+        user: {
+            id: users.id,
+            isCoach: sql`'coach' = any(${users.roles})`,
+            timeZone: users.timeZone,
+            changeNumber: users.changeNumber,
+        },
+        plan: {
+            tier: coachPlans.tier,
+            status: coachPlans.status,
+            currentPeriodEnd: coachPlans.currentPeriodEnd,
+        },
+    },
+    join: (db, query) =>
+        query
+            .crossJoinLateral(oneRowOf(db, sessions, hasAskedToken))
+            .crossJoinLateral(oneRowOf(db, users, eq(users.id, sessions.userId)))
+            .leftJoinLateral(oneRowOf(db, coachPlans, eq(coachPlans.userId, users.id)), sql`true`),
+});
+
+export const findSession = (db, hash) => selectSession(db, { hash });
 
 export const insertSession = (db, session) => db.insert(sessions).values(session);
 
