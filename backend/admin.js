@@ -49,7 +49,7 @@ const run = async () => {
         log: createLogger('warn'),
     });
     try {
-        await migrateDatabase(pool);
+        await migrateDatabase(pool.patient);
         return await COMMANDS[name](database, operands, values);
     } finally {
         await pool.end();

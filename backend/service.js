@@ -1,6 +1,7 @@
 import { createIdTokenVerifier } from './controllers/idTokens.js';
-import { connectDatabase, createPool } from './database/connect.js';
+import { connectDatabase } from './database/connect.js';
 import { migrateDatabase } from './database/migrate.js';
+import { createPool } from './database/pools.js';
 import { createApp } from './http/app.js';
 import { createJudgeTrigger } from './jobs/judgeTrigger.js';
 import { startWorker, WORKER_CONNECTIONS } from './jobs/worker.js';
@@ -27,7 +28,7 @@ export const startService = async ({ clock = Date.now, keepsSchedule = true, ...
         log,
     });
     try {
-        await migrateDatabase(pool);
+        await migrateDatabase(pool.patient);
     } catch (error) {
         await pool.end();
         throw error;

@@ -1,21 +1,13 @@
 import { DrizzleQueryError, sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
+import { isLockTimeout, RequestPool } from './pools.js';
 
 const DEADLOCK = '40P01';
 const BROKEN_CONSTRAINT = /^23/;
 const ATTEMPTS = 3;
 // SQLSTATEs: connection, read-only standby, login, no such database, resources, closed, operator.
 const OUTAGE = /^(08|25006|28|3D|53|55000|57)/;
-
-const SESSION_SETTINGS = [
-    'TimeZone=UTC',
-    'DateStyle=ISO',
-    // Compiling a query costs far more than running any of ours.
-    'jit=off',
-    // A process that is cut off in mid-write must not keep its users locked.
-    'idle_in_transaction_session_timeout=60s',
-];
 
 class NoConnectionError extends Error {}
 
@@ -26,33 +18,16 @@ export const isDatabaseOutage = (error) => {
 
 export const isBrokenConstraint = (error) => BROKEN_CONSTRAINT.test(error.cause?.code);
 
-export const createPool = (connectionString, { max, log }) => {
-    const pool = new pg.Pool({
-        connectionString,
-        max,
-        keepAlive: true,
-        keepAliveInitialDelayMillis: 10_000,
-        connectionTimeoutMillis: 10_000,
-        options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
-    });
-    // Unheard, either event would end the process. The pool's repeats that of an idle client.
-    pool.on('error', () => {});
-    pool.on('connect', (client) =>
-        client.on('error', (failure) => log.warn({ failure }, 'lost a database connection')),
-    );
-    return pool;
-};
-
 export const drizzleOn = (client) => drizzle({ client, casing: 'snake_case' });
 
 /** `db` runs single statements; `transaction(work)` calls `work` with a `db` of its own. */
 export const connectDatabase = (url, options) => {
-    const pool = createPool(url, options);
+    const pool = new RequestPool(url, options);
     // One Drizzle instance per connection, so its prepared statements outlive a transaction.
     const instances = new WeakMap();
 
-    const attempt = async (work) => {
-        const client = await pool.connect().catch((cause) => {
+    const attempt = async (source, work) => {
+        const client = await source.connect().catch((cause) => {
             throw new NoConnectionError('No database connection.', { cause });
         });
         if (!instances.has(client)) instances.set(client, drizzleOn(client));
@@ -70,12 +45,16 @@ export const connectDatabase = (url, options) => {
         }
     };
 
-    // Ordered locks leave a deadlock only when the set of users grows under a transaction.
-    const transaction = (work, attemptsLeft = ATTEMPTS) =>
-        attempt(work).catch((error) => {
+    const persist = (source, work, attemptsLeft) =>
+        attempt(source, work).catch((error) => {
+            if (source === pool && isLockTimeout(error.cause))
+                return persist(pool.patient, work, attemptsLeft);
+            // Ordered locks leave a deadlock only when the set of users grows under a transaction.
             if (error.cause?.code !== DEADLOCK || attemptsLeft === 1) throw error;
-            return transaction(work, attemptsLeft - 1);
+            return persist(source, work, attemptsLeft - 1);
         });
+
+    const transaction = (work) => persist(pool, work, ATTEMPTS);
 
     return { pool, db: drizzleOn(pool), transaction };
 };
