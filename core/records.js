@@ -14,7 +14,7 @@ import { invalidField, notFound, Refusal } from './refusal.js';
 
 export const dailyCheckInId = (userId, date) => uuidV5(date, userId);
 
-export const restDayId = (userId, date) => uuidV5(`rest ${date}`, userId);
+const restDayId = (userId, date) => uuidV5(`rest ${date}`, userId);
 
 /** An athlete who is taken out of an event and entered again finds their result still linked. */
 export const entryIdOf = (eventId, athleteId) => uuidV5(`entry ${eventId}`, athleteId);
@@ -71,6 +71,11 @@ export const SYNCED_COLLECTIONS = [...Object.keys(RULES), 'assignments'];
 export const recordIdFor = (collection, userId, write) =>
     (!write.deleted && RULES[collection]?.idOf?.(userId, write)) || write.id;
 
+/** `named` is the record under the id that was sent, which `recordIdFor` may have set aside. */
+export const refuseMove = (collection, named, write) => {
+    if (isLive(named) && isLive(write)) RULES[collection].checkEdit?.(named, write);
+};
+
 export const tombstoneOf = ({ id, updatedAt }) => ({ id, deleted: true, updatedAt });
 
 export const isLive = (record) => Boolean(record) && !record.deleted;
@@ -97,9 +102,9 @@ const applySkip = (stored, { status, updatedAt }) => {
 /** The later stamp wins, and the stored record wins a tie. Returns `stored` itself if unchanged. */
 export const applyWrite = (collection, stored, write) => {
     if (collection === 'assignments') return applySkip(stored, write);
-    const { blank, checkEdit, derive, lose } = RULES[collection];
+    const { blank, derive, lose } = RULES[collection];
     const isEdit = isLive(stored) && isLive(write);
-    if (isEdit) checkEdit?.(stored, write);
+    refuseMove(collection, stored, write);
     if (stored && write.updatedAt <= stored.updatedAt) {
         return isEdit && lose ? lose(stored, write) : stored;
     }

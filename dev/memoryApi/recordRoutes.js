@@ -8,6 +8,7 @@ import {
     OWN_COLLECTIONS,
     parseOrRefuse,
     recordIdFor,
+    refuseMove,
     settlePersonalRecords,
     SYNCED_COLLECTIONS,
     writeSchema,
@@ -41,6 +42,7 @@ const commit = (collection, { store, user, params, now }, fields) => {
     const write = { ...fields, ...parseOrRefuse(idParams, params) };
     checkStamp(write.updatedAt, now);
     const id = recordIdFor(collection, user.id, write);
+    if (id !== write.id) refuseMove(collection, store.find(collection, user.id, write.id), write);
     const stored = store.find(collection, user.id, id);
     const record = applyWrite(collection, stored, { ...write, id });
     if (record === stored) return stored;

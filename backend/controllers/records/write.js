@@ -8,7 +8,14 @@
  *                       record under another id that stands in its place
  *   after(db, change)   changes other rows, and may return the record as it then stands
  */
-import { applyWrite, checkStamp, isLive, recordIdFor, stampAfter } from '@plimsoll/core';
+import {
+    applyWrite,
+    checkStamp,
+    isLive,
+    recordIdFor,
+    refuseMove,
+    stampAfter,
+} from '@plimsoll/core';
 import { collections } from '../../models/records.js';
 import { lockUsers } from '../../models/users.js';
 import { checkInConsequences } from './checkIns.js';
@@ -44,9 +51,16 @@ export const writeUnderLock = async (db, request) => {
     return (await after?.(db, { ...change, record })) ?? record;
 };
 
+// An attempt to move a check-in must not replace the daily one of the date that it names.
+const checkSentId = async (db, { collection, ownerId, write }) => {
+    if (recordIdFor(collection, ownerId, write) === write.id) return;
+    const { stored } = await collections[collection].find(db, ownerId, write.id);
+    refuseMove(collection, stored, write);
+};
+
 const commit = async ({ db, transaction }, request) => {
     const { collection, ownerId } = request;
-    const change = await proposeChange(db, request);
+    const [change] = await Promise.all([proposeChange(db, request), checkSentId(db, request)]);
     const { stored, record, version } = change;
     if (record === stored) return stored;
     const isAlone = CONSEQUENCES[collection]?.isAlone(change) ?? true;

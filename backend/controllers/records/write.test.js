@@ -59,18 +59,22 @@ test("what the server sets is ignored if sent, and one user's id never reaches a
 test("pre and post check-ins repeat, and a check-in's date and kind never change", async () => {
     const athlete = await server.newAthlete();
     const [pre] = await atOnce(2, () => athlete.checkIn({ kind: 'pre' }));
-    for (const [field, value] of Object.entries({ date: '2027-01-01', kind: 'post' })) {
+    const daily = await athlete.checkIn();
+    for (const [checkIn, field, value] of [
+        [pre, 'date', '2027-01-01'],
+        [pre, 'kind', 'post'],
+        [pre, 'kind', 'daily'],
+        [daily, 'date', '2027-01-01'],
+        [daily, 'kind', 'pre'],
+    ]) {
+        const moved = { ...checkIn, [field]: value, updatedAt: athlete.stamp() };
         await assertRefused(
-            athlete.call('put', `/check-ins/${pre.id}`, {
-                ...pre,
-                [field]: value,
-                updatedAt: athlete.stamp(),
-            }),
+            athlete.call('put', `/check-ins/${checkIn.id}`, moved),
             'invalid',
             field,
         );
     }
-    assert.equal((await athlete.get('/check-ins')).items.length, 2);
+    assert.equal((await athlete.get('/check-ins')).items.length, 3);
 });
 
 test('an older delete loses, and a later one leaves no content in the database', async () => {
