@@ -26,6 +26,14 @@ test("a body or an address that can't be read is 400", async () => {
     assert.doesNotMatch(server.log.text(), /Confidential/);
 });
 
+test('an empty parameter counts as left out', async () => {
+    const { coach, team } = await newSquad(server);
+    const path = `/teams/${team.id}/export?kind=`;
+    assert.deepEqual(await athlete.get('/today?date='), await athlete.get('/today'));
+    assert.equal(await coach.get(`${path}load&from=&to=`), await coach.get(`${path}load`));
+    await assertRefused(coach.call('get', path), 'invalid', 'kind');
+});
+
 test('a body over 1 MB is 413, and the answer names the limit', async () => {
     const { message } = await assertRefused(putText(`{}${' '.repeat(2 ** 20)}`), 'too_large');
     assert.match(message, /1 MB/);

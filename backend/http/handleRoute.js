@@ -43,6 +43,9 @@ const sendDownload = ({ stream, fileName }, response) =>
         if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
     });
 
+const withoutBlanks = (query) =>
+    Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
 export const bodySchemaOf = ({ body }, now) => (typeof body === 'function' ? body(now) : body);
 
 export const handleRoute = (context, route) => {
@@ -52,7 +55,7 @@ export const handleRoute = (context, route) => {
         const input = route.access === 'public' ? {} : await admitCaller(context, route, request);
         input.network = () => request.ip;
         if (route.params) input.params = parseOrRefuse(route.params, request.params);
-        if (route.query) input.query = parseOrRefuse(route.query, request.query);
+        if (route.query) input.query = parseOrRefuse(route.query, withoutBlanks(request.query));
         if (route.body) {
             // Only now, so that a stranger can't make the server read a large body.
             const body = await readBody(request, response, input.user);
