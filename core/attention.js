@@ -7,7 +7,7 @@ import { answerAgainstUsual, isWellBelowUsual } from './usual.js';
 import { acwrOn, CHRONIC_DAYS, zoneOf } from './workload.js';
 
 /** The most pressing first. */
-export const ATTENTION_REASONS = ['pain', 'lowest_answer', 'below_usual', 'load_spike'];
+const ATTENTION_REASONS = ['pain', 'lowest_answer', 'below_usual', 'load_spike'];
 
 /** How many days of load, up to today, the test for a spike looks at. */
 export const SPIKE_WINDOW_DAYS = CHRONIC_DAYS + 2;

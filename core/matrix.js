@@ -4,7 +4,7 @@ import { riskOn } from './risk.js';
 import { groupBy, mean } from './statistics.js';
 import { CHRONIC_DAYS, lastNightsWorkload, workloadOn } from './workload.js';
 
-export const MATRIX_DAYS = 7;
+const MATRIX_DAYS = 7;
 
 /** What a history must hold. The extra day of load is for last night's ACWR. */
 export const MATRIX_WINDOW = { loadDays: CHRONIC_DAYS + 1, checkInDays: MATRIX_DAYS };

@@ -2,7 +2,6 @@ import { presentValues } from './history.js';
 import { mean } from './statistics.js';
 import { acwrOn, zoneOf } from './workload.js';
 
-export const RISK_LEVELS = ['high', 'moderate', 'low'];
 export const RECENT_DAYS = 3;
 
 const HIGH_RISK_MEAN_READINESS = 50;

@@ -1,9 +1,9 @@
 import { addDays, dayNumber } from './days.js';
 import { loadOn, overDays } from './history.js';
 
-export const ACUTE_DAYS = 7;
+const ACUTE_DAYS = 7;
 export const CHRONIC_DAYS = 28;
-export const DAYS_BEFORE_ACWR = 21;
+const DAYS_BEFORE_ACWR = 21;
 
 /** Where each zone gives way to the next. */
 export const ZONE_EDGES = { optimal: 0.8, caution: 1.3, high_risk: 1.5 };

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { BODY_AREAS, BODY_SIDES } from '../pain.js';
 import { dateField, fieldsOf, freeText, idField, listOf, oneOf } from './fields.js';
 
-export const REPLY_LENGTH = 280;
+const REPLY_LENGTH = 280;
 
 const MOST_SEEN_AT_ONCE = 5000;
 
