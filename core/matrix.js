@@ -41,7 +41,7 @@ const rowOf = (athlete, lastColumn, yesterday) => {
         acwr,
         zone,
         provisional,
-        lastNight: lastNightsWorkload(history, date, yesterday),
+        lastNight: lastNightsWorkload(history, date, yesterday, zone),
         risk,
         silent,
     };

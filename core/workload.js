@@ -46,10 +46,15 @@ export const workloadOn = (history, date) => {
 };
 
 /** ACWR reads low before the day's training, so last night's is shown while its zone differs. */
-export const lastNightsWorkload = (history, date, yesterday = addDays(date, -1)) => {
+export const lastNightsWorkload = (
+    history,
+    date,
+    yesterday = addDays(date, -1),
+    zoneToday = zoneOf(acwrOn(history, date)),
+) => {
     if (loadOn(history, date) > 0) return null;
     const { acwr, zone } = workloadOn(history, yesterday);
-    return zone !== null && zone !== zoneOf(acwrOn(history, date)) ? { acwr, zone } : null;
+    return zone !== null && zone !== zoneToday ? { acwr, zone } : null;
 };
 
 /** How far the last 7 days lie above (or below) the 4-week average. */

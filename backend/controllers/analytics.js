@@ -13,10 +13,9 @@ import { listComingCompetitions } from '../models/competitions.js';
 import { readHistories } from '../models/histories.js';
 import { openTeamView } from './teams.js';
 
-const forecastFor = ({ id, displayName, date, history: recent, planned }, carried) => {
-    if (recent.firstLogDay === null)
+const forecastFor = ({ id, displayName, date, history, planned }) => {
+    if (history.firstLogDay === null)
         return { id, displayName, date, performance: null, forecast: null };
-    const history = { ...recent, carried };
     return {
         id,
         displayName,
@@ -33,10 +32,12 @@ const studyWindow = async (db, { ids, members, days, earliest, latest }) => {
         readHistories(db, members, { loadDays: days.length + 2, checkInDays: 0 }),
         readPlannedLoads(db, ids, earliest, addDays(latest, FORECAST_DAYS)),
     ]);
-    const athletes = members.map((member) => ({
-        ...member,
-        planned: planned.get(member.id),
-        history: { ...histories.get(member.id), checkIns: answers.get(member.id) },
+    const athletes = members.map(({ id, displayName, date }) => ({
+        id,
+        displayName,
+        date,
+        planned: planned.get(id),
+        history: Object.assign(histories.get(id), { checkIns: answers.get(id) }),
     }));
     return {
         athletes,
@@ -59,10 +60,11 @@ export const getAnalytics = async (context, request) => {
         studyWindow(db, { ids, members, days, earliest, latest }),
         listComingCompetitions(db, team.id, earliest, addDays(latest, FORECAST_DAYS)),
     ]);
+    for (const { id, history } of athletes) history.carried = carried.get(id);
     return {
         date,
         ...figures,
         competitions,
-        athletes: athletes.map((athlete) => forecastFor(athlete, carried.get(athlete.id))),
+        athletes: athletes.map(forecastFor),
     };
 };

@@ -2,11 +2,7 @@ import { addDays, dayNumber, FITNESS_MEMORY_DAYS, loadWeights, readinessOf } fro
 import { sql } from 'drizzle-orm';
 import { prepared } from '../database/prepared.js';
 import { checkIns, logs } from '../database/schema/records.js';
-
-const eachAthlete = sql`unnest(${sql.placeholder('ids')}::uuid[]) athlete(id)`;
-
-const windowOf = (table) => sql`${table} where ${table.ownerId} = athlete.id
-    and ${table.date} between ${sql.placeholder('from')} and ${sql.placeholder('to')}`;
+import { eachAthlete, packedWindow, unpack, windowOf } from './windows.js';
 
 // The weights are core's, so the model is still written once.
 const weightedLoad = (figure) => {
@@ -18,7 +14,7 @@ const selectCarried = prepared('read carried fitness', (db) =>
     db
         .select({
             id: sql`athlete.id`,
-            sums: sql`(select array[${weightedLoad('fitness')}, ${weightedLoad('fatigue')}] from ${windowOf(logs)})`,
+            sums: sql`(select json_build_array(${weightedLoad('fitness')}, ${weightedLoad('fatigue')}) from ${windowOf(logs)})`,
         })
         .from(eachAthlete),
 );
@@ -35,34 +31,32 @@ export const readCarriedFitness = async (db, ids, date) => {
     return new Map(rows.map(({ id, sums: [fitness, fatigue] }) => [id, { day, fitness, fatigue }]));
 };
 
-// A check-in travels as one number, its day and then a digit an answer, which is cheaper than a list.
-const packed = sql`(${checkIns.date} - ${sql.placeholder('from')}::date) * 10000 + ${checkIns.sleep} * 1000
-    + ${checkIns.energy} * 100 + ${checkIns.soreness} * 10 + ${checkIns.mood}`;
+const digits = sql`${checkIns.sleep} * 1000 + ${checkIns.energy} * 100
+    + ${checkIns.soreness} * 10 + ${checkIns.mood}`;
 
-const unpack = (number, firstDay) => {
+const answersIn = (number) => {
     const digit = (place) => Math.floor(number / place) % 10;
-    const answers = { sleep: digit(1000), energy: digit(100), soreness: digit(10), mood: digit(1) };
+    const answers = {
+        sleep: digit(1000),
+        energy: digit(100),
+        soreness: digit(10),
+        mood: digit(1),
+        readiness: 0,
+    };
     answers.readiness = readinessOf(answers);
-    return [firstDay + Math.floor(number / 10000), answers];
+    return answers;
 };
 
 const selectAnswers = prepared('read answers', (db) =>
-    db
-        .select({
-            id: sql`athlete.id`,
-            numbers: sql`(select coalesce(json_agg(${packed}), '[]') from ${windowOf(checkIns)} and ${checkIns.kind} = 'daily')`,
-        })
-        .from(eachAthlete),
+    db.select({ id: sql`athlete.id`, numbers: packedWindow(checkIns, digits) }).from(eachAthlete),
 );
 
-/** A Map from each id to a history's `checkIns`, with all four answers. */
-export const readAnswers = async (db, ids, from, to) => {
-    const rows = await selectAnswers(db, { ids, from, to });
-    const firstDay = dayNumber(from);
-    return new Map(
-        rows.map(({ id, numbers }) => [
-            id,
-            new Map(numbers.map((number) => unpack(number, firstDay))),
-        ]),
-    );
+const toEntry = ({ id, numbers }) => {
+    const byDay = new Map();
+    unpack(numbers, (day, number) => byDay.set(day, answersIn(number)));
+    return [id, byDay];
 };
+
+/** A Map from each id to a history's `checkIns`, with all four answers. */
+export const readAnswers = async (db, ids, from, to) =>
+    new Map((await selectAnswers(db, { ids, from, to })).map(toEntry));

@@ -1,8 +1,10 @@
+import { dayRange } from '@plimsoll/core';
 import { and, between, eq, gte, not, sql } from 'drizzle-orm';
 import { given, isAnyOf, prepared } from '../database/prepared.js';
 import { assignments } from '../database/schema/planning.js';
 import { logs } from '../database/schema/records.js';
 import { collections } from './records.js';
+import { eachAthlete, windowOf } from './windows.js';
 
 export const isLogged = async (db, { athleteId, id }) =>
     (await db.$count(logs, and(eq(logs.ownerId, athleteId), eq(logs.assignmentId, id)))) > 0;
@@ -31,25 +33,28 @@ export const withdrawAssignmentsFrom = (db, { coachId, athleteIds, date }) =>
         ),
     );
 
+const selectPlanned = prepared('read planned loads', (db) => {
+    const { date, plannedRpe, plannedMinutes, status } = assignments;
+    const sessions = sql`to_json(array(
+        select array[${date} - ${given('from')}::date, ${plannedRpe}, ${plannedMinutes}]
+        from ${windowOf(assignments)} and ${status} = 'assigned' order by ${date}))`;
+    return db.select({ id: sql`athlete.id`, sessions }).from(eachAthlete);
+});
+
 /**
  * A Map from each athlete's id to what all of their coaches still expect of them between two dates,
  * as `{ date, plannedRpe, plannedMinutes, status }`. It holds nothing of a session's content.
  */
-export const readPlannedLoads = async (db, athleteIds, from, to) => {
-    const { ownerId, date, plannedRpe, plannedMinutes, status } = assignments;
-    const rows = await db
-        .select({
-            ownerId,
-            planned: sql`json_agg(json_build_object('date', ${date}, 'plannedRpe', ${plannedRpe},
-                'plannedMinutes', ${plannedMinutes}, 'status', ${status}) order by ${date})`,
-        })
-        .from(assignments)
-        .where(and(isAnyOf(ownerId, athleteIds), between(date, from, to), eq(status, 'assigned')))
-        .groupBy(ownerId);
-    return new Map([
-        ...athleteIds.map((id) => [id, []]),
-        ...rows.map((row) => [row.ownerId, row.planned]),
-    ]);
+export const readPlannedLoads = async (db, ids, from, to) => {
+    const dates = dayRange(from, to);
+    const toSession = ([offset, plannedRpe, plannedMinutes]) => ({
+        date: dates[offset],
+        plannedRpe,
+        plannedMinutes,
+        status: 'assigned',
+    });
+    const rows = await selectPlanned(db, { ids, from, to });
+    return new Map(rows.map(({ id, sessions }) => [id, sessions.map(toSession)]));
 };
 
 /** One coach's assignments to these athletes. `actualLoad` is that of the logs that point at one. */

@@ -2,33 +2,23 @@ import { addDays, addLoad, CHRONIC_DAYS, dayNumber, knownDays } from '@plimsoll/
 import { and, between, inArray, sql } from 'drizzle-orm';
 import { prepared } from '../database/prepared.js';
 import { checkIns, logs, restDays } from '../database/schema/records.js';
-
-const dayNumberOf = (date) => sql`(${date} - date '1970-01-01')`;
-
-const windowOf = (table, figure, from) => sql`
-    select json_agg(${dayNumberOf(table.date)}) days, json_agg(${figure}) figures
-    from ${table} where ${table.ownerId} = athlete.id
-    and ${table.date} between ${sql.placeholder(from)} and ${sql.placeholder('to')}`;
+import { dayNumberOf, eachAthlete, packedWindow, unpack } from './windows.js';
 
 const earliestLog = sql`(select min(${logs.date}) from ${logs} where ${logs.ownerId} = athlete.id)`;
 
-const windows = sql`unnest(${sql.placeholder('ids')}::uuid[]) athlete(id),
-    lateral (${windowOf(logs, logs.load, 'loadsFrom')}) logged,
-    lateral (${windowOf(checkIns, checkIns.readiness, 'checkInsFrom')}
-        and ${checkIns.kind} = 'daily') checked`;
-
-// One value of flat lists: a row, or even a pair, per record costs far more to send and to read.
+// One JSON value costs less to read than a row for each athlete.
 const asLists = sql`json_agg(json_build_array(athlete.id, ${dayNumberOf(earliestLog)},
-    logged.days, logged.figures, checked.days, checked.figures))`;
+    ${packedWindow(logs, logs.load, 'loadsFrom')},
+    ${packedWindow(checkIns, checkIns.readiness, 'checkInsFrom')}))`;
 
 const selectWindows = prepared('read histories', (db) =>
-    db.select({ rows: asLists }).from(windows),
+    db.select({ rows: asLists }).from(eachAthlete),
 );
 
-const toEntry = ([id, firstLogDay, logDays, loads, checkInDays, scores]) => {
+const toEntry = ([id, firstLogDay, loads, scores]) => {
     const history = { firstLogDay, loads: new Map(), checkIns: new Map(), restDays: new Set() };
-    logDays?.forEach((day, index) => addLoad(history.loads, day, loads[index]));
-    checkInDays?.forEach((day, index) => history.checkIns.set(day, { readiness: scores[index] }));
+    unpack(loads, (day, load) => addLoad(history.loads, day, load));
+    unpack(scores, (day, readiness) => history.checkIns.set(day, { readiness }));
     return [id, history];
 };
 
