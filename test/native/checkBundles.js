@@ -10,6 +10,8 @@ const HERMESC = {
     win32: 'win64-bin/hermesc.exe',
 };
 
+const WHOLE_OF_PAPER = /react-native-paper\/(src|lib\/\w+)\/index\./;
+
 const megabytes = async (file) => `${((await stat(file)).size / 1e6).toFixed(2)} MB`;
 
 const listModules = async (sourceMap) => {
@@ -32,6 +34,7 @@ const checkBundle = async (platform, folder) => {
         '--entry-file=index.js',
         '--dev=false',
         '--minify=false',
+        '--reset-cache',
         `--bundle-output=${script}`,
         `--sourcemap-output=${sourceMap}`,
     );
@@ -46,6 +49,12 @@ const checkBundle = async (platform, folder) => {
 
     for (const module of strayModules(platform, modules)) {
         console.error(`${platform}: ${module} must not be in a release`);
+        process.exitCode = 1;
+    }
+    if (modules.some((module) => WHOLE_OF_PAPER.test(module))) {
+        console.error(
+            `${platform}: an import that Paper's Babel plugin doesn't know bundles all of it`,
+        );
         process.exitCode = 1;
     }
 };

@@ -1,30 +1,29 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as PaperTheme } from 'react-native-paper';
 import { FONTS } from './typography.js';
 
 const font = (fontFamily) => ({ fontFamily, fontWeight: 'normal' });
 
-export const paperThemeFor = (palette) => {
-    const base = palette.isDark ? MD3DarkTheme : MD3LightTheme;
-    return {
-        ...base,
-        fonts: configureFonts({ config: font(FONTS.regular) }),
-        colors: {
-            ...base.colors,
-            primary: palette.violet,
-            onPrimary: palette.onViolet,
-            background: palette.page,
-            surface: palette.card,
-            surfaceVariant: palette.track,
-            onSurface: palette.ink,
-            onSurfaceVariant: palette.soft,
-            outline: palette.faint,
-            outlineVariant: palette.outline,
-            error: palette.bad,
-            onError: palette.card,
-        },
-    };
-};
+// Paper's dark theme can't be imported without bundling the whole library.
+export const paperThemeFor = (palette) => ({
+    ...PaperTheme,
+    dark: palette.isDark,
+    fonts: configureFonts({ config: font(FONTS.regular) }),
+    colors: {
+        ...PaperTheme.colors,
+        primary: palette.violet,
+        onPrimary: palette.onViolet,
+        background: palette.page,
+        surface: palette.card,
+        surfaceVariant: palette.track,
+        onSurface: palette.ink,
+        onSurfaceVariant: palette.soft,
+        outline: palette.faint,
+        outlineVariant: palette.outline,
+        error: palette.bad,
+        onError: palette.card,
+    },
+});
 
 export const navigationThemeFor = (palette) => ({
     ...(palette.isDark ? DarkTheme : DefaultTheme),
