@@ -4,6 +4,14 @@ import AppText from './AppText.js';
 import Card from './Card.js';
 import Row from './Row.js';
 
+// Longer figures, such as 20,000, would be cut short on the narrowest phone.
+const LONGEST_AT_FULL_SIZE = 5;
+
+const variantFor = (tiles) =>
+    tiles.some(({ value }) => String(value).length > LONGEST_AT_FULL_SIZE) && tiles.length > 2
+        ? 'section'
+        : 'stat';
+
 /** `tiles` are `{ value, caption, tone? }`; three fit the narrowest phone. */
 const StatTiles = ({ tiles }) => (
     <Row align="stretch">
@@ -15,7 +23,12 @@ const StatTiles = ({ tiles }) => (
                 aria-label={`${caption}: ${value}`}
                 style={styles.tile}
             >
-                <AppText variant="stat" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
+                <AppText
+                    variant={variantFor(tiles)}
+                    tone={tone}
+                    numberOfLines={1}
+                    adjustsFontSizeToFit
+                >
                     {value}
                 </AppText>
                 <AppText variant="caption" isCentered>

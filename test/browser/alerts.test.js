@@ -36,9 +36,8 @@ test('acceptance check 8: an ACWR above 1.5 brings one alert and one push, and m
     await phone.see('From your notification');
     await phone
         .within('Ingrid Dahl · Overtraining')
-        .see(
-            'Their 7-day load rose to 73% above their 4-week average (ACWR 1.73). 28 of 28 days known.',
-        );
+        .see('Their 7-day load rose to 73% above their 4-week average (ACWR 1.73).');
+    await phone.see('28 of 28 days known.');
 });
 
 test('an alert is acknowledged and resolved offline, and both reach the server', async () => {

@@ -33,12 +33,7 @@ const AlertActions = ({ alert }) => {
                     onPress={acknowledge.run}
                 />
             )}
-            <Button
-                isFilling={!isOpen}
-                variant="outline"
-                label={t('alerts.resolve')}
-                onPress={resolve.run}
-            />
+            <Button isFilling variant="outline" label={t('alerts.resolve')} onPress={resolve.run} />
         </Row>
     );
 };

@@ -24,8 +24,6 @@ const AlertCard = ({ alert, today }) => {
     const story = t(`alerts.types.${type}.story`, {
         acwr: formatRatio(value),
         percent: Math.abs(percentFromAverage(value)),
-        known: alert.knownDays,
-        days: CHRONIC_DAYS,
         points: formatNumber(value),
     });
     const badges = (
@@ -50,7 +48,14 @@ const AlertCard = ({ alert, today }) => {
                 onPress={() => navigation.navigate('AthleteProfile', { athleteId })}
             />
             <Column gap={GAP} style={styles.body}>
-                <AppText>{story}</AppText>
+                <Column gap={2}>
+                    <AppText>{story}</AppText>
+                    {type !== 'wellness_decline' && (
+                        <AppText variant="detail">
+                            {t('terms.knownDays', { known: alert.knownDays, days: CHRONIC_DAYS })}
+                        </AppText>
+                    )}
+                </Column>
                 <AlertActions alert={alert} />
             </Column>
         </Card>

@@ -15,7 +15,7 @@ test('an earlier event brings its own unit and direction, and a new best is flag
     await app.tap('Save result');
     expect(await screen.findByText('New PR: 38 strokes')).toBeOnTheScreen();
 
-    await app.tap(/50 m stroke count.*38\sstrokes/);
+    await app.tap(/38\sstrokes/);
     expect(await screen.findByText('Progression')).toBeOnTheScreen();
     await waitFor(() =>
         expect(app.stored('results').filter(({ isPr }) => isPr)).toMatchObject([

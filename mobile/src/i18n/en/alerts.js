@@ -7,11 +7,11 @@ export default {
     types: {
         overtraining: {
             name: 'Overtraining',
-            story: 'Their 7-day load rose to {{percent}}% above their 4-week average (ACWR {{acwr}}). $t(terms.knownDays)',
+            story: 'Their 7-day load rose to {{percent}}% above their 4-week average (ACWR {{acwr}}).',
         },
         undertraining: {
             name: 'Undertraining',
-            story: 'Their load stayed low for 7 days, ending {{percent}}% below their 4-week average (ACWR {{acwr}}). $t(terms.knownDays)',
+            story: 'Their load stayed low for 7 days, ending {{percent}}% below their 4-week average (ACWR {{acwr}}).',
         },
         wellness_decline: {
             name: 'Falling wellness',
