@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../src/i18n/format.js';
 import { RADIUS, tintOf, usePalette } from '../src/theme/index.js';
@@ -30,4 +31,4 @@ const styles = StyleSheet.create({
     day: { marginBottom: -3 },
 });
 
-export default DateTile;
+export default memo(DateTile);

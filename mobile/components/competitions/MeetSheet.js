@@ -9,7 +9,7 @@ import { useToday } from '../../src/hooks/useToday.js';
 import Button from '../Button.js';
 import ListPage from '../ListPage.js';
 import EmptyState from '../states/EmptyState.js';
-import EventCard from './EventCard.js';
+import EventCard, { blocksOfEvent } from './EventCard.js';
 import MeetSummary from './MeetSummary.js';
 
 /** A whole meet on one screen. Offline its events can't change, but its marks can still be typed. */
@@ -48,17 +48,17 @@ const MeetSheet = ({ meet, isStale }) => {
                     }
                 />
             }
-            data={meet.events}
+            data={meet.events.flatMap((event) => blocksOfEvent(event, byEvent.get(event.id)))}
             initialNumToRender={3}
+            maxToRenderPerBatch={2}
             // On Android, clipping takes the focus from a box that scrolls out of view.
             removeClippedSubviews={false}
             renderItem={({ item }) => (
                 <EventCard
-                    event={item}
-                    lines={byEvent.get(item.id)}
+                    block={item}
                     drafts={drafts}
                     boxFor={hasBegun && !isReadOnly && boxFor}
-                    onEdit={canPlan && (() => openEvent(item.id))}
+                    onEdit={canPlan && (() => openEvent(item.event.id))}
                 />
             )}
             empty={

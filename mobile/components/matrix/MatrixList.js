@@ -1,9 +1,7 @@
 import { matrixGroups } from '@plimsoll/core';
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
 import { useToday } from '../../src/hooks/useToday.js';
 import { formatDay } from '../../src/i18n/format.js';
-import { GUTTER } from '../../src/theme/index.js';
 import ListPage from '../ListPage.js';
 import DayHeadings from './DayHeadings.js';
 import GroupSlice from './GroupSlice.js';
@@ -50,11 +48,9 @@ const MatrixList = ({ matrix }) => {
             removeClippedSubviews={false}
             header={<TeamReadiness matrix={matrix} today={today} />}
             ListFooterComponent={MatrixKey}
-            contentContainerStyle={styles.gapless}
+            isGapless
         />
     );
 };
-
-const styles = StyleSheet.create({ gapless: { padding: GUTTER } });
 
 export default MatrixList;

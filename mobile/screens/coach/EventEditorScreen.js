@@ -2,9 +2,8 @@ import { eventSchema } from '@plimsoll/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.js';
-import EntrantsField from '../../components/competitions/EntrantsField.js';
+import EntrantsPage from '../../components/competitions/EntrantsPage.js';
 import TextField from '../../components/forms/TextField.js';
-import Page from '../../components/Page.js';
 import EventField from '../../components/results/EventField.js';
 import MeasureFields from '../../components/results/MeasureFields.js';
 import SnapshotGate from '../../components/states/SnapshotGate.js';
@@ -56,7 +55,20 @@ const EventForm = ({ meet, eventId, athletes }) => {
     };
 
     return (
-        <Page
+        <EntrantsPage
+            control={form.control}
+            athletes={athletes}
+            entries={entries}
+            ListFooterComponent={
+                eventId && (
+                    <Button
+                        variant="danger"
+                        label={t('competitions.event.delete')}
+                        isBusy={remove.isBusy}
+                        onPress={handleDelete}
+                    />
+                )
+            }
             footer={
                 <Button
                     label={t('competitions.event.save')}
@@ -74,16 +86,7 @@ const EventForm = ({ meet, eventId, athletes }) => {
                 placeholder={t('competitions.event.roundExample')}
                 isOptional
             />
-            <EntrantsField control={form.control} athletes={athletes} entries={entries} />
-            {eventId && (
-                <Button
-                    variant="danger"
-                    label={t('competitions.event.delete')}
-                    isBusy={remove.isBusy}
-                    onPress={handleDelete}
-                />
-            )}
-        </Page>
+        </EntrantsPage>
     );
 };
 

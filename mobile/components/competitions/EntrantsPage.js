@@ -7,8 +7,9 @@ import AppText from '../AppText.js';
 import Labelled from '../forms/Labelled.js';
 import SearchBox from '../forms/SearchBox.js';
 import Icon from '../Icon.js';
+import ListPage from '../ListPage.js';
 import ListRow from '../ListRow.js';
-import RowGroup from '../RowGroup.js';
+import RowBlock, { inBlocks } from '../RowBlock.js';
 import SectionHeading from '../SectionHeading.js';
 import NoMatch from '../states/NoMatch.js';
 import AvailabilityBadge from '../teams/AvailabilityBadge.js';
@@ -40,8 +41,8 @@ const EntrantRow = ({ athlete, entry, isEntered, onToggle }) => {
     );
 };
 
-/** Who of the team's `athletes` is in an event. `entries` are those that it has now. */
-const EntrantsField = ({ control, athletes, entries }) => {
+/** An event's fields, as `children`, and who of `athletes` is in it. `entries` are those it has now. */
+const EntrantsPage = ({ control, athletes, entries, children, ...page }) => {
     const { t } = useTranslation();
     const { field, fieldState } = useController({ control, name: 'athleteIds' });
     const [search, setSearch] = useState('');
@@ -63,8 +64,9 @@ const EntrantsField = ({ control, athletes, entries }) => {
                   onPress: () => field.onChange(able.map(({ id }) => id)),
               };
 
-    return (
+    const header = (
         <>
+            {children}
             <Labelled error={fieldState.error}>
                 <SectionHeading
                     title={t('competitions.event.entered', { count: entered.size })}
@@ -78,21 +80,31 @@ const EntrantsField = ({ control, athletes, entries }) => {
                 <AppText tone="soft">{t('competitions.event.noAthletes')}</AppText>
             )}
             {search !== '' && shown.length === 0 && <NoMatch />}
-            {shown.length > 0 && (
-                <RowGroup>
-                    {shown.map((athlete) => (
-                        <EntrantRow
-                            key={athlete.id}
-                            athlete={athlete}
-                            entry={entries.find(({ athleteId }) => athleteId === athlete.id)}
-                            isEntered={entered.has(athlete.id)}
-                            onToggle={() => handleToggle(athlete.id)}
-                        />
-                    ))}
-                </RowGroup>
-            )}
         </>
+    );
+    const renderRow = (athlete) => (
+        <EntrantRow
+            key={athlete.id}
+            athlete={athlete}
+            entry={entries.find(({ athleteId }) => athleteId === athlete.id)}
+            isEntered={entered.has(athlete.id)}
+            onToggle={() => handleToggle(athlete.id)}
+        />
+    );
+
+    return (
+        <ListPage
+            header={header}
+            data={inBlocks(shown, 'athletes')}
+            renderItem={({ item }) => <RowBlock block={item}>{renderRow}</RowBlock>}
+            initialNumToRender={1}
+            maxToRenderPerBatch={1}
+            isRefreshable={false}
+            // Clipping detaches views on Android, and the header holds text fields.
+            removeClippedSubviews={false}
+            {...page}
+        />
     );
 };
 
-export default EntrantsField;
+export default EntrantsPage;
