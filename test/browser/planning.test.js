@@ -43,7 +43,7 @@ test('a new template goes to an athlete, and the coach sees it done', async () =
     await hers.tap('Log as done');
     await hers.fill('Minutes', 90);
     await hers.tap('Save session');
-    await waitUntil(async () => (await workoutsOf(athlete))[0].status === 'done');
+    await waitUntil(async () => (await workoutsOf(athlete))[0]?.status === 'done');
 
     await phone.bringToFront();
     await phone.see('1 of 1 done');

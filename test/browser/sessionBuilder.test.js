@@ -24,7 +24,7 @@ const openTemplates = async (templates, { tier } = {}) => {
 const saveOrder = async ({ phone, stored }) => {
     const [before] = await stored();
     await phone.tap('Save');
-    await waitUntil(async () => (await stored())[0].updatedAt !== before.updatedAt);
+    await waitUntil(async () => (await stored())[0]?.updatedAt > before.updatedAt);
     return (await stored())[0].exercises.map(({ name }) => name);
 };
 

@@ -13,13 +13,8 @@ const scrollTo = (text) => (phone) =>
         heading.scrollIntoView();
     });
 
+// The coach's comes first, since the athlete's check-in changes the coach's figures.
 export const PICTURES = {
-    athlete: [
-        ['Check in', answer, 'Half an hour more'],
-        ['Save check-in', 'No reminder', see('Everything is synced')],
-        [/^Lower-body strength/],
-        [theme('dark'), tab('History')],
-    ],
     coach: [
         [see('Talk to first')],
         [tab('Squad'), 'Matrix'],
@@ -33,6 +28,12 @@ export const PICTURES = {
             scrollTo(/^Sprint group · /),
         ],
         [theme('dark'), tab('Squad'), /^Sara Nilsen/],
+    ],
+    athlete: [
+        ['Check in', answer, 'Half an hour more'],
+        ['Save check-in', 'No reminder', see('Everything is synced')],
+        [/^Lower-body strength/],
+        [theme('dark'), tab('History')],
     ],
 };
 

@@ -64,9 +64,8 @@ try {
         }
     };
     await Promise.all(Array.from({ length: PHONES_AT_ONCE }, takeWalks));
-    await Promise.all(
-        pictures.map((who) => onPhoneOf(who, { scale: 2 }, (phone) => drawPicture(phone, who))),
-    );
+    for (const who of pictures)
+        await onPhoneOf(who, { scale: 2 }, (phone) => drawPicture(phone, who));
     for (const route of unvisited) fail(route, 'no walk visits this route');
 } finally {
     await browser.close();
