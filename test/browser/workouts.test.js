@@ -29,7 +29,7 @@ const newAssignee = async (fields) => {
         workout,
         firstLog: () => waitUntil(async () => (await athlete.get('/logs')).items[0]),
         statusBecomes: (status) =>
-            waitUntil(async () => (await workoutsOf(athlete))[0].status === status),
+            waitUntil(async () => (await workoutsOf(athlete))[0]?.status === status),
     };
 };
 
