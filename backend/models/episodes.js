@@ -1,9 +1,11 @@
-import { and, eq, exists, gt, inArray, sql } from 'drizzle-orm';
-import { isAnyOf } from '../database/prepared.js';
+import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import { users } from '../database/schema/accounts.js';
 import { episodes, unjudgedWrites } from '../database/schema/alerts.js';
 import { coachPlans } from '../database/schema/plans.js';
 import { coachings, memberships, teams } from '../database/schema/teams.js';
+
+// The subquery hides the list's length: told of 500 ids, PostgreSQL would read the whole table.
+const isInBatch = (column, ids) => sql`${column} = any((select ${sql.param(ids)}::uuid[])::uuid[])`;
 
 /** Another process's batch is passed over, and a rollback puts this one back. */
 export const takeUnjudgedWrites = (db, limit) =>
@@ -44,25 +46,23 @@ export const lockCoachingsWithPlans = (db, athleteIds) =>
                 status: coachPlans.status,
                 currentPeriodEnd: coachPlans.currentPeriodEnd,
             },
-            isOut: exists(
-                db
-                    .select()
-                    .from(memberships)
-                    .innerJoin(teams, eq(teams.id, memberships.teamId))
-                    .where(
-                        and(
-                            eq(memberships.athleteId, coachings.athleteId),
-                            eq(teams.coachId, coachings.coachId),
-                            eq(memberships.status, 'active'),
-                            eq(memberships.availability, 'out'),
-                        ),
+            isOut: sql`${db
+                .select({ isOut: sql`count(*) > 0` })
+                .from(memberships)
+                .innerJoin(teams, eq(teams.id, memberships.teamId))
+                .where(
+                    and(
+                        eq(memberships.athleteId, coachings.athleteId),
+                        eq(teams.coachId, coachings.coachId),
+                        eq(memberships.status, 'active'),
+                        eq(memberships.availability, 'out'),
                     ),
-            ),
+                )}`,
         })
         .from(coachings)
         .innerJoin(users, eq(users.id, coachings.athleteId))
         .innerJoin(coachPlans, eq(coachPlans.userId, coachings.coachId))
-        .where(isAnyOf(coachings.athleteId, athleteIds))
+        .where(isInBatch(coachings.athleteId, athleteIds))
         .orderBy(coachings.athleteId, coachings.coachId)
         .for('no key update', { of: coachings });
 
@@ -73,7 +73,7 @@ export const markJudged = (db, judged) =>
         where ${coachings.athleteId} = judged."athleteId" and ${coachings.coachId} = judged."coachId"`);
 
 export const listEpisodes = (db, athleteIds) =>
-    db.select().from(episodes).where(isAnyOf(episodes.athleteId, athleteIds));
+    db.select().from(episodes).where(isInBatch(episodes.athleteId, athleteIds));
 
 export const saveEpisodes = (db, rows) =>
     db
