@@ -17,7 +17,7 @@ const lockAndCount = prepared('lock users', (db) =>
                     .for('no key update'),
             ),
         )
-        .returning({ id: users.id, timeZone: users.timeZone }),
+        .returning({ id: users.id, timeZone: users.timeZone, changeNumber: users.changeNumber }),
 );
 
 /**

@@ -39,16 +39,19 @@ const proposeChange = async (db, { collection, ownerId, write, now }) => {
     return { ownerId, now, stored, version, record };
 };
 
-/** For a transaction that has locked the owner. */
-export const writeUnderLock = async (db, request) => {
-    const { collection, ownerId } = request;
-    const change = await proposeChange(db, request);
-    if (change.record === change.stored) return change.stored;
+const storeChange = async (db, collection, change) => {
     const { before, after } = CONSEQUENCES[collection] ?? {};
     const record = (await before?.(db, change)) ?? change.record;
     if (record.lostTo) return record.lostTo;
-    await collections[collection].swap(db, ownerId, record, change.version);
+    await collections[collection].swap(db, change.ownerId, record, change.version);
     return (await after?.(db, { ...change, record })) ?? record;
+};
+
+/** For a transaction that has locked the owner. */
+export const writeUnderLock = async (db, request) => {
+    const change = await proposeChange(db, request);
+    if (change.record === change.stored) return change.stored;
+    return storeChange(db, request.collection, change);
 };
 
 // An attempt to move a check-in must not replace the daily one of the date that it names.
@@ -67,15 +70,19 @@ const commit = async ({ db, transaction }, request) => {
     if (isAlone && (await collections[collection].swap(db, ownerId, record, version)))
         return record;
     return transaction(async (locked) => {
-        await lockUsers(locked, [ownerId]);
-        return writeUnderLock(locked, request);
+        const [owner] = await lockUsers(locked, [ownerId]);
+        // If only this lock has moved the owner's counter, what was read above still holds.
+        return owner?.changeNumber === request.changeNumber + 1
+            ? storeChange(locked, collection, change)
+            : writeUnderLock(locked, request);
     });
 };
 
 const writeRecord = async (context, collection, user, write) => {
     const now = context.clock();
     checkStamp(write.updatedAt, now);
-    const record = await commit(context, { collection, ownerId: user.id, write, now });
+    const { id: ownerId, changeNumber } = user;
+    const record = await commit(context, { collection, ownerId, changeNumber, write, now });
     if (collections[collection].isJudged) context.judgeSoon();
     return record;
 };
