@@ -27,14 +27,18 @@ const isMarked = sql`${responses.coachId} is not null`;
 
 // All rows come as one JSON value, which costs half as much to read as the rows themselves.
 const rowsOf = (fields, order = sql``) => {
-    const pairs = Object.entries(fields).map(([name, value]) => sql`'${sql.raw(name)}', ${value}`);
-    return { rows: sql`json_agg(json_build_object(${sql.join(pairs, sql`, `)}) ${order})` };
+    const named = Object.entries(fields).map(
+        ([name, value]) => sql`${value} as ${sql.identifier(name)}`,
+    );
+    return {
+        rows: sql`json_agg((select one from (select ${sql.join(named, sql`, `)}) one) ${order})`,
+    };
 };
 
 const byAthlete = (name, build) => {
     const select = prepared(name, build);
     return async (db, scope) => {
-        const [{ rows }] = await select(db, scope);
+        const [{ rows }] = await select(db, { ...scope, ids: `{${scope.ids}}` });
         return groupBy(rows ?? [], ({ athleteId }) => athleteId);
     };
 };
@@ -42,10 +46,11 @@ const byAthlete = (name, build) => {
 /** The day's daily check-in, with the readiness of the 28 days before as `earlierScores`. */
 export const readDailyCheckIns = byAthlete("read a day's check-ins", (db) => {
     const earlier = alias(checkIns, 'earlier');
-    const earlierScores = db
-        .select({ scores: sql`coalesce(json_agg(${earlier.readiness}), '[]')` })
+    const scores = db
+        .select({ readiness: earlier.readiness })
         .from(earlier)
         .where(and(eq(earlier.ownerId, ownerId), setsTheUsual(earlier)));
+    const earlierScores = sql`array${scores}`;
     const hasNote = sql`coalesce(${notes} <> '', false)`;
     return db
         .select(rowsOf({ ...ANSWERS, id, readiness, hoursSlept, hasNote, earlierScores, isMarked }))
