@@ -3,7 +3,6 @@ export default {
     thousands: '{{value}}k',
     forecastOf: '{{label}} forecast',
     range: 'Range',
-    rangeShort: '{{days}} d',
     rangeLong: '{{days}} days',
     summary: {
         span: 'Chart from {{from}} to {{to}}.',
