@@ -34,11 +34,10 @@ export const useBillingUpdates = () => {
     });
 
     useEffect(() => billing?.onChange((plan) => handleChange(plan)), [billing]);
-    useEffect(
-        () =>
-            workspace.snapshots.store.subscribe(
-                (now, before) => now.revision !== before.revision && resend(),
-            ),
-        [workspace],
-    );
+    useEffect(() => {
+        resend();
+        return workspace.snapshots.store.subscribe(
+            (now, before) => now.revision !== before.revision && resend(),
+        );
+    }, [workspace]);
 };
