@@ -1,5 +1,5 @@
 import { Text } from 'react-native';
-import { TYPE, usePalette } from '../src/theme/index.js';
+import { LARGEST_TEXT_SCALE, TYPE, usePalette } from '../src/theme/index.js';
 
 const QUIET_TONES = { detail: 'soft', caption: 'faint', label: 'faint' };
 
@@ -8,6 +8,7 @@ const AppText = ({ variant = 'body', tone, isCentered, style, ...props }) => {
     const color = usePalette()[tone ?? QUIET_TONES[variant] ?? 'ink'];
     return (
         <Text
+            maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
             style={[TYPE[variant], { color }, isCentered && { textAlign: 'center' }, style]}
             {...props}
         />

@@ -1,17 +1,24 @@
 import { useRef, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useInheritedKeyboard } from '../src/hooks/useInheritedKeyboard.js';
 
 /** Shrinks its content to what the keyboard leaves. Neither platform resizes the window for it. */
-const KeyboardRoom = ({ style, children }) => {
+const KeyboardRoom = ({ children }) => {
     const frame = useRef(null);
     const [top, setTop] = useState(0);
-    const handleLayout = () => frame.current?.measureInWindow((_left, y) => setTop(y));
+    const [bottom, setBottom] = useState(0);
+    const marginBottom = useInheritedKeyboard(bottom);
+    const handleLayout = () =>
+        frame.current?.measureInWindow((_left, y, _width, height) => {
+            setTop(y);
+            setBottom(y + height);
+        });
     return (
         <View ref={frame} onLayout={handleLayout} style={styles.fill}>
             <KeyboardAvoidingView
                 behavior="padding"
                 keyboardVerticalOffset={top}
-                style={[styles.fill, style]}
+                style={[styles.fill, { marginBottom }]}
             >
                 {children}
             </KeyboardAvoidingView>

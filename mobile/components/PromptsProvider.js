@@ -1,9 +1,10 @@
 import i18next from 'i18next';
 import { useCallback, useMemo, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { PromptsContext } from '../src/context/appContexts.js';
 import ConfirmSheet from './ConfirmSheet.js';
+import Layer from './Layer.js';
 import NoticeBar from './NoticeBar.js';
 import UpgradeSheet from './plans/UpgradeSheet.js';
 
@@ -17,7 +18,6 @@ const PromptsProvider = ({ children }) => {
         let unsavedForms = 0;
         const confirm = (wording) =>
             new Promise((resolve) => {
-                Keyboard.dismiss();
                 const onAnswer = (answer) => {
                     setQuestion(null);
                     resolve(answer);
@@ -44,7 +44,7 @@ const PromptsProvider = ({ children }) => {
     return (
         <PromptsContext value={prompts}>
             <Portal.Host>
-                {children}
+                <Layer style={styles.screens}>{children}</Layer>
                 {upgrade && <UpgradeSheet {...upgrade} onClose={() => setUpgrade(null)} />}
                 {question && <ConfirmSheet {...question} />}
             </Portal.Host>
@@ -59,5 +59,7 @@ const PromptsProvider = ({ children }) => {
         </PromptsContext>
     );
 };
+
+const styles = StyleSheet.create({ screens: { flex: 1 } });
 
 export default PromptsProvider;

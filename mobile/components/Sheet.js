@@ -1,11 +1,21 @@
+import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
+import {
+    AccessibilityInfo,
+    Keyboard,
+    KeyboardAvoidingView,
+    Pressable,
+    ScrollView,
+    View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useInheritedKeyboard } from '../src/hooks/useInheritedKeyboard.js';
 import { GAP, GUTTER, RADIUS, SMALL_GAP, useStyles } from '../src/theme/index.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
+import Layer from './Layer.js';
 import Row from './Row.js';
 
 const SLIDE_MS = 200;
@@ -19,6 +29,17 @@ const Sheet = ({ title, onClose, footer, children }) => {
     const { width, height } = useSafeAreaFrame();
     const styles = useStyles(stylesFor);
     const { top, bottom } = useSafeAreaInsets();
+    const heading = useRef(null);
+    // The journal's keyboard can't be dismissed from here, and a box in the sheet may keep one open.
+    const marginBottom = useInheritedKeyboard(height);
+    // Before the portal draws, so that such a box keeps its focus.
+    useLayoutEffect(() => {
+        Keyboard.dismiss();
+    }, []);
+
+    // A browser has no such call.
+    const handleShown = () =>
+        heading.current && AccessibilityInfo.sendAccessibilityEvent?.(heading.current, 'focus');
     const handleClose = () => {
         Keyboard.dismiss();
         onClose();
@@ -39,22 +60,29 @@ const Sheet = ({ title, onClose, footer, children }) => {
                 backdropOpacity={0.5}
                 animationInTiming={SLIDE_MS}
                 backdropTransitionInTiming={SLIDE_MS}
+                onModalShow={handleShown}
                 onBackButtonPress={handleClose}
                 style={styles.modal}
             >
                 <KeyboardAvoidingView
                     behavior="padding"
-                    style={[styles.room, { paddingTop: top + GUTTER }]}
+                    style={[styles.room, { paddingTop: top + GUTTER, marginBottom }]}
                 >
-                    <View
+                    <Layer
                         role="dialog"
                         aria-modal
                         aria-label={title}
+                        onAccessibilityEscape={handleClose}
                         style={[styles.sheet, { paddingBottom: bottom + GUTTER }]}
                     >
                         <View style={styles.handle} />
                         <Row style={styles.header}>
-                            <AppText variant="section" role="heading" style={styles.title}>
+                            <AppText
+                                ref={heading}
+                                variant="section"
+                                role="heading"
+                                style={styles.title}
+                            >
                                 {title}
                             </AppText>
                             <IconButton
@@ -71,7 +99,7 @@ const Sheet = ({ title, onClose, footer, children }) => {
                             {children}
                         </ScrollView>
                         {footer && <View style={styles.footer}>{footer}</View>}
-                    </View>
+                    </Layer>
                 </KeyboardAvoidingView>
             </Modal>
         </Portal>

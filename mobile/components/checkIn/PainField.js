@@ -2,7 +2,6 @@ import { reportsPainOrIllness } from '@plimsoll/core';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import Chip from '../Chip.js';
 import PainSheet from './PainSheet.js';
 import { describeReport } from './painWords.js';
@@ -18,10 +17,6 @@ const PainField = ({ control }) => {
     const report = Object.fromEntries(fields.map(({ name, value }) => [name, value]));
     const words = reportsPainOrIllness(report) && describeReport(t, report);
 
-    const handleOpen = () => {
-        Keyboard.dismiss();
-        setOpen(true);
-    };
     const handleChange = (changes) => {
         for (const { name, onChange } of fields) if (name in changes) onChange(changes[name]);
     };
@@ -33,7 +28,7 @@ const PainField = ({ control }) => {
                 label={words || t('pain.title')}
                 aria-label={words ? t('pain.change', { report: words }) : t('pain.title')}
                 isChosen={Boolean(words)}
-                onPress={handleOpen}
+                onPress={() => setOpen(true)}
             />
             {isOpen && (
                 <PainSheet report={report} onChange={handleChange} onClose={() => setOpen(false)} />

@@ -23,6 +23,7 @@ const PasteSheet = ({ cells, onChange, onRead, onClose }) => {
                     value={cells}
                     onChangeText={onChange}
                     multiline
+                    scrollEnabled
                     autoCorrect={false}
                     autoCapitalize="none"
                     style={styles.cells}

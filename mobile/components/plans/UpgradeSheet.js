@@ -1,7 +1,7 @@
 import { needsUpgrade, overLimit } from '@plimsoll/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { usePlan } from '../../src/hooks/usePlan.js';
 import { tiersThatHelp, usePlanChoice } from '../../src/hooks/usePlanChoice.js';
 import { usePurchase } from '../../src/hooks/usePurchase.js';
@@ -42,9 +42,6 @@ const UpgradeSheet = ({ limit, feature, onClose }) => {
     // A cached plan may have lapsed; a fresh one that allows it was granted or bought elsewhere.
     const isUnlocked = isAllowed && plan !== cachedPlan;
 
-    useEffect(() => {
-        Keyboard.dismiss();
-    }, []);
     useEffect(() => {
         if (isUnlocked) onClose();
     }, [isUnlocked, onClose]);

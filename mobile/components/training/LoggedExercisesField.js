@@ -2,7 +2,6 @@ import { LIMITS } from '@plimsoll/core';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useEarlierExercises } from '../../src/hooks/useEarlierExercises.js';
 import AppText from '../AppText.js';
 import Button from '../Button.js';
@@ -21,10 +20,6 @@ const LoggedExercisesField = ({ control, log, today }) => {
     const exercises = field.value ?? [];
     const count = exercises.length;
 
-    const handleEdit = (index) => {
-        Keyboard.dismiss();
-        setEditedIndex(index);
-    };
     const replaceEdited = (...replacement) => {
         const next = [...exercises];
         next.splice(editedIndex, 1, ...replacement);
@@ -45,7 +40,7 @@ const LoggedExercisesField = ({ control, log, today }) => {
                     exercises={exercises}
                     rowProps={({ name }, index) => ({
                         footnote: lastTime(name),
-                        onPress: () => handleEdit(index),
+                        onPress: () => setEditedIndex(index),
                     })}
                 />
             )}
@@ -54,7 +49,7 @@ const LoggedExercisesField = ({ control, log, today }) => {
                     variant="dashed"
                     icon="plus"
                     label={t('exercises.add')}
-                    onPress={() => handleEdit(count)}
+                    onPress={() => setEditedIndex(count)}
                 />
             ) : (
                 <AppText variant="detail" isCentered>

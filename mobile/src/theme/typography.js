@@ -6,6 +6,9 @@ export const FONTS = {
     heavy: 'Inter-ExtraBold',
 };
 
+/** iOS goes up to 3.6 times, at which a pinned footer would leave no room for its page. */
+export const LARGEST_TEXT_SCALE = 2;
+
 const face = (fontFamily, fontSize, lineHeight, more) => ({
     fontFamily,
     fontSize,
