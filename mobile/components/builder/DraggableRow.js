@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { Animated } from 'react-native';
 import { RADIUS, useStyles, withOpacity } from '../../src/theme/index.js';
 
@@ -16,28 +16,22 @@ const DraggableRow = ({ id, index, order, children }) => {
     const [shift] = useState(() => new Animated.Value(0));
     const { lifted, travel, measure } = order;
     const isLifted = lifted?.from === index;
-    const toValue = lifted ? stepAside(index, lifted) : 0;
+    const step = lifted ? stepAside(index, lifted) : 0;
+    const toValue = isLifted ? travel : step;
+    const duration = lifted && !isLifted ? SLIDE_MS : 0;
 
-    useEffect(() => {
-        const slide = Animated.timing(shift, {
-            toValue,
-            duration: SLIDE_MS,
-            useNativeDriver: false,
-        });
+    // A drop clears the offset through `shift` too. On a phone Animated moves the view without
+    // React, which would see a plain 0 as no change and leave the row where it had slid.
+    useLayoutEffect(() => {
+        const slide = Animated.timing(shift, { toValue, duration, useNativeDriver: false });
         slide.start();
         return slide.stop;
-    }, [shift, toValue]);
+    }, [shift, toValue, duration]);
 
-    // After a drop the rows are in their new order, so none of them may still be offset.
-    const offset = isLifted ? travel : shift;
     return (
         <Animated.View
             onLayout={({ nativeEvent }) => measure(id, nativeEvent.layout.height)}
-            style={[
-                styles.row,
-                isLifted && styles.lifted,
-                { transform: [{ translateY: lifted ? offset : 0 }] },
-            ]}
+            style={[styles.row, isLifted && styles.lifted, { transform: [{ translateY: shift }] }]}
         >
             {children}
         </Animated.View>
