@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import AppearanceProvider from './components/AppearanceProvider.js';
+import CrashGuard from './components/states/CrashGuard.js';
 import EmptyState from './components/states/EmptyState.js';
 import AppNavigator from './navigation/AppNavigator.js';
 import { AccountContext, ServicesContext, StoresContext } from './src/context/appContexts.js';
@@ -18,7 +19,9 @@ const OpenApp = ({ stores, navigationRef }) => {
         <StoresContext value={stores}>
             <AccountContext value={account}>
                 <AppearanceProvider choice={theme}>
-                    <AppNavigator navigationRef={navigationRef} />
+                    <CrashGuard>
+                        <AppNavigator navigationRef={navigationRef} />
+                    </CrashGuard>
                 </AppearanceProvider>
             </AccountContext>
         </StoresContext>

@@ -6,6 +6,7 @@ import AlertsBell from '../components/alerts/AlertsBell.js';
 import Icon from '../components/Icon.js';
 import RestTimerBar from '../components/restTimer/RestTimerBar.js';
 import Row from '../components/Row.js';
+import CrashGuard from '../components/states/CrashGuard.js';
 import SyncIndicator from '../components/SyncIndicator.js';
 import TeamSwitcher from '../components/teams/TeamSwitcher.js';
 import { FONTS, TYPE, usePalette } from '../src/theme/index.js';
@@ -55,6 +56,8 @@ const tabBar = (props) => (
     </>
 );
 
+const guarded = ({ children }) => <CrashGuard>{children}</CrashGuard>;
+
 // Every tab's stack holds every screen, so that the tab bar stays in view wherever one leads.
 const TabNavigator = ({ role, root }) => {
     const { t } = useTranslation();
@@ -67,6 +70,7 @@ const TabNavigator = ({ role, root }) => {
     return (
         <Stack.Navigator
             initialRouteName={root}
+            screenLayout={guarded}
             screenOptions={topBarOptions({ hasSettings: true })}
         >
             {Object.entries(SCREENS)
@@ -90,6 +94,7 @@ const RoleNavigator = ({ role }) => {
     const screenOptions = {
         headerShown: false,
         tabBarInactiveTintColor: palette.faint,
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { ...TYPE.caption, fontFamily: FONTS.semiBold },
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },

@@ -58,6 +58,11 @@ export const openPhone = async (browser, server, person, options = {}) => {
     const page = await context.newPage();
     const crashes = [];
     page.on('pageerror', (error) => crashes.push(error));
+    // React only logs an error that a CrashGuard has caught.
+    page.on('console', (line) => {
+        if (line.type() === 'error' && /Error: /.test(line.text()))
+            crashes.push(new Error(line.text()));
+    });
     await page.goto(server.url);
     const hands = handsOn(page.locator('#phone'));
     const setControls = (change) =>

@@ -30,6 +30,7 @@ export default {
     deviceFailure: "That didn't work on this device. Check its free space and try again.",
     cannotOpen: "Plimsoll couldn't open",
     cannotLoad: "This couldn't be loaded",
+    crashed: { title: "This couldn't be shown", hint: 'Everything that you saved is still there.' },
     needsConnection: 'This needs a connection',
     needsConnectionHint: "It isn't on this device yet, and will load when you're back online.",
     offlineAge: 'Offline. Last updated {{age}}.',
