@@ -21,6 +21,17 @@ export const entryIdOf = (eventId, athleteId) => uuidV5(`entry ${eventId}`, athl
 
 export const PHONE_ONLY_FIELDS = ['hoursSlept', 'notes', 'ill', 'painArea', 'painSide'];
 
+/**
+ * A new check-in without the optional fields that were left empty. The day may have one that this
+ * device has yet to hear of, whose note or pain a null would erase. A side goes with its area.
+ */
+export const withoutUnanswered = (checkIn) =>
+    Object.fromEntries(
+        Object.entries(checkIn).filter(
+            ([field, value]) => value !== null || (field === 'painSide' && checkIn.painArea),
+        ),
+    );
+
 const fillFromLoser = (stored, write) => {
     if (stored.kind !== 'daily' || stored.source !== 'watch') return stored;
     const isAnotherPain = stored.painArea && stored.painArea !== write.painArea;

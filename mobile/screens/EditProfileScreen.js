@@ -11,19 +11,18 @@ import { useSchemaForm } from '../src/hooks/useSchemaForm.js';
 
 const schema = profileSchema.omit({ roles: true });
 
-const EditProfileScreen = ({ navigation }) => {
+const EditProfileScreen = () => {
     const { t } = useTranslation();
     const { session } = useStores();
     const { notify } = usePrompts();
     const { displayName, sport, email, phone, authSubject } = useMe();
     const address = email ?? phone ?? t(`settings.platforms.${authSubject.split(':')[0]}`);
     const form = useSchemaForm(schema, { displayName, sport });
-    const release = useLeaveGuard(form.formState.isDirty);
+    const leave = useLeaveGuard(form.formState.isDirty);
 
     const handleSaved = () => {
-        release();
         notify(t('settings.profile.saved'));
-        if (navigation.isFocused()) navigation.goBack();
+        leave();
     };
     const save = useAction(session.updateUser, { form, onDone: handleSaved });
 

@@ -19,7 +19,7 @@ configure({ asyncUtilTimeout: 10_000 });
 /**
  * Renders the whole App with React Native's own components, on the in-memory API and fake timers,
  * at 09:00 on TODAY. It is signed in as a user with `profile`, unless that is null.
- * `prepare(api, user)` runs before it opens.
+ * `prepare(api, user, token)` runs before it opens.
  */
 export const renderApp = async ({ profile, prepare } = {}) => {
     jest.useFakeTimers({ now: new Date(`${TODAY}T09:00`) });
@@ -38,7 +38,7 @@ export const renderApp = async ({ profile, prepare } = {}) => {
     };
     const signIn = profile === null ? {} : api.signUp(profile);
     if (signIn.token) await storeSignIn(services, signIn);
-    prepare?.(api, signIn.user);
+    prepare?.(api, signIn.user, signIn.token);
     render(<App services={services} />);
 
     const finger = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });

@@ -6,7 +6,7 @@ export default {
     AthleteHome: { component: AthleteHomeScreen },
     CheckIn: {
         component: CheckInScreen,
-        title: ({ kind = 'daily' }) => `terms.checkInKinds.${kind}`,
+        title: ({ refused, kind = refused?.write.kind ?? 'daily' }) => `terms.checkInKinds.${kind}`,
     },
     RollCall: { component: RollCallScreen, title: 'brief.rollCall.title' },
 };

@@ -1,4 +1,9 @@
-import { dailyCheckInId, PHONE_ONLY_FIELDS, WELLNESS_ITEMS } from '@plimsoll/core';
+import {
+    dailyCheckInId,
+    PHONE_ONLY_FIELDS,
+    WELLNESS_ITEMS,
+    withoutUnanswered,
+} from '@plimsoll/core';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -30,17 +35,18 @@ const CheckInScreen = ({ route: { params = {} } }) => {
     const today = useToday();
     // Midnight doesn't move a form that is open.
     const [openedOn] = useState(today);
-    const { id, kind = 'daily', date = openedOn } = params;
+    const { id, kind = 'daily', date = openedOn } = params.refused?.write ?? params;
     const me = useMe();
     const dailyIdOn = (day) => kind === 'daily' && dailyCheckInId(me.id, day);
     const record = useRecord('check-ins', id ?? dailyIdOn(date));
     const todays = useRecord('check-ins', dailyIdOn(today));
+    const [isEdit] = useState(Boolean(record));
     const { form, handleSave, handleDelete } = useRecordForm('check-ins', {
         blank: { date, kind, source: 'phone', ...UNANSWERED },
         record: record && { ...record, source: 'phone' },
+        toWrite: !isEdit && withoutUnanswered,
     });
     const { control } = form;
-    const [isEdit] = useState(Boolean(record));
 
     const footer = (
         <>

@@ -1,5 +1,6 @@
 import { renderApp, TODAY } from '@plimsoll/test/jest/renderApp.js';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { v4 as newId } from 'uuid';
 
 const ANSWERS = ['Sleep quality: Good', 'Energy: Good', 'Soreness: Some', 'Mood: Great'];
 
@@ -44,4 +45,24 @@ test('pain is saved with its side, and Home then offers the reminder and asks ab
     await waitFor(() => expect(app.stored('rest-days')).toHaveLength(1));
     expect(app.stored('check-ins')).toMatchObject([{ painArea: 'head', painSide: 'left' }]);
     expect(app.controls.getState().scheduled).toHaveLength(27);
+});
+
+test("checking in before the first sync erases nothing that the day's earlier check-in said", async () => {
+    const earlier = { hoursSlept: 6, notes: 'Dizzy', painArea: 'knee', painSide: 'left' };
+    const answers = { date: TODAY, kind: 'daily', sleep: 1, energy: 1, soreness: 1, mood: 1 };
+    const app = await renderApp({
+        prepare: (api, _user, token) => {
+            const body = { ...answers, ...earlier, updatedAt: new Date(Date.now() - 60_000) };
+            api.handle({ method: 'put', path: `/check-ins/${newId()}`, body, token });
+            api.offline = true;
+        },
+    });
+    const pain = ['Pain or illness', 'Head', 'Done'];
+    for (const name of ['Check in', ...ANSWERS, ...pain, 'Save check-in']) await app.tap(name);
+    app.api.offline = false;
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+    expect(app.stored('check-ins')).toMatchObject([
+        { ...earlier, readiness: 75, painArea: 'head', painSide: null },
+    ]);
 });

@@ -26,20 +26,12 @@ const CompetitionForm = ({ meet }) => {
     const { teamId, name = '', date = today, location = null, entries = [] } = meet;
     const id = useFormId(meet.id);
     const form = useSchemaForm(competitionSchema, { teamId, name, date, location });
-    const release = useLeaveGuard(form.formState.isDirty);
+    const leave = useLeaveGuard(form.formState.isDirty);
     const hasResults = entries.some(({ resultId }) => resultId);
 
-    const leaving = (move) => () => {
-        release();
-        if (navigation.isFocused()) move();
-    };
-    const save = useSaveCompetition({
-        form,
-        onDone: leaving(() =>
-            meet.id ? navigation.goBack() : navigation.replace('Competition', { id }),
-        ),
-    });
-    const remove = useDeleteCompetition({ onDone: leaving(() => navigation.popToTop()) });
+    const openNew = () => navigation.replace('Competition', { id });
+    const save = useSaveCompetition({ form, onDone: () => leave(!meet.id && openNew) });
+    const remove = useDeleteCompetition({ onDone: () => leave(navigation.popToTop) });
     const handleDelete = async () =>
         (await confirm(t('competitions.form.deleteQuestion', { returnObjects: true }))) &&
         remove.run(id);

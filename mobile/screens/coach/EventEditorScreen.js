@@ -1,5 +1,4 @@
 import { eventSchema } from '@plimsoll/core';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.js';
 import EntrantsPage from '../../components/competitions/EntrantsPage.js';
@@ -18,7 +17,6 @@ const BLANK = { event: '', round: null, unit: 's', betterIs: 'lower' };
 
 const EventForm = ({ meet, eventId, athletes }) => {
     const { t } = useTranslation();
-    const navigation = useNavigation();
     const { confirm, notify } = usePrompts();
     const id = useFormId(eventId);
     const { event, round, unit, betterIs } = meet.events.find((one) => one.id === id) ?? BLANK;
@@ -31,14 +29,10 @@ const EventForm = ({ meet, eventId, athletes }) => {
         betterIs,
         athleteIds: entries.map(({ athleteId }) => athleteId),
     });
-    const release = useLeaveGuard(form.formState.isDirty);
+    const leave = useLeaveGuard(form.formState.isDirty);
 
-    const leave = () => {
-        release();
-        if (navigation.isFocused()) navigation.goBack();
-    };
-    const save = useSaveEvent({ form, onDone: leave });
-    const remove = useDeleteEvent({ onDone: leave });
+    const save = useSaveEvent({ form, onDone: () => leave() });
+    const remove = useDeleteEvent({ onDone: () => leave() });
     const handleDelete = async () =>
         (await confirm(t('competitions.event.deleteQuestion', { returnObjects: true }))) &&
         remove.run(meet.id, id);

@@ -1,5 +1,5 @@
 import { recordSchema } from '@plimsoll/core';
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
@@ -14,11 +14,11 @@ export const useFormId = (existing) => useState(() => existing ?? newId())[0];
 /**
  * A screen's form for one queued record. It starts from `blank`, then the `record` being edited,
  * then the route's `values` param; the route's `refused` param is a queue entry to put right.
+ * `toWrite(fields)` may change what is saved.
  * `handleSave` and `handleDelete(question)` go back once the write is on disk.
  */
-export const useRecordForm = (collection, { blank, record, schema, onSaved }) => {
+export const useRecordForm = (collection, { blank, record, schema, toWrite, onSaved }) => {
     const { t } = useTranslation();
-    const navigation = useNavigation();
     const { values, refused } = useRoute().params ?? {};
     const { clock } = useStores();
     const { writer, queue } = useWorkspace();
@@ -30,20 +30,18 @@ export const useRecordForm = (collection, { blank, record, schema, onSaved }) =>
         schema ?? recordSchema(collection, clock.now()),
         Object.fromEntries(Object.keys(blank).map((name) => [name, start[name]])),
     );
-    const release = useLeaveGuard(form.formState.isDirty);
-
-    const leave = () => {
-        release();
-        if (navigation.isFocused()) navigation.goBack();
-    };
+    const leave = useLeaveGuard(form.formState.isDirty);
 
     const save = useQuickAction(async (fields) => {
-        const saved = await writer.save(collection, { ...fields, id });
+        const saved = await writer.save(collection, {
+            ...(toWrite ? toWrite(fields) : fields),
+            id,
+        });
         leave();
         onSaved?.(saved);
         if (refused) await queue.remove(refused);
     });
-    const remove = useQuickAction(() => writer.remove(collection, id), { onDone: leave });
+    const remove = useQuickAction(() => writer.remove(collection, id), { onDone: () => leave() });
 
     return {
         form,

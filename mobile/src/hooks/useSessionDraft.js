@@ -1,5 +1,4 @@
 import { effortSchema, sessionDraftSchema } from '@plimsoll/core';
-import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '../api/http.js';
@@ -30,7 +29,6 @@ const useSendBatch = (options) => {
 /** An assignment in the making. A template starts at the RPE and minutes that it last had. */
 export const useSessionDraft = ({ teamId, members, start }) => {
     const { t } = useTranslation();
-    const navigation = useNavigation();
     const { notify } = usePrompts();
     const id = useFormId();
     const [lastEfforts, setLastEfforts] = useLocalValue('lastEfforts', {});
@@ -49,7 +47,7 @@ export const useSessionDraft = ({ teamId, members, start }) => {
         effort,
         loadsById: loads.data,
     });
-    const release = useLeaveGuard(form.formState.isDirty || hasChanges);
+    const leave = useLeaveGuard(form.formState.isDirty || hasChanges);
 
     const handleSent = (stored, sent) => {
         const details = { name: stored.name, day: formatDate(stored.date, 'weekday') };
@@ -59,8 +57,7 @@ export const useSessionDraft = ({ teamId, members, start }) => {
         );
         if (isAsSent) notify(t('planner.assign.done', details));
         else notify(t('planner.assign.already', details), 'caution');
-        release();
-        if (navigation.isFocused()) navigation.goBack();
+        leave();
         return setLastEfforts({ ...lastEfforts, [sent.templateId]: effort });
     };
     const send = useSendBatch({ form, onDone: handleSent });

@@ -28,25 +28,21 @@ export const useTemplateForm = ({ id: givenId, values, refused }) => {
     const { name = '', exercises = [] } = { ...stored, ...values, ...refused?.write };
     const form = useSchemaForm(recordSchema('templates', clock.now()), { name, exercises });
     const { isDirty } = form.formState;
-    const release = useLeaveGuard(isDirty);
-
-    const finish = (notice, goOn) => {
-        release();
-        notify(t(notice));
-        if (navigation.isFocused()) goOn();
-    };
+    const leave = useLeaveGuard(isDirty);
 
     const save = useAction(async (fields, goOn) => {
         const write = stored && !stored.readOnly ? writer.save : writer.saveOnline;
         await write('templates', { ...fields, id });
-        finish('builder.saved', () => goOn(id));
+        notify(t('builder.saved'));
+        leave(() => goOn(id));
         if (refused) await queue.remove(refused);
     });
 
     const remove = useAction(async () => {
         if (!(await confirm(t('builder.deleteQuestion', { returnObjects: true })))) return;
         await writer.remove('templates', id);
-        finish('builder.deleted', navigation.goBack);
+        notify(t('builder.deleted'));
+        leave();
     });
 
     const handleDuplicate = () => {
