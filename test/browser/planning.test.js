@@ -163,3 +163,25 @@ test('last week is copied once, then a session is trimmed and moved, and another
     await phone.see(/^Offline\. Last updated/);
     await phone.seeNo('Move');
 });
+
+test('a draft keeps its team through a look at another, and closes once sent even from afar', async () => {
+    const { coach, athletes } = await newPlanningSquad(server);
+    await coach.createTeam('Juniors');
+    const phone = await openPlanner(coach);
+    await phone.tap('Assign');
+    await setEffort(phone, 7, 60);
+    await phone.openTab('Squad');
+    await phone.tap(/Switch team$/);
+    await phone.sheet.tap(/^Juniors/);
+    await phone.openTab('Sessions');
+    await phone.see('Load 420');
+
+    const slowRequest = new Promise((hold) => phone.page.route('**/v1/assignments', hold));
+    await phone.tap('Assign to 2 athletes');
+    await phone.openTab('Squad');
+    await (await slowRequest).continue();
+    await phone.page.getByRole('alert').waitFor();
+    assert.deepEqual(await askedOf(athletes[0]), [[7, 60, null]]);
+    await phone.openTab('Sessions');
+    await phone.see('Nothing planned this week');
+});

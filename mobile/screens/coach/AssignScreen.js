@@ -6,6 +6,7 @@ import RecordsGate from '../../components/states/RecordsGate.js';
 import SnapshotGate from '../../components/states/SnapshotGate.js';
 import TeamGate from '../../components/states/TeamGate.js';
 import NoAthletes from '../../components/teams/NoAthletes.js';
+import { useFormTeam } from '../../src/hooks/useFormTeam.js';
 import { useRoster } from '../../src/hooks/useTeams.js';
 import { useTemplates } from '../../src/hooks/useTemplates.js';
 import { useToday } from '../../src/hooks/useToday.js';
@@ -56,14 +57,15 @@ const TeamDraft = ({ team, params: { templateId, date }, navigation }) => {
 };
 
 /** Params: the `templateId` and `date` to start from. */
-const AssignScreen = ({ navigation, route }) => (
-    <RecordsGate collections={['templates']}>
-        <TeamGate>
-            {(team) => (
-                <TeamDraft team={team} params={route.params ?? {}} navigation={navigation} />
-            )}
-        </TeamGate>
-    </RecordsGate>
-);
+const AssignScreen = ({ navigation, route: { params = {} } }) => {
+    // The draft stays with its team while the coach looks at another in a different tab.
+    const { team } = useFormTeam();
+    if (!team) return <TeamGate>{() => null}</TeamGate>;
+    return (
+        <RecordsGate collections={['templates']}>
+            <TeamDraft key={team.id} team={team} params={params} navigation={navigation} />
+        </RecordsGate>
+    );
+};
 
 export default AssignScreen;
