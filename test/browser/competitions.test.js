@@ -97,6 +97,18 @@ test('a whole meet is typed without signal, survives a restart, and reaches the 
     );
 });
 
+test('a mark is saved when the phone is put away with the cursor still in its box', async () => {
+    const { coach, tom, lineOf } = await aMeet(server);
+    const phone = await open(coach);
+    await openMeet(phone);
+    await phone.fill('Tom Berg, 60 m', '7.61');
+    await phone.page.evaluate(() => {
+        Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+        document.dispatchEvent(new Event('visibilitychange'));
+    });
+    await waitUntil(async () => (await lineOf(tom)).value === 7.61);
+});
+
 test("emptying a mark's box asks before it deletes the athlete's result", async () => {
     const { coach, ingrid, coachTypes } = await aMeet(server);
     await coachTypes(ingrid, { value: 7.52 });

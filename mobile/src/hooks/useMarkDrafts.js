@@ -1,11 +1,12 @@
 /**
  * What a coach has typed on a meet's sheet and not yet saved, by entry. It is kept outside the rows,
- * which a long list unmounts. A readable mark is queued when its box or the screen is left; an
- * unreadable one stays, and leaving asks first.
+ * which a long list unmounts. A readable mark is queued when its box, the screen or the app is
+ * left; an unreadable one stays, and leaving asks first.
  */
 import { formatMark, markText, parseMark } from '@plimsoll/core';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import { usePrompts, useWorkspace } from '../context/appContexts.js';
 import { useReportFailure } from './useAction.js';
@@ -61,7 +62,17 @@ export const useMarkDrafts = (competitionId, lines) => {
     const commitReadable = useEffectEvent(() => {
         for (const line of lines) if (!store.getState()[line.id]?.mark.error) commit(line);
     });
-    useEffect(() => () => commitReadable(), []);
+    useEffect(() => {
+        // A box keeps its focus in a pocketed phone, where the system may end the app.
+        const subscription = AppState.addEventListener(
+            'change',
+            (state) => state === 'background' && commitReadable(),
+        );
+        return () => {
+            subscription.remove();
+            commitReadable();
+        };
+    }, []);
 
     return {
         store,
