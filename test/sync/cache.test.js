@@ -75,6 +75,14 @@ test("a 300-athlete team's view is cached in values under 1 MB, for 7 days", asy
     assert.ok(largestValue(device.storage) < 2000);
 });
 
+test("an athlete's own entries are still there after a month without signal", async (context) => {
+    const device = await deviceFor(context, server, await server.newAthlete());
+    await device.workspace.snapshots.refresh('own/entries', async () => ['Nationals']);
+    device.clockErrorMs = 30 * MS_PER_DAY;
+    device.workspace.snapshots.invalidate();
+    assert.deepEqual(await snapshotAfterRestart(device, 'own/entries'), ['Nationals']);
+});
+
 test('a view that the server refuses leaves the device', async (context) => {
     const device = await deviceFor(context, server, await server.newCoach());
     await device.workspace.snapshots.refresh('alerts', async () => ({

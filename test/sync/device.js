@@ -22,10 +22,12 @@ const faultyAdapter = (device, life) => async (config) => {
     if (fault === 'lost request') return fail();
     if (fault?.status) return fail({ headers: {}, ...fault });
 
-    const exchange = overHttp({ ...config, proxy: false, signal: undefined }).then((response) => {
-        if (config.method !== 'get') device.onAccepted(config, response);
-        return response;
-    });
+    const exchange = overHttp({ ...config, proxy: false, signal: undefined }).then(
+        async (response) => {
+            if (config.method !== 'get') await device.onAccepted(config, response);
+            return response;
+        },
+    );
     await (device.lastExchange = exchange.catch(() => {}));
     if (fault === 'killed') device.kill();
     if (life.isOver) return never();

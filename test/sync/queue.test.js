@@ -155,3 +155,21 @@ test('a sign-out made offline ends the session once the server can be reached', 
     await device.session.reportSignOuts();
     assert.deepEqual([await device.tokenStore.read(), await statusOfToken()], [null, 401]);
 });
+
+test('a sign-out holds after a restart, even if the keychain refused it', async (context) => {
+    const { device } = await offlineAthlete(context);
+    context.mock.method(device.tokenStore, 'write', () => Promise.reject(new Error('Locked')), {
+        times: 1,
+    });
+    await assert.rejects(device.session.signOut());
+    await device.restart();
+    assert.equal(device.session.store.getState().user, null);
+});
+
+test('a deleted account leaves no draft, even if a sync hears of the deletion first', async (context) => {
+    const device = await deviceFor(context, server, await server.newAthlete());
+    await device.workspace.local.set('journalDraft/1', anEntry('Private'));
+    device.onAccepted = () => device.sync();
+    await device.session.deleteAccount();
+    assert.deepEqual([...device.storage.values.keys()], []);
+});

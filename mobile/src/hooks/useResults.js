@@ -14,9 +14,9 @@ export const useResultGroups = () => {
  * the last year's, unless `since` is an earlier date.
  */
 export const useEntries = (since) => {
-    const recent = useSnapshot('entries', (api) => fetchEntries(api)).data;
+    const recent = useSnapshot('own/entries', (api) => fetchEntries(api)).data;
     const needsAll = since < recent?.from;
-    const all = useSnapshot(needsAll && 'entries/all', (api) =>
+    const all = useSnapshot(needsAll && 'own/entries/all', (api) =>
         fetchEntries(api, LIMITS.earliestDate),
     ).data;
     const entries = (all ?? recent)?.items;

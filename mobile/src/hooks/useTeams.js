@@ -19,4 +19,4 @@ export const useRoster = (teamId) =>
     useSnapshot(teamId && `roster/${teamId}`, (api) => fetchRoster(api, teamId));
 
 /** The teams that the user is on as an athlete. */
-export const useMemberships = () => useSnapshot('memberships', fetchMemberships);
+export const useMemberships = () => useSnapshot('own/memberships', fetchMemberships);

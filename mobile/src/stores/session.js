@@ -27,9 +27,9 @@ export const openSessionStore = async ({ services, disk, clock }) => {
     const leave = async ({ wasEnded = false, retired = secrets.retired } = {}) => {
         store.getState().workspace?.close();
         store.setState({ user: null, workspace: null, wasEnded });
-        await keepSecrets({ token: undefined, watchToken: undefined, userId: undefined, retired });
-        // Whatever this misses is cleared at the next start.
+        // If either fails, the next start sees that the other is gone and finishes the job.
         await caches.clear().catch(() => {});
+        await keepSecrets({ token: undefined, watchToken: undefined, userId: undefined, retired });
     };
 
     const connect = createHttp({
@@ -110,8 +110,9 @@ export const openSessionStore = async ({ services, disk, clock }) => {
         },
 
         deleteAccount: async () => {
-            const { api, userId } = store.getState().workspace;
-            await eraseAccount(api);
+            const { token, userId } = secrets;
+            // Not the workspace's connection: the 401 of a sync that overtakes this would abort it.
+            await eraseAccount(connect(token));
             await inTurn(() => leave());
             await belongingsOn(disk, userId).clear();
         },

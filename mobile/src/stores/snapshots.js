@@ -1,7 +1,8 @@
 /**
  * Whole answers of the server, such as a team's matrix, kept so that they can be read offline. Each
  * key holds `{ data, fetchedAt, isFetching, error }`. They can hold other people's health data, so
- * one goes after 7 days, or as soon as the server refuses it.
+ * one goes after 7 days, or as soon as the server refuses it. One under `own/` is about the user
+ * alone, and has no time limit.
  */
 import { MS_PER_DAY } from '@plimsoll/core';
 import { createStore } from 'zustand/vanilla';
@@ -43,19 +44,20 @@ export const createSnapshots = ({ folder, api, clock }) => {
         await folder.remove(keys).catch(() => {});
     };
 
-    const forgetExpired = () => forget((_key, { fetchedAt }) => clock.now() - fetchedAt > KEEP_MS);
+    const hasExpired = (key, { fetchedAt }) =>
+        !key.startsWith('own/') && clock.now() - fetchedAt > KEEP_MS;
 
     const loaded = folder
         .read()
         .then(async (saved) => {
-            const isFresh = ([, { fetchedAt }]) => clock.now() - fetchedAt <= KEEP_MS;
+            const isFresh = (entry) => !hasExpired(...entry);
             store.setState({ entries: Object.fromEntries(saved.filter(isFresh)) });
             await folder.remove(saved.filter((entry) => !isFresh(entry)).map(([key]) => key));
         })
         .catch(() => {});
 
     const invalidate = () => {
-        forgetExpired();
+        forget(hasExpired);
         store.setState(({ revision }) => ({ revision: revision + 1 }));
     };
 
