@@ -1,6 +1,7 @@
 import { profileSchema } from '@plimsoll/core';
-import { useLayoutEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler } from 'react-native';
 import AppText from '../components/AppText.js';
 import Button from '../components/Button.js';
 import ProfileFields from '../components/forms/ProfileFields.js';
@@ -42,6 +43,15 @@ const OnboardingScreen = ({ navigation }) => {
         );
         navigation.setOptions({ headerLeft: () => isJoining && back });
     }, [navigation, isJoining, t]);
+
+    useEffect(() => {
+        if (!isJoining) return undefined;
+        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+            setJoining(false);
+            return true;
+        });
+        return () => subscription.remove();
+    }, [isJoining]);
 
     if (isJoining) {
         const skip = { label: t('teams.join.skip'), isBusy: finish.isBusy, onPress: finish.run };

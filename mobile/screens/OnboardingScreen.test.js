@@ -1,5 +1,6 @@
 import { renderApp } from '@plimsoll/test/jest/renderApp.js';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { v4 as newId } from 'uuid';
 
 test('an athlete can go back from the team step, and then join and reach Home', async () => {
@@ -14,6 +15,11 @@ test('an athlete can go back from the team step, and then join and reach Home', 
     await app.tap('Continue');
     await app.tap('Back');
     expect(screen.getByLabelText('Display name')).toHaveDisplayValue('Ingrid');
+    const listening = jest.spyOn(BackHandler, 'addEventListener');
+    await app.tap('Continue');
+    await screen.findByLabelText('Invite code');
+    const [, pressAndroidBack] = listening.mock.lastCall;
+    await act(async () => expect(pressAndroidBack()).toBe(true));
     await app.tap('Continue');
     await app.fill('Invite code', team.inviteCode);
     await app.tap('Find team');
