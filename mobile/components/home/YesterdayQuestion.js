@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { usePrompts, useWorkspace } from '../../src/context/appContexts.js';
 import { useAction } from '../../src/hooks/useAction.js';
-import { useRecords } from '../../src/hooks/useRecords.js';
+import { useAssignments } from '../../src/hooks/useRecords.js';
 import Chip from '../Chip.js';
 import AskCard from './AskCard.js';
 
@@ -13,9 +13,7 @@ const YesterdayQuestion = ({ date, onAnswered }) => {
     const navigation = useNavigation();
     const { writer } = useWorkspace();
     const { notify } = usePrompts();
-    const workout = useRecords('assignments').find(
-        (one) => one.date === date && one.status === 'assigned',
-    );
+    const workout = useAssignments().find((one) => one.date === date && one.status === 'assigned');
 
     const skip = useAction(onAnswered);
     const rested = useAction(

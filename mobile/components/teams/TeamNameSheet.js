@@ -1,8 +1,8 @@
 import { teamSchema } from '@plimsoll/core';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as newId } from 'uuid';
 import { usePrompts } from '../../src/context/appContexts.js';
+import { useCloseGuard } from '../../src/hooks/useCloseGuard.js';
+import { useFormId } from '../../src/hooks/useRecordForm.js';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm.js';
 import { useSaveTeam } from '../../src/hooks/useTeamActions.js';
 import Button from '../Button.js';
@@ -12,11 +12,10 @@ import Sheet from '../Sheet.js';
 /** Renames `team`, or without one creates a team. */
 const TeamNameSheet = ({ team, onSaved, onClose }) => {
     const { t } = useTranslation();
-    const { confirm, notify } = usePrompts();
-    // Made once, so that sending again after a lost answer makes no second team.
-    const [id] = useState(() => team?.id ?? newId());
+    const { notify } = usePrompts();
+    const id = useFormId(team?.id);
     const form = useSchemaForm(teamSchema, { name: team?.name ?? '' });
-    const { isDirty } = form.formState;
+    const handleClose = useCloseGuard(form.formState.isDirty, onClose);
 
     const save = useSaveTeam({
         form,
@@ -27,10 +26,6 @@ const TeamNameSheet = ({ team, onSaved, onClose }) => {
         },
     });
     const handleSave = form.handleSubmit(({ name }) => save.run({ id, name }));
-    const handleClose = async () => {
-        if (!isDirty || (await confirm(t('common.discardChanges', { returnObjects: true }))))
-            onClose();
-    };
 
     return (
         <Sheet
