@@ -23,7 +23,7 @@ const selectMembers = prepared('list members', (db) =>
 /** A team's active members, by name. */
 export const listMembers = (db, teamId) => selectMembers(db, { teamId });
 
-export const listMembershipsOf = (db, athleteId) =>
+const selectMemberships = prepared('list memberships', (db) =>
     db
         .select({
             ...getTableColumns(memberships),
@@ -34,8 +34,11 @@ export const listMembershipsOf = (db, athleteId) =>
         .from(memberships)
         .innerJoin(teams, eq(teams.id, memberships.teamId))
         .innerJoin(users, eq(users.id, teams.coachId))
-        .where(and(eq(memberships.athleteId, athleteId), isActive))
-        .orderBy(memberships.joinedAt);
+        .where(and(eq(memberships.athleteId, sql.placeholder('athleteId')), isActive))
+        .orderBy(memberships.joinedAt),
+);
+
+export const listMembershipsOf = (db, athleteId) => selectMemberships(db, { athleteId });
 
 export const activateMembership = (db, { teamId, athleteId }) =>
     firstRow(

@@ -2,10 +2,14 @@ import { eq, inArray, or, sql } from 'drizzle-orm';
 import { firstRow, isAnyOf, prepared } from '../database/prepared.js';
 import { identities, signInCodes, users } from '../database/schema/accounts.js';
 
+const NEXT_CHANGE = { changeNumber: sql`${users.changeNumber} + 1` };
+
+const isGivenUser = eq(users.id, sql.placeholder('id'));
+
 const lockAndCount = prepared('lock users', (db) =>
     db
         .update(users)
-        .set({ changeNumber: sql`${users.changeNumber} + 1` })
+        .set(NEXT_CHANGE)
         .where(
             inArray(
                 users.id,
@@ -17,7 +21,7 @@ const lockAndCount = prepared('lock users', (db) =>
                     .for('no key update'),
             ),
         )
-        .returning({ id: users.id, timeZone: users.timeZone, changeNumber: users.changeNumber }),
+        .returning({ id: users.id, timeZone: users.timeZone }),
 );
 
 /**
@@ -32,7 +36,16 @@ export const lockCoachWith = async (db, coachId, listIds) => {
     return lockUsers(db, [coachId, ...(await listIds())]);
 };
 
-export const findUser = (db, id) => firstRow(db.select().from(users).where(eq(users.id, id)));
+const lockAndCountOne = prepared('lock user', (db) =>
+    db.update(users).set(NEXT_CHANGE).where(isGivenUser).returning({ number: users.changeNumber }),
+);
+
+/** `lockUsers` for one, which needs no planning. Answers their new change number. */
+export const lockUser = async (db, id) => (await firstRow(lockAndCountOne(db, { id })))?.number;
+
+const selectUser = prepared('find user', (db) => db.select().from(users).where(isGivenUser));
+
+export const findUser = (db, id) => firstRow(selectUser(db, { id }));
 
 /** The account can't be erased before the transaction ends. */
 export const findUserBySubject = async (db, subject) => {

@@ -17,7 +17,7 @@ import {
     stampAfter,
 } from '@plimsoll/core';
 import { collections } from '../../models/records.js';
-import { lockUsers } from '../../models/users.js';
+import { lockUser } from '../../models/users.js';
 import { checkInConsequences } from './checkIns.js';
 import { logConsequences } from './logs.js';
 import { resultConsequences } from './results.js';
@@ -70,9 +70,9 @@ const commit = async ({ db, transaction }, request) => {
     if (isAlone && (await collections[collection].swap(db, ownerId, record, version)))
         return record;
     return transaction(async (locked) => {
-        const [owner] = await lockUsers(locked, [ownerId]);
+        const changeNumber = await lockUser(locked, ownerId);
         // If only this lock has moved the owner's counter, what was read above still holds.
-        return owner?.changeNumber === request.changeNumber + 1
+        return changeNumber === request.changeNumber + 1
             ? storeChange(locked, collection, change)
             : writeUnderLock(locked, request);
     });
