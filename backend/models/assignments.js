@@ -87,3 +87,8 @@ export const listAssignmentsBy = (db, coachId, athleteIds, { from, to }) => {
         )
         .orderBy(assignments.date, assignments.createdAt, assignments.batchId);
 };
+
+export const unlinkLog = (db, { athleteId, id }) =>
+    collections.logs.amend(db, and(eq(logs.ownerId, athleteId), eq(logs.id, id)), {
+        assignmentId: null,
+    });

@@ -36,13 +36,6 @@ export const lockCoachWith = async (db, coachId, listIds) => {
     return lockUsers(db, [coachId, ...(await listIds())]);
 };
 
-const lockAndCountOne = prepared('lock user', (db) =>
-    db.update(users).set(NEXT_CHANGE).where(isGivenUser).returning({ number: users.changeNumber }),
-);
-
-/** `lockUsers` for one, which needs no planning. Answers their new change number. */
-export const lockUser = async (db, id) => (await firstRow(lockAndCountOne(db, { id })))?.number;
-
 const selectUser = prepared('find user', (db) => db.select().from(users).where(isGivenUser));
 
 export const findUser = (db, id) => firstRow(selectUser(db, { id }));

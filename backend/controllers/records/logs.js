@@ -1,5 +1,5 @@
 import { assignmentStatus, isLive } from '@plimsoll/core';
-import { isLogged, storeProgress } from '../../models/assignments.js';
+import { isLogged, storeProgress, unlinkLog } from '../../models/assignments.js';
 import { collections } from '../../models/records.js';
 
 const linkOf = (log) => log?.assignmentId ?? null;
@@ -13,20 +13,23 @@ const markLogged = (db, assignment, logged) =>
         status: assignmentStatus({ ...assignment, logged }),
     });
 
+const settleFormerLink = async (db, change) => {
+    const formerId = linkOf(change.stored);
+    if (!formerId || keepsItsLink(change)) return;
+    const { stored: former } = await collections.assignments.find(db, change.ownerId, formerId);
+    if (isLive(former)) await markLogged(db, former, await isLogged(db, former));
+};
+
 export const logConsequences = {
     isAlone: keepsItsLink,
 
-    // The session was still done, though the coach may have cancelled it meanwhile.
-    before: async (db, { ownerId: athleteId, record }) => {
-        const id = linkOf(record);
-        const isGone = id && !(await markLogged(db, { athleteId, id }, true));
-        return isGone ? { ...record, assignmentId: null } : record;
-    },
-
     after: async (db, change) => {
-        const formerId = linkOf(change.stored);
-        if (!formerId || keepsItsLink(change)) return;
-        const { stored: former } = await collections.assignments.find(db, change.ownerId, formerId);
-        if (isLive(former)) await markLogged(db, former, await isLogged(db, former));
+        const { ownerId: athleteId, record } = change;
+        const id = linkOf(record);
+        await settleFormerLink(db, change);
+        if (!id || (await markLogged(db, { athleteId, id }, true))) return record;
+        // The session was still done, though the coach has cancelled it meanwhile.
+        await unlinkLog(db, record);
+        return { ...record, assignmentId: null };
     },
 };

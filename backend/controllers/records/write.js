@@ -17,7 +17,7 @@ import {
     stampAfter,
 } from '@plimsoll/core';
 import { collections } from '../../models/records.js';
-import { lockUser } from '../../models/users.js';
+import { lockUsers } from '../../models/users.js';
 import { checkInConsequences } from './checkIns.js';
 import { logConsequences } from './logs.js';
 import { resultConsequences } from './results.js';
@@ -39,19 +39,15 @@ const proposeChange = async (db, { collection, ownerId, write, now }) => {
     return { ownerId, now, stored, version, record };
 };
 
-const storeChange = async (db, collection, change) => {
-    const { before, after } = CONSEQUENCES[collection] ?? {};
-    const record = (await before?.(db, change)) ?? change.record;
-    if (record.lostTo) return record.lostTo;
-    await collections[collection].swap(db, change.ownerId, record, change.version);
-    return (await after?.(db, { ...change, record })) ?? record;
-};
-
 /** For a transaction that has locked the owner. */
 export const writeUnderLock = async (db, request) => {
     const change = await proposeChange(db, request);
     if (change.record === change.stored) return change.stored;
-    return storeChange(db, request.collection, change);
+    const { before, after } = CONSEQUENCES[request.collection] ?? {};
+    const record = (await before?.(db, change)) ?? change.record;
+    if (record.lostTo) return record.lostTo;
+    await collections[request.collection].swap(db, change.ownerId, record, change.version);
+    return (await after?.(db, { ...change, record })) ?? record;
 };
 
 // An attempt to move a check-in must not replace the daily one of the date that it names.
@@ -66,23 +62,21 @@ const commit = async ({ db, transaction }, request) => {
     const [change] = await Promise.all([proposeChange(db, request), checkSentId(db, request)]);
     const { stored, record, version } = change;
     if (record === stored) return stored;
-    const isAlone = CONSEQUENCES[collection]?.isAlone(change) ?? true;
-    if (isAlone && (await collections[collection].swap(db, ownerId, record, version)))
-        return record;
+    const { isAlone, before, after } = CONSEQUENCES[collection] ?? {};
+    const store = (on) => collections[collection].swap(on, ownerId, record, version);
+    if ((isAlone?.(change) ?? true) && (await store(db))) return record;
     return transaction(async (locked) => {
-        const changeNumber = await lockUser(locked, ownerId);
-        // If only this lock has moved the owner's counter, what was read above still holds.
-        return changeNumber === request.changeNumber + 1
-            ? storeChange(locked, collection, change)
-            : writeUnderLock(locked, request);
+        // Storing takes the owner's lock, so where nothing has to come before it, it goes first.
+        if (!before && (await store(locked))) return (await after?.(locked, change)) ?? record;
+        await lockUsers(locked, [ownerId]);
+        return writeUnderLock(locked, request);
     });
 };
 
 const writeRecord = async (context, collection, user, write) => {
     const now = context.clock();
     checkStamp(write.updatedAt, now);
-    const { id: ownerId, changeNumber } = user;
-    const record = await commit(context, { collection, ownerId, changeNumber, write, now });
+    const record = await commit(context, { collection, ownerId: user.id, write, now });
     if (collections[collection].isJudged) context.judgeSoon();
     return record;
 };
