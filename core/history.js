@@ -13,23 +13,41 @@ import { plannedLoadOf } from './load.js';
 
 export const addLoad = (loads, day, load) => loads.set(day, (loads.get(day) ?? 0) + load);
 
-export const buildHistory = ({ logs = [], checkIns = [], restDays = [] }) => {
-    const history = {
-        firstLogDay: null,
-        loads: new Map(),
-        checkIns: new Map(),
-        restDays: new Set(restDays.map(({ date }) => dayNumber(date))),
-    };
+const loadsFrom = (logs) => {
+    const loads = new Map();
+    let firstLogDay = null;
     for (const { date, load } of logs) {
         const day = dayNumber(date);
-        addLoad(history.loads, day, load);
-        history.firstLogDay = Math.min(history.firstLogDay ?? day, day);
+        addLoad(loads, day, load);
+        firstLogDay = Math.min(firstLogDay ?? day, day);
     }
-    for (const checkIn of checkIns) {
-        if (checkIn.kind === 'daily') history.checkIns.set(dayNumber(checkIn.date), checkIn);
-    }
-    return history;
+    return { firstLogDay, loads };
 };
+
+const checkInsFrom = (records) => {
+    const checkIns = new Map();
+    for (const checkIn of records) {
+        if (checkIn.kind === 'daily') checkIns.set(dayNumber(checkIn.date), checkIn);
+    }
+    return { checkIns };
+};
+
+const restDaysFrom = (records) => ({
+    restDays: new Set(records.map(({ date }) => dayNumber(date))),
+});
+
+/** Each collection's part of a history, so that a change to one leaves the others as they are. */
+export const HISTORY_PARTS = {
+    logs: loadsFrom,
+    'check-ins': checkInsFrom,
+    'rest-days': restDaysFrom,
+};
+
+export const buildHistory = ({ logs = [], checkIns = [], restDays = [] }) => ({
+    ...loadsFrom(logs),
+    ...checkInsFrom(checkIns),
+    ...restDaysFrom(restDays),
+});
 
 /** The history as it would be if these sessions were done as planned. */
 export const withPlanned = (history, sessions) => {

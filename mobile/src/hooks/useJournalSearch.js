@@ -4,7 +4,7 @@ import { JOURNAL } from '../stores/journalDrafts.js';
 import { useJournalDrafts } from './useJournalDrafts.js';
 import { useNewestFirst } from './useRecords.js';
 
-const FIRST_SHOWN = 5;
+const FIRST_SHOWN = 4;
 const MORE_SHOWN = 100;
 
 /** Newest first, beneath any drafts that couldn't be saved. */

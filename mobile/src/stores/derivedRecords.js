@@ -1,11 +1,13 @@
 // What many screens compute from the records, computed once for all of them.
-import { assignmentStatus, buildHistory } from '@plimsoll/core';
+import { assignmentStatus, HISTORY_PARTS } from '@plimsoll/core';
 import { shallow } from 'zustand/vanilla/shallow';
 
-const derivedFrom = (collections, compute) => {
+const recordsOf = (collection) => (view) => view[collection];
+
+const derivedFrom = (selectors, compute) => {
     let last;
     return (view) => {
-        const inputs = collections.map((collection) => view[collection]);
+        const inputs = selectors.map((select) => select(view));
         if (!shallow(last?.inputs, inputs)) last = { inputs, value: compute(...inputs) };
         return last.value;
     };
@@ -24,8 +26,11 @@ const withStatuses = (assignments, logs) => {
 
 /** Selectors for the record view's store. */
 export const createSelectors = () => ({
-    history: derivedFrom(['logs', 'check-ins', 'rest-days'], (logs, checkIns, restDays) =>
-        buildHistory({ logs, checkIns, restDays }),
+    history: derivedFrom(
+        Object.entries(HISTORY_PARTS).map(([name, partFrom]) =>
+            derivedFrom([recordsOf(name)], partFrom),
+        ),
+        (...parts) => Object.assign({}, ...parts),
     ),
-    assignments: derivedFrom(['assignments', 'logs'], withStatuses),
+    assignments: derivedFrom([recordsOf('assignments'), recordsOf('logs')], withStatuses),
 });
