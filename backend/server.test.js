@@ -42,7 +42,7 @@ test('two processes that migrate one empty database together are both healthy', 
     for (const { url } of [server, twin]) assert.equal((await fetch(`${url}/health`)).status, 200);
 });
 
-test('each missing setting stops the start with a line that names it', async () => {
+test('the server refuses to start without a setting, and says which', async () => {
     assert.match(
         await failedStart({}),
         /^DATABASE_URL is missing.*\nSMTP_URL is missing.*\nMAIL_FROM is missing.*\n$/,

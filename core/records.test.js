@@ -11,7 +11,7 @@ const at = (time, fields) => ({ id: 'a', updatedAt: isoTime(time), ...fields });
 const after = (collection, writes, stored) =>
     writes.reduce((record, write) => applyWrite(collection, record, write), stored);
 
-test("a daily check-in's id is the UUIDv5 of its date, whatever id it is sent under", () => {
+test("a daily check-in takes its date's UUIDv5, whatever id it is sent under", () => {
     // The example of RFC 9562, appendix A.4.
     assert.equal(dailyCheckInId(USER, 'www.example.com'), '2ed6657d-e927-568b-95e1-2665a8aea6a2');
     assert.equal(recordIdFor('check-ins', USER, at(1, DAILY)), dailyCheckInId(USER, DAILY.date));

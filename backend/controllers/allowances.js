@@ -13,7 +13,7 @@ const hourlyAllowance = (name, perHour, message) => ({
 
 export const codesPerAddress = hourlyAllowance('address', 10, 'Too many codes were sent there.');
 
-// A whole squad signs in from one gym's Wi-Fi.
+// High, because team-mates on the same Wi-Fi share an IP address.
 export const codesPerNetwork = hourlyAllowance(
     'network',
     1000,

@@ -30,7 +30,7 @@ const JOURNAL = [
 
 const block = (type, text, attrs) => ({ type, attrs, content: [{ type: 'text', text }] });
 
-export const sessionOn = (date) =>
+const sessionOn = (date) =>
     TRAINING_WEEK.find(({ weekday }) => weekday === daysBetween(startOfWeek(date), date));
 
 function* days({ name, story }, today) {

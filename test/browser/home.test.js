@@ -46,7 +46,7 @@ test('acceptance check 4: 28 days at 300 and then 900 give an ACWR of 1.20, opti
     await card.see(/Last 7 days: 20% above your 4-week average/);
 });
 
-test('a check-in at 00:30 on 1 January in Paris is dated 1 January, and the account follows the phone there', async () => {
+test('checking in half an hour into the new year in Paris is dated 1 January, and the account follows the phone there', async () => {
     server.clock.set('2026-12-31T23:30:00Z');
     const athlete = await server.newAthlete();
     const phone = await open(athlete, { timeZone: 'Europe/Paris' });

@@ -77,7 +77,7 @@ test('an evening log in Los Angeles keeps its date for a coach in Oslo', async (
     await phone.see(/^Sat(urday)? 12 Jun/);
 });
 
-test('a check-in at 00:30 on 1 January in Paris is on 1 January for a coach in New York', async () => {
+test('a Paris check-in half an hour into the new year is on 1 January for a coach in New York', async () => {
     server.clock.set('2026-12-31T23:30:00Z');
     const coach = await server.newCoach({ tier: 'pro', timeZone: 'America/New_York' });
     const team = await coach.createTeam();

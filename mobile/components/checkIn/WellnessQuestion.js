@@ -10,7 +10,7 @@ import Tappable from '../Tappable.js';
 import AnswerSlider, { THUMB_SIZE } from './AnswerSlider.js';
 import QuestionCard from './QuestionCard.js';
 
-export const ITEM_ICONS = {
+const ITEM_ICONS = {
     sleep: 'weather-night',
     energy: 'lightning-bolt-outline',
     soreness: 'arm-flex-outline',
