@@ -8,8 +8,7 @@ import TodaysTraining from '../../components/training/TodaysTraining.js';
 import { useHistory } from '../../src/hooks/useRecords.js';
 import { useToday } from '../../src/hooks/useToday.js';
 
-const AthleteHomeScreen = () => {
-    const today = useToday();
+const Cards = ({ today }) => {
     const history = useHistory();
     // After a save, readiness is drawn first and the rest a moment later.
     const deferred = useDeferredValue(history);
@@ -24,10 +23,19 @@ const AthleteHomeScreen = () => {
         [deferred, today],
     );
     return (
-        <Page isRefreshable>
-            <Greeting today={today} />
+        <>
             <ReadinessCard history={history} today={today} />
             {beneath}
+        </>
+    );
+};
+
+const AthleteHomeScreen = () => {
+    const today = useToday();
+    return (
+        <Page isRefreshable>
+            <Greeting today={today} />
+            <Cards today={today} />
         </Page>
     );
 };

@@ -16,7 +16,7 @@ import WellnessQuestion from '../../components/checkIn/WellnessQuestion.js';
 import Page from '../../components/Page.js';
 import { useMe } from '../../src/context/appContexts.js';
 import { useRecordForm } from '../../src/hooks/useRecordForm.js';
-import { useRecord } from '../../src/hooks/useRecords.js';
+import { useRecord, useRecordAsOpened } from '../../src/hooks/useRecords.js';
 import { useToday } from '../../src/hooks/useToday.js';
 
 const UNANSWERED = Object.fromEntries(
@@ -38,9 +38,9 @@ const CheckInScreen = ({ route: { params = {} } }) => {
     const { id, kind = 'daily', date = openedOn } = params.refused?.write ?? params;
     const me = useMe();
     const dailyIdOn = (day) => kind === 'daily' && dailyCheckInId(me.id, day);
-    const record = useRecord('check-ins', id ?? dailyIdOn(date));
-    const todays = useRecord('check-ins', dailyIdOn(today));
-    const [isEdit] = useState(Boolean(record));
+    const record = useRecordAsOpened('check-ins', id ?? dailyIdOn(date));
+    const todays = useRecord('check-ins', today !== date && dailyIdOn(today));
+    const isEdit = Boolean(record);
     const { form, handleSave, handleDelete } = useRecordForm('check-ins', {
         blank: { date, kind, source: 'phone', ...UNANSWERED },
         record: record && { ...record, source: 'phone' },

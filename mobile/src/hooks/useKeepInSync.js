@@ -7,7 +7,7 @@ import { useRefreshAll } from './useSync.js';
 
 const REFRESH_EVERY_MS = 60_000;
 
-export const deviceTimeZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
+const deviceTimeZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 const refreshAccount = async (session) => {
     const { timeZone } = await session.refreshUser();

@@ -1,5 +1,5 @@
-import { earliestFirst } from '@plimsoll/core';
-import { useMemo } from 'react';
+import { earliestFirst, isLive } from '@plimsoll/core';
+import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useWorkspace } from '../context/appContexts.js';
 import { useStoreInView } from './useStoreInView.js';
@@ -14,8 +14,16 @@ export const useNewestFirst = (collection) => {
 };
 
 export const useRecord = (collection, id) => {
-    const records = useRecords(collection);
-    return useMemo(() => records.find((record) => record.id === id), [records, id]);
+    const { store, versionOf } = useWorkspace().view;
+    const version = useStoreInView(store, () => versionOf(collection, id));
+    return isLive(version) ? version : undefined;
+};
+
+/** The record as it was when the screen opened, for a form that starts from it. */
+export const useRecordAsOpened = (collection, id) => {
+    const { versionOf } = useWorkspace().view;
+    const [version] = useState(() => versionOf(collection, id));
+    return isLive(version) ? version : undefined;
 };
 
 const useDerived = (name) => {

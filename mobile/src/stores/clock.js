@@ -1,7 +1,7 @@
 // A Date header is cut to the second and takes time to arrive, so a small difference means nothing.
 const TOLERANCE_MS = 3000;
 
-/** The device's clock, corrected by the server's last Date header. */
+/** Local time, shifted to agree with the server. */
 export const createClock = (preferences, deviceTime) => {
     const offset = () => preferences.get('clockOffset') ?? 0;
     return {

@@ -16,7 +16,8 @@ export const createWriter = ({ userId, api, clock, cache, queue, view, sync }) =
         await cache.loadAll();
         const write = stamped(collection, change, version);
         await queue.add({ collection, write, snapshot, clockOffset: clock.offset() });
-        sync.run();
+        // Not at once, so that the screen is drawn before the request is made.
+        setTimeout(sync.run);
         return view.versionOf(collection, write.id) ?? write;
     };
 
