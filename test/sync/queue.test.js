@@ -130,6 +130,17 @@ test('an edit on a clock that is days behind still wins over the version it was 
     assert.deepEqual(minutesOf(await onServer(athlete, 'logs')), [10]);
 });
 
+test('an answer read after a night in the background sets no clock, and keeps its age', async (context) => {
+    const device = await deviceFor(context, server, await server.newAthlete());
+    const askedAt = server.clock();
+    context.after(() => server.clock.set());
+    device.onAccepted = () => server.clock.set(askedAt + MS_PER_DAY);
+    const { snapshots } = device.workspace;
+    await snapshots.refresh('view', (api) => api.post('/auth/watch-token'));
+    assert.equal(device.clock.offset(), 0);
+    assert.ok(snapshots.store.getState().entries.view.fetchedAt - askedAt < MS_PER_DAY / 2);
+});
+
 test('journal edits that lose are kept as one copy, with the last text', async (context) => {
     const { athlete, device } = await offlineAthlete(context);
     const { id } = await device.save('journal-entries', anEntry('first thought'));

@@ -20,7 +20,7 @@ export class ApiError extends Error {
  * The app's one axios instance. Returns `connect(token, signal)`, whose calls stay bound to that
  * sign-in: what one user queued can never go out under the next one's token.
  */
-export const createHttp = ({ serverUrl, httpAdapter, onServerDate, onSignedOut }) => {
+export const createHttp = ({ serverUrl, httpAdapter, awaitServerDate, onSignedOut }) => {
     const baseURL = `${serverUrl}/v1`;
     const http = axios.create({ baseURL, timeout: TIMEOUT_MS, adapter: httpAdapter });
     const authorization = (token) => (token ? { Authorization: `Bearer ${token}` } : {});
@@ -31,21 +31,22 @@ export const createHttp = ({ serverUrl, httpAdapter, onServerDate, onSignedOut }
     });
 
     http.interceptors.response.use(
-        ({ status, data, headers }) => {
+        ({ status, data, headers, config }) => {
             if (status !== 204 && typeof data !== 'object') throw new ApiError();
-            onServerDate(headers.date);
+            config.onServerDate(headers.date);
             return data;
         },
         ({ response, config }) => {
             const error = new ApiError(response);
-            if (error.code !== 'unreachable') onServerDate(response.headers.date);
+            if (error.code !== 'unreachable') config.onServerDate(response.headers.date);
             if (error.code === 'signed_out') onSignedOut(config.token);
             throw error;
         },
     );
 
     return (token, signal) => {
-        const send = (config) => http.request({ ...config, token, signal });
+        const send = (config) =>
+            http.request({ ...config, token, signal, onServerDate: awaitServerDate() });
         return {
             get: (url, params) => send({ method: 'get', url, params }),
             delete: (url, params, options) => send({ method: 'delete', url, params, ...options }),

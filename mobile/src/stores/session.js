@@ -34,7 +34,7 @@ export const openSessionStore = async ({ services, disk, clock }) => {
 
     const connect = createHttp({
         ...services,
-        onServerDate: clock.correct,
+        awaitServerDate: clock.awaitServerDate,
         onSignedOut: (token) =>
             inTurn(() => token && token === secrets.token && leave({ wasEnded: true })),
     });

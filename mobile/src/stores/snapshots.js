@@ -69,6 +69,7 @@ export const createSnapshots = ({ folder, api, clock }) => {
     const fetchInto = async (key, fetch, request) => {
         await loaded;
         update(key, { isFetching: true });
+        const askedAt = clock.mark();
         const { data, error } = await fetch(api).then(
             (answer) => ({ data: answer }),
             (failure) => ({ error: failure }),
@@ -76,7 +77,8 @@ export const createSnapshots = ({ folder, api, clock }) => {
         const isLatest = latestRequests.get(key) === request && latestRequests.delete(key);
         // An overtaken answer still counts while nothing newer has come: the signal may have gone.
         const isNewest = isLatest || request.revision > (heardAt.get(key) ?? -1);
-        const saving = isNewest && (!error || error.isRefusal) && hear(key, request.revision, data);
+        const saving =
+            isNewest && (!error || error.isRefusal) && hear(key, request.revision, data, askedAt());
         if (isLatest) update(key, { isFetching: false, error });
         await saving;
     };
