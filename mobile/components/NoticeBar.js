@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Animated, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useReducedMotion } from '../src/hooks/useReducedMotion.js';
 import { GAP, GUTTER, RADIUS, usePalette } from '../src/theme/index.js';
 import AppText from './AppText.js';
 
@@ -10,7 +11,8 @@ const READING_MS_PER_CHARACTER = 60;
 const NoticeBar = ({ text, tone, onGone }) => {
     const palette = usePalette();
     const { top } = useSafeAreaInsets();
-    const [translateY] = useState(() => new Animated.Value(-120));
+    const isStill = useReducedMotion();
+    const [translateY] = useState(() => new Animated.Value(isStill ? 0 : -120));
 
     useEffect(() => {
         AccessibilityInfo.announceForAccessibility(text);

@@ -12,13 +12,14 @@ import Modal from 'react-native-modal';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useInheritedKeyboard } from '../src/hooks/useInheritedKeyboard.js';
+import { useReducedMotion } from '../src/hooks/useReducedMotion.js';
 import { GAP, GUTTER, RADIUS, SMALL_GAP, useStyles } from '../src/theme/index.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 import Layer from './Layer.js';
 import Row from './Row.js';
 
-const SLIDE_MS = 200;
+const ENTRANCE_MS = 200;
 
 /**
  * A bottom sheet, open for as long as it is rendered. It draws in a portal, where sheets can stack,
@@ -29,6 +30,7 @@ const Sheet = ({ title, onClose, footer, children }) => {
     const { width, height } = useSafeAreaFrame();
     const styles = useStyles(stylesFor);
     const { top, bottom } = useSafeAreaInsets();
+    const isStill = useReducedMotion();
     const heading = useRef(null);
     // The journal's keyboard can't be dismissed from here, and a box in the sheet may keep one open.
     const marginBottom = useInheritedKeyboard(height);
@@ -58,8 +60,9 @@ const Sheet = ({ title, onClose, footer, children }) => {
                 deviceWidth={width}
                 deviceHeight={height}
                 backdropOpacity={0.5}
-                animationInTiming={SLIDE_MS}
-                backdropTransitionInTiming={SLIDE_MS}
+                animationIn={isStill ? 'fadeIn' : 'slideInUp'}
+                animationInTiming={ENTRANCE_MS}
+                backdropTransitionInTiming={ENTRANCE_MS}
                 onModalShow={handleShown}
                 onBackButtonPress={handleClose}
                 style={styles.modal}
