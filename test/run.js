@@ -23,19 +23,19 @@ const testsIn = (...folders) =>
 const suites = [
     {
         command: [
-            '--test',
-            '--test-reporter=spec',
-            `--test-concurrency=${Math.min(MOST_FILES_AT_ONCE, availableParallelism())}`,
-        ],
-        files: testsIn('core', 'backend', 'dev', 'test'),
-    },
-    {
-        command: [
             createRequire(import.meta.url).resolve('jest/bin/jest'),
             '--config=mobile/jest.config.cjs',
             '--runTestsByPath',
         ],
         files: testsIn('mobile'),
+    },
+    {
+        command: [
+            '--test',
+            '--test-reporter=spec',
+            `--test-concurrency=${Math.min(MOST_FILES_AT_ONCE, availableParallelism())}`,
+        ],
+        files: testsIn('core', 'backend', 'dev', 'test'),
     },
 ].filter(({ files }) => files.length > 0);
 

@@ -6,14 +6,16 @@ import { startTestServer } from './testServer.js';
 
 /**
  * The real server and Chromium for one test file. After each test its phones are closed and the
- * clock is put back; an uncaught error in a page fails the test.
+ * clock is put back. An uncaught error in a page fails the test, and a failure prints the screen.
  */
 export const appForTests = async (parts) => {
     const [server, browser] = await Promise.all([startTestServer(parts), launchChromium()]);
     const phones = [];
 
-    afterEach(async () => {
+    afterEach(async (test) => {
         const used = phones.splice(0);
+        for (const { page } of test.passed ? [] : used.filter(({ page }) => !page.isClosed()))
+            console.log(`On screen:\n${await page.locator('#phone').ariaSnapshot()}`);
         await Promise.all(used.map((phone) => phone.close()));
         server.clock.set();
         assert.deepEqual(

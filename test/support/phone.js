@@ -1,5 +1,17 @@
+import { addJitter, jitter } from './jitter.js';
+
 const PATIENCE_MS = 30_000;
 const CONTROL_ROLES = ['button', 'radio', 'checkbox', 'switch', 'tab', 'link'];
+
+// A finger stays with its control, even if an answer moves or redraws it. A mouse loses the tap.
+const holdLikeAFinger = () => {
+    const sheet = new CSSStyleSheet();
+    sheet.insertRule('button * { pointer-events: none }');
+    document.adoptedStyleSheets.push(sheet);
+    document.addEventListener('pointerdown', ({ target, pointerId }) =>
+        target.setPointerCapture(pointerId),
+    );
+};
 
 /** What a user can do and see within `scope`. A string must match whole; a RegExp may match part. */
 const handsOn = (scope) => {
@@ -15,7 +27,7 @@ const handsOn = (scope) => {
         text,
         field,
         control,
-        tap: (name) => control(name).click(),
+        tap: (name) => control(name).click({ delay: jitter() / 4 }),
         fill: (name, value) => field(name).fill(String(value)),
         see: (wanted) => text(wanted).or(labelled(wanted)).first().waitFor(),
         seeNo: (wanted) => text(wanted).or(labelled(wanted)).first().waitFor({ state: 'detached' }),
@@ -48,12 +60,16 @@ export const openPhone = async (browser, server, person, options = {}) => {
         viewport: { width, height },
         deviceScaleFactor: options.scale,
         colorScheme,
+        // A sliding sheet can look still for a frame, and then move from under a tap.
+        reducedMotion: 'reduce',
         timezoneId: options.timeZone ?? person?.timeZone ?? 'UTC',
         storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
     });
     context.setDefaultTimeout(PATIENCE_MS);
     // A server on the real clock has no `clock`, and leaves the browser's timers real too.
     if (server.clock) await context.clock.install({ time: server.clock() });
+    await context.addInitScript(holdLikeAFinger);
+    await addJitter(context);
 
     const page = await context.newPage();
     const crashes = [];
