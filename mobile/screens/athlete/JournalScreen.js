@@ -15,6 +15,9 @@ import { GAP } from '../../src/theme/index.js';
 
 const monthOf = (entry) => entry && !entry.isDraft && entry.date.slice(0, 7);
 
+// Cards hold no state, so a search can fill the same ones again.
+const placeOf = (_entry, index) => String(index);
+
 const NothingFound = ({ search: { count, setQuery, chooseTag }, create }) => {
     const { t } = useTranslation();
     if (count === 0)
@@ -64,6 +67,7 @@ const JournalScreen = ({ navigation }) => {
             <ListPage
                 header={count > 0 && <JournalFilters search={search} />}
                 data={shown}
+                keyExtractor={placeOf}
                 onEndReached={showMore}
                 onEndReachedThreshold={0.1}
                 renderItem={renderEntry}

@@ -1,5 +1,5 @@
 import { earliestFirst, journalSearchOver, searchTermsIn, tagsInUse } from '@plimsoll/core';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { JOURNAL } from '../stores/journalDrafts.js';
 import { useJournalDrafts } from './useJournalDrafts.js';
 import { useNewestFirst } from './useRecords.js';
@@ -26,7 +26,9 @@ const useEntries = () => {
 const useShown = (found, terms) => {
     const [more, setMore] = useState({});
     const limit = more.terms === terms ? more.limit : FIRST_SHOWN;
-    const shown = terms.length > 0 ? found.slice(0, limit) : found;
+    // A cleared search starts with a screenful too.
+    const wasSearching = useDeferredValue(terms.length > 0);
+    const shown = terms.length > 0 || wasSearching ? found.slice(0, limit) : found;
     const showMore = () =>
         shown.length < found.length && setMore({ terms, limit: limit + MORE_SHOWN });
     return { shown, showMore };
