@@ -58,6 +58,7 @@ export default [
     { files: ['mobile/**/*.test.js', 'test/jest/**'], languageOptions: { globals: globals.jest } },
     {
         files: ['mobile/**/*.js', 'dev/**/*.js'],
+        languageOptions: { globals: { requestAnimationFrame: 'readonly' } },
         plugins: { 'react-hooks': reactHooks },
         rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
     },

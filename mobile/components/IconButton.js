@@ -1,6 +1,6 @@
-import { StyleSheet } from 'react-native';
-import { Badge } from 'react-native-paper';
-import { FONTS, TOUCH_SIZE, usePalette } from '../src/theme/index.js';
+import { StyleSheet, View } from 'react-native';
+import { TOUCH_SIZE, usePalette } from '../src/theme/index.js';
+import AppText from './AppText.js';
 import Icon from './Icon.js';
 import Spinner from './states/Spinner.js';
 import Tappable from './Tappable.js';
@@ -24,13 +24,11 @@ const IconButton = ({
         <Tappable aria-label={label} style={[styles.button, style]} {...props}>
             {isBusy ? <Spinner /> : <Icon name={icon} size={size} tone={tone} />}
             {count > 0 && (
-                <Badge
-                    aria-hidden
-                    size={18}
-                    style={[styles.badge, { backgroundColor: palette[countTone] }]}
-                >
-                    {count > LARGEST_COUNT ? `${LARGEST_COUNT}+` : count}
-                </Badge>
+                <View aria-hidden style={[styles.badge, { backgroundColor: palette[countTone] }]}>
+                    <AppText variant="badge" tone="card" allowFontScaling={false}>
+                        {count > LARGEST_COUNT ? `${LARGEST_COUNT}+` : count}
+                    </AppText>
+                </View>
             )}
         </Tappable>
     );
@@ -43,7 +41,17 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
     },
-    badge: { position: 'absolute', top: 3, right: 1, fontFamily: FONTS.bold, fontSize: 11 },
+    badge: {
+        position: 'absolute',
+        top: 3,
+        right: 1,
+        minWidth: 18,
+        height: 18,
+        paddingHorizontal: 4,
+        borderRadius: 9,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
 });
 
 export default IconButton;

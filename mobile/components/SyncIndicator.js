@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo, useDeferredValue } from 'react';
 import { useSyncSummary } from '../src/hooks/useSyncSummary.js';
 import IconButton from './IconButton.js';
 
-/** With `isQuiet` it shows only when there is something to say. */
-const SyncIndicator = ({ isQuiet }) => {
+const SyncButton = memo(({ summary: { state, label, icon, tone, count } }) => {
     const navigation = useNavigation();
-    const { state, label, icon, tone, count } = useSyncSummary();
-    if (isQuiet && state === 'synced') return null;
     return (
         <IconButton
             icon={icon}
@@ -18,6 +16,13 @@ const SyncIndicator = ({ isQuiet }) => {
             onPress={() => navigation.navigate('Sync')}
         />
     );
+});
+
+/** With `isQuiet` it shows only when there is something to say. */
+const SyncIndicator = ({ isQuiet }) => {
+    // Deferred, so that what was saved reaches the screen first.
+    const summary = useDeferredValue(useSyncSummary());
+    return isQuiet && summary.state === 'synced' ? null : <SyncButton summary={summary} />;
 };
 
 export default SyncIndicator;

@@ -1,5 +1,4 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import PromptsProvider from '../components/PromptsProvider.js';
@@ -12,45 +11,39 @@ import { useRole } from '../src/hooks/useRole.js';
 import { useSignOutChores } from '../src/hooks/useSignOutChores.js';
 import { usePalette } from '../src/theme/index.js';
 import { navigationThemeFor } from '../src/theme/libraryThemes.js';
+import AppStack, { Screen } from './AppStack.js';
 import BackgroundWork from './BackgroundWork.js';
 import RoleNavigator from './RoleNavigator.js';
-import { topBarOptions } from './topBar.js';
 
-const Stack = createStackNavigator();
-
-const BARE = { headerShown: false };
+const unframed = ({ children }) => children;
 
 const SignedOutNavigator = () => {
     const { t } = useTranslation();
+    const options = { title: t('signIn.title') };
     return (
-        <Stack.Navigator
-            screenOptions={{ ...topBarOptions({ hasSettings: false }), title: t('signIn.title') }}
-        >
-            <Stack.Screen name="Welcome" component={WelcomeScreen} options={BARE} />
-            <Stack.Screen name="SignIn" component={SignInScreen} />
-            <Stack.Screen name="Code" component={CodeScreen} />
-        </Stack.Navigator>
+        <AppStack>
+            <Screen name="Welcome" component={WelcomeScreen} layout={unframed} />
+            <Screen name="SignIn" component={SignInScreen} options={options} />
+            <Screen name="Code" component={CodeScreen} options={options} />
+        </AppStack>
+    );
+};
+
+const OnboardingNavigator = () => {
+    const { t } = useTranslation();
+    const options = { title: t('signIn.onboarding.title') };
+    return (
+        <AppStack>
+            <Screen name="Onboarding" component={OnboardingScreen} options={options} />
+        </AppStack>
     );
 };
 
 const SignedInNavigator = () => {
-    const { t } = useTranslation();
     const [role] = useRole();
     return (
         <>
-            <Stack.Navigator screenOptions={topBarOptions({ hasSettings: false })}>
-                {role ? (
-                    <Stack.Screen name={role} options={BARE}>
-                        {() => <RoleNavigator role={role} />}
-                    </Stack.Screen>
-                ) : (
-                    <Stack.Screen
-                        name="Onboarding"
-                        component={OnboardingScreen}
-                        options={{ title: t('signIn.onboarding.title') }}
-                    />
-                )}
-            </Stack.Navigator>
+            {role ? <RoleNavigator role={role} /> : <OnboardingNavigator />}
             <BackgroundWork />
         </>
     );

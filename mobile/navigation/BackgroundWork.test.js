@@ -8,6 +8,8 @@ test.each([
 ])('a %s that starts the app for the roles %j opens its screen', async (type, roles, sight) => {
     const { services } = await renderApp({ profile: { roles } });
     // The device reports the launching tap the moment that the app listens, within its first render.
-    services.notifications.onPress = (listener) => listener({ type });
+    services.notifications.onPress = (listener) => {
+        listener({ type });
+    };
     expect(await screen.findByText(sight)).toBeOnTheScreen();
 });

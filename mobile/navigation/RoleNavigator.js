@@ -1,20 +1,19 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { createStackNavigator } from '@react-navigation/stack';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { shallow } from 'zustand/shallow';
 import AlertsBell from '../components/alerts/AlertsBell.js';
 import Icon from '../components/Icon.js';
 import RestTimerBar from '../components/restTimer/RestTimerBar.js';
 import Row from '../components/Row.js';
-import CrashGuard from '../components/states/CrashGuard.js';
 import SyncIndicator from '../components/SyncIndicator.js';
 import TeamSwitcher from '../components/teams/TeamSwitcher.js';
 import { FONTS, TYPE, usePalette } from '../src/theme/index.js';
+import AppStack, { OVERLAY, Screen } from './AppStack.js';
 import { SCREENS } from './screens/index.js';
-import { topBarOptions } from './topBar.js';
 
 const Tabs = createBottomTabNavigator();
-const Stack = createStackNavigator();
 
 const TAB_BAR_HEIGHT = 58;
 
@@ -49,41 +48,41 @@ const ROOT_BARS = {
     },
 };
 
-const tabBar = (props) => (
-    <>
-        <RestTimerBar {...props} />
-        <BottomTabBar {...props} />
-    </>
+// A move within a tab changes the navigator's state, and nothing on this bar.
+const TabButtons = memo(
+    BottomTabBar,
+    (before, now) =>
+        before.palette === now.palette &&
+        before.state.routes[before.state.index].key === now.state.routes[now.state.index].key &&
+        shallow(before.insets, now.insets),
 );
 
-const guarded = ({ children }) => <CrashGuard>{children}</CrashGuard>;
+const TabBar = (props) => (
+    <>
+        <RestTimerBar {...props} />
+        <TabButtons {...props} palette={usePalette()} />
+    </>
+);
 
 // Every tab's stack holds every screen, so that the tab bar stays in view wherever one leads.
 const TabNavigator = ({ role, root }) => {
     const { t } = useTranslation();
-    const optionsOf =
-        (name, title) =>
-        ({ route }) => {
-            if (name === root) return { title: t(`common.tabs.${root}`), ...ROOT_BARS[role] };
-            return { title: t(typeof title === 'function' ? title(route.params ?? {}) : title) };
+    const optionsOf = ({ route: { name, params = {} } }) => {
+        if (name === root) return { title: t(`common.tabs.${root}`), ...ROOT_BARS[role] };
+        const { title, isOverlay } = SCREENS[name];
+        return {
+            title: t(typeof title === 'function' ? title(params) : title),
+            ...(isOverlay && OVERLAY),
         };
+    };
     return (
-        <Stack.Navigator
-            initialRouteName={root}
-            screenLayout={guarded}
-            screenOptions={topBarOptions({ hasSettings: true })}
-        >
+        <AppStack initialRouteName={root} hasSettings>
             {Object.entries(SCREENS)
                 .filter(([name, { title }]) => title || name === root)
-                .map(([name, { component, title }]) => (
-                    <Stack.Screen
-                        key={name}
-                        name={name}
-                        component={component}
-                        options={optionsOf(name, title)}
-                    />
+                .map(([name, { component }]) => (
+                    <Screen key={name} name={name} component={component} options={optionsOf} />
                 ))}
-        </Stack.Navigator>
+        </AppStack>
     );
 };
 
@@ -100,7 +99,7 @@ const RoleNavigator = ({ role }) => {
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
     };
     return (
-        <Tabs.Navigator screenOptions={screenOptions} tabBar={tabBar}>
+        <Tabs.Navigator screenOptions={screenOptions} tabBar={(props) => <TabBar {...props} />}>
             {Object.entries(TAB_ICONS[role]).map(([root, icon]) => (
                 <Tabs.Screen
                     key={root}

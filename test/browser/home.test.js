@@ -24,6 +24,23 @@ test('acceptance check 2: sleep 4, energy 4, soreness 3 and mood 5 give 75, in s
     assert.deepEqual(await syncedCheckIns(phone, athlete), [[TODAY, 75]]);
 });
 
+test('a saved check-in uncovers its readiness without waiting for the stack to close it', async () => {
+    const phone = await open(await server.newAthlete());
+    const { page } = phone;
+    await phone.tap('Check in');
+    await answerCheckIn(phone, [4, 4, 3, 5]);
+    await page.clock.pauseAt(server.clock() + 60_000);
+    await phone.tap('Save check-in');
+    const isDrawn = (label) =>
+        page.getByLabel(label).evaluate((one) => one.checkVisibility({ opacityProperty: true }));
+    await waitUntil(async () => !(await isDrawn('Save check-in')));
+    assert.ok(await isDrawn('Readiness 75 of 100'));
+
+    await page.clock.resume();
+    await phone.seeNo('Save check-in');
+    await phone.see('Edit check-in');
+});
+
 test('acceptance check 3: a second daily check-in edits the first', async () => {
     const athlete = await server.newAthlete();
     const phone = await open(athlete);

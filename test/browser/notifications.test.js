@@ -73,6 +73,17 @@ test('a push that starts the app opens its screen, and Back leads Home', async (
     }
 });
 
+test('a notification for the other role asks first about what is typed in a sheet', async () => {
+    const phone = await open(await newCoachWhoTrains());
+    await phone.tap('Settings');
+    await phone.tap('Coach');
+    await phone.tap('Create your first team');
+    await phone.sheet.fill('Team name', 'Hurdlers');
+    await tapNotification(phone, { data: { type: 'dailyReminder' } });
+    await phone.sheet.tap('Keep editing');
+    assert.equal(await phone.field('Team name').inputValue(), 'Hurdlers');
+});
+
 test('a tapped notification loses nothing that was being typed', async () => {
     const phone = await open(await newCoachWhoTrains());
     await phone.tap('Log a session');

@@ -128,7 +128,7 @@ test('switching role or signing out asks first about an unsaved form in another 
     await phone.tap('Settings');
     for (const exit of ['Coach', 'Sign out']) {
         await phone.tap(exit);
-        await phone.sheet.tap('Cancel');
+        await phone.sheet.tap('Keep editing');
     }
     await phone.openTab('Home');
     assert.equal(await phone.field('Minutes').inputValue(), '45');

@@ -15,8 +15,10 @@ const holdLikeAFinger = () => {
 
 /** What a user can do and see within `scope`. A string must match whole; a RegExp may match part. */
 const handsOn = (scope) => {
-    const text = (wanted) => scope.getByText(wanted, { exact: true }).filter({ visible: true });
-    const labelled = (name) => scope.getByLabel(name, { exact: true }).filter({ visible: true });
+    const uncovered = (found) =>
+        found.filter({ visible: true }).locator('xpath=self::*[not(ancestor::*[@inert])]');
+    const text = (wanted) => uncovered(scope.getByText(wanted, { exact: true }));
+    const labelled = (name) => uncovered(scope.getByLabel(name, { exact: true }));
     const field = (name) => scope.getByRole('textbox', { name, exact: true });
     const control = (name) =>
         CONTROL_ROLES.map((role) => scope.getByRole(role, { name, exact: true })).reduce((a, b) =>

@@ -11,7 +11,7 @@ import Sheet from '../Sheet.js';
 const TagSheet = ({ tags, onChange, onClose }) => {
     const { t } = useTranslation();
     const { typed, error, suggestions, type, add } = useTagInput(tags, onChange);
-    const askToDiscard = useCloseGuard(true, onClose);
+    const askToDiscard = useCloseGuard(typed !== '', onClose);
 
     return (
         <Sheet

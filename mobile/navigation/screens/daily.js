@@ -7,6 +7,7 @@ export default {
     CheckIn: {
         component: CheckInScreen,
         title: ({ refused, kind = refused?.write.kind ?? 'daily' }) => `terms.checkInKinds.${kind}`,
+        isOverlay: true,
     },
     RollCall: { component: RollCallScreen, title: 'brief.rollCall.title' },
 };

@@ -14,8 +14,9 @@ import teams from './teams.js';
 import training from './training.js';
 
 /**
- * Every signed-in screen by its route name: `{ component, title }`. `title` is a translation key, or
- * a function from the route's params to one. A tab's first screen has none.
+ * Every signed-in screen by its route name: `{ component, title, isOverlay }`. `title` is a
+ * translation key, or a function from the route's params to one. A tab's first screen has none.
+ * An overlay is a form whose save uncovers the screen beneath at once.
  */
 export const SCREENS = {
     ...alerts,

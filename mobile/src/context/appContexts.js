@@ -21,3 +21,6 @@ export const useWorkspace = () => useContext(AccountContext).workspace;
  * offerUpgrade({ limit } or { feature })               the upgrade sheet
  */
 export const usePrompts = () => useContext(PromptsContext);
+
+/** In an overlay, `stepAside(close)` of its ScreenFrame. */
+export const StepAsideContext = createContext(null);

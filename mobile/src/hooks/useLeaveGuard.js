@@ -1,7 +1,7 @@
 import { StackActions, useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { usePrompts } from '../context/appContexts.js';
+import { useContext, useRef } from 'react';
+import { StepAsideContext } from '../context/appContexts.js';
+import { useUnsavedChanges } from './useUnsavedChanges.js';
 
 /**
  * Asks before a screen with unsaved changes is left. Once they are saved, call the `leave` that it
@@ -9,25 +9,22 @@ import { usePrompts } from '../context/appContexts.js';
  * navigates with `goOn` instead, if they are still there.
  */
 export const useLeaveGuard = (hasChanges) => {
-    const { t } = useTranslation();
     const navigation = useNavigation();
     const { key: source } = useRoute();
-    const { confirm, noteUnsavedForm } = usePrompts();
+    const stepAside = useContext(StepAsideContext);
+    const mayDiscard = useUnsavedChanges(hasChanges);
     const isReleased = useRef(false);
 
-    useEffect(() => (hasChanges ? noteUnsavedForm() : undefined), [hasChanges, noteUnsavedForm]);
     usePreventRemove(hasChanges, async ({ data }) => {
-        if (
-            isReleased.current ||
-            (await confirm(t('common.discardChanges', { returnObjects: true })))
-        ) {
-            navigation.dispatch(data.action);
-        }
+        if (isReleased.current || (await mayDiscard())) navigation.dispatch(data.action);
     });
 
+    const close = () =>
+        navigation.dispatch(({ key: target }) => ({ ...StackActions.pop(), source, target }));
     return (goOn) => {
         isReleased.current = true;
         if (goOn && navigation.isFocused()) goOn();
-        else navigation.dispatch(({ key: target }) => ({ ...StackActions.pop(), source, target }));
+        else if (stepAside) stepAside(close);
+        else close();
     };
 };

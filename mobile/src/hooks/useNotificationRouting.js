@@ -2,19 +2,18 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { dayOnDevice } from '@plimsoll/core';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { shallow } from 'zustand/shallow';
-import { useMe, useServices, useStores } from '../context/appContexts.js';
+import { useMe, usePrompts, useServices, useStores } from '../context/appContexts.js';
 import { NOTIFICATION_TARGETS } from './notificationTargets.js';
 import { useReportFailure } from './useAction.js';
 import { usePush } from './usePush.js';
 import { useRole } from './useRole.js';
 import { useRefreshAll } from './useSync.js';
 
-const show = (navigation, { role, screen, params, isTab }) => {
+const FIRST_TABS = { athlete: 'AthleteHomeTab', coach: 'CoachHomeTab' };
+
+const show = (navigation, { screen, params, isTab }) => {
     if (isTab) {
-        navigation.navigate(role, {
-            screen: `${screen}Tab`,
-            params: { screen, params, pop: true },
-        });
+        navigation.navigate(`${screen}Tab`, { screen, params, pop: true });
         return;
     }
     const current = navigation.getCurrentRoute();
@@ -30,30 +29,29 @@ export const useNotificationRouting = () => {
     const { clock } = useStores();
     const { roles } = useMe();
     const [role, chooseRole] = useRole();
+    const { mayCloseForms } = usePrompts();
     const push = usePush();
     const refreshAll = useRefreshAll();
     const reportFailure = useReportFailure();
     const awaited = useRef(null);
 
     const handleState = useEffectEvent(() => {
-        const [{ name: shownRole, params }] = navigation.getRootState().routes;
-        if (params?.leavingFor) {
-            awaited.current = params.leavingFor;
-            chooseRole(params.leavingFor.role).catch(reportFailure);
-        } else if (awaited.current?.role === shownRole) {
-            const target = awaited.current;
-            awaited.current = null;
-            show(navigation, target);
-        }
+        const target = awaited.current;
+        if (!target || navigation.getRootState().routes[0].name !== FIRST_TABS[target.role]) return;
+        awaited.current = null;
+        show(navigation, target);
     });
 
-    const handleTap = useEffectEvent((data = {}) => {
+    const handleTap = useEffectEvent(async (data = {}) => {
         const target = NOTIFICATION_TARGETS[data.type]?.(data, dayOnDevice(clock.now()));
         if (!roles.includes(target?.role)) return;
         refreshAll();
-        if (target.role === role) show(navigation, target);
-        // Switching drops this role's screens. A reset first lets one with unsaved changes object.
-        else navigation.reset({ routes: [{ name: role, params: { leavingFor: target } }] });
+        if (target.role === role) {
+            show(navigation, target);
+        } else if (await mayCloseForms()) {
+            awaited.current = target;
+            chooseRole(target.role).catch(reportFailure);
+        }
     });
 
     useEffect(() => navigation.addListener('state', () => handleState()), [navigation]);

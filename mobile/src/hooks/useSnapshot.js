@@ -20,8 +20,11 @@ export const useSnapshot = (key, fetch, { withProgress } = {}) => {
     useEffect(() => {
         if (!key) return undefined;
         refresh();
+        let onFocus;
         const stops = [
-            screen?.addListener('focus', () => refresh()),
+            () => clearTimeout(onFocus),
+            // Not at once, so that the screen is drawn before the request is made.
+            screen?.addListener('focus', () => (onFocus = setTimeout(() => refresh()))),
             snapshots.store.subscribe(
                 (now, before) => now.revision !== before.revision && refresh(),
             ),

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useQueue, useSyncState } from './useSync.js';
 
@@ -36,5 +36,8 @@ export const useSyncSummary = () => {
     };
     const state = Object.keys(LOOKS).find((name) => holding[name]);
     const count = refused.length || waiting.length;
-    return { state, count, label: t(`sync.status.${state}`, { count }), ...LOOKS[state] };
+    return useMemo(
+        () => ({ state, count, label: t(`sync.status.${state}`, { count }), ...LOOKS[state] }),
+        [state, count, t],
+    );
 };

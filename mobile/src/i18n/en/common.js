@@ -49,8 +49,9 @@ export default {
     },
     discardElsewhere: {
         title: 'Discard your changes?',
-        message: "A form in another tab hasn't been saved.",
+        message: "A form that is open hasn't been saved.",
         action: 'Discard',
+        cancel: 'Keep editing',
     },
     dateFormats: {
         short: 'D MMM',
