@@ -1,5 +1,6 @@
 import {
     ACCESSIBLE,
+    ERROR_CODE,
     getGenericPassword,
     resetGenericPassword,
     setGenericPassword,
@@ -8,9 +9,20 @@ import {
 
 const service = 'app.plimsoll.session';
 
+let hasJustFailed = false;
+
+// Android reports a keystore that is busy and a key that is lost for good under one code. So the
+// first failure asks the user to try again, and the second gives the token up.
+const giveUpIfLost = (error) => {
+    if (hasJustFailed && error.code === ERROR_CODE.INTERNAL_ERROR) return false;
+    hasJustFailed = true;
+    throw error;
+};
+
 export const tokenStore = {
     async read() {
-        const credentials = await getGenericPassword({ service });
+        const credentials = await getGenericPassword({ service }).catch(giveUpIfLost);
+        hasJustFailed = false;
         return credentials ? credentials.password : null;
     },
 
