@@ -37,6 +37,8 @@ export const startOfMonth = (date) => moment.utc(date).startOf('month').format(I
 
 export const addMonths = (date, count) => moment.utc(date).add(count, 'months').format(ISO_DAY);
 
+export const deviceTimeZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
+
 /** The date at `time` on this device's own calendar. */
 export const dayOnDevice = (time) => moment(time).format(ISO_DAY);
 

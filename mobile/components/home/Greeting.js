@@ -1,3 +1,4 @@
+import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../src/context/appContexts.js';
 import { useClockReading } from '../../src/hooks/useToday.js';
@@ -6,7 +7,7 @@ import AppText from '../AppText.js';
 import Column from '../Column.js';
 
 const partOfDay = (now) => {
-    const hour = new Date(now).getHours();
+    const hour = moment(now).hour();
     if (hour < 12) return 'morning';
     return hour < 18 ? 'afternoon' : 'evening';
 };

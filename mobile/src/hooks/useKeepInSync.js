@@ -1,3 +1,4 @@
+import { deviceTimeZone } from '@plimsoll/core';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePrompts, useServices, useStores, useWorkspace } from '../context/appContexts.js';
@@ -6,8 +7,6 @@ import { useForeground } from './useForeground.js';
 import { useRefreshAll } from './useSync.js';
 
 const REFRESH_EVERY_MS = 60_000;
-
-const deviceTimeZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 const refreshAccount = async (session) => {
     const { timeZone } = await session.refreshUser();

@@ -7,6 +7,7 @@ import { createNotifications } from './notifications.js';
 import { createPlatformServices } from './platformServices';
 import RichTextEditor from './RichTextEditor.js';
 import { createSharing } from './sharing.js';
+import { followTimeZone } from './timeZone.js';
 import { tokenStore } from './tokenStore.js';
 
 /**
@@ -15,15 +16,18 @@ import { tokenStore } from './tokenStore.js';
  * @param {{ serverUrl: string, appleSignIn?: boolean, googleWebClientId?: string }} settings
  * @returns {import('../interfaces.js').Services}
  */
-export const createDeviceServices = (settings) => ({
-    serverUrl: settings.serverUrl,
-    storage: createAsyncStorage('plimsoll'),
-    tokenStore,
-    connectivity: createConnectivity(settings.serverUrl),
-    notifications: createNotifications(createAsyncStorage('installation')),
-    sharing: createSharing(),
-    filePicker,
-    DatePicker,
-    RichTextEditor,
-    ...createPlatformServices(settings),
-});
+export const createDeviceServices = (settings) => {
+    followTimeZone();
+    return {
+        serverUrl: settings.serverUrl,
+        storage: createAsyncStorage('plimsoll'),
+        tokenStore,
+        connectivity: createConnectivity(settings.serverUrl),
+        notifications: createNotifications(createAsyncStorage('installation')),
+        sharing: createSharing(),
+        filePicker,
+        DatePicker,
+        RichTextEditor,
+        ...createPlatformServices(settings),
+    };
+};
