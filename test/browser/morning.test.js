@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { lastDays } from '@plimsoll/core';
 import { answerCheckIn, checkIn, fillSession } from '../support/athleteSteps.js';
+import { newBriefSquad } from '../support/brief.js';
 import { appForTests } from '../support/browserTests.js';
 import { inDays } from '../support/planning.js';
 import { TODAY } from '../support/testServer.js';
@@ -121,4 +122,26 @@ test('a form left open past midnight names its day, and saves the day that it sh
         for (const name of [...taps, 'Save check-in']) await phone.tap(name);
         assert.deepEqual(await datesIn(athlete, 'check-ins'), [date]);
     }
+});
+
+test('a reply that arrives in a pocket is still there next morning, and gone the day after', async () => {
+    const { athlete, respond } = await newBriefSquad(server);
+    const phone = await open(athlete);
+    const setVisibility = (value) =>
+        phone.page.evaluate(
+            (state) => void Object.defineProperty(document, 'visibilityState', state),
+            { value, configurable: true },
+        );
+    await phone.see('Everything is synced');
+    await setVisibility('hidden');
+    await phone.goOffline();
+    await respond(await athlete.checkIn(), { reply: 'Sleep well.', report: null });
+    await phone.goOnline();
+    await phone.see('Sleep well.');
+
+    await setVisibility('visible');
+    await phone.travelTo(`${inDays(1)}T07:00Z`);
+    await phone.see('Marit Solheim, on your check-in of Tue 12 Jan');
+    await phone.travelTo(`${inDays(2)}T07:00Z`);
+    await phone.seeNo('Sleep well.');
 });

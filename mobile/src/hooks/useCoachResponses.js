@@ -1,6 +1,10 @@
-import { repliesToShow } from '@plimsoll/core';
-import { useEffect } from 'react';
+import { dayOnDevice, repliesToShow } from '@plimsoll/core';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
 import { fetchReplies } from '../api/brief.js';
+import { useStores } from '../context/appContexts.js';
+import { useForeground } from './useForeground.js';
 import { useLocalValue } from './useSavedValue.js';
 import { useSnapshot } from './useSnapshot.js';
 
@@ -11,14 +15,23 @@ const NONE_SHOWN = {};
 export const useCoachResponses = (today) => {
     const responses = useSnapshot('replies', fetchReplies).data?.items ?? NO_RESPONSES;
     const [firstShownOn, remember] = useLocalValue('repliesShownOn', NONE_SHOWN);
+    const { clock } = useStores();
+    const isFocused = useIsFocused();
 
-    useEffect(() => {
+    const noteShown = () => {
+        // Android goes on fetching in a pocket, where nobody reads the reply.
+        if (!isFocused || AppState.currentState !== 'active') return;
         const times = responses.map(({ repliedAt }) => repliedAt).filter(Boolean);
         if (times.every((time) => time in firstShownOn)) return;
-        const days = times.map((time) => [time, firstShownOn[time] ?? today]);
+        // Not `today`, which is still yesterday as the app wakes.
+        const day = dayOnDevice(clock.now());
+        const days = times.map((time) => [time, firstShownOn[time] ?? day]);
         // With a full disk the reply merely stays a day longer.
         remember(Object.fromEntries(days)).catch(() => {});
-    }, [responses, firstShownOn, remember, today]);
+    };
+    const handleChange = useEffectEvent(noteShown);
+    useEffect(() => handleChange(), [responses, isFocused]);
+    useForeground(noteShown);
 
     return { responses, replies: repliesToShow(responses, firstShownOn, today) };
 };
