@@ -49,3 +49,16 @@ test('a full disk is said at once, and the text waits in the list until there is
     expect(screen.queryByText('Not saved')).toBeNull();
     await app.expectStored('Hills');
 });
+
+test('an entry that is begun during a search shows in the list', async () => {
+    const app = await startWriting();
+    await app.type('Hills');
+    await app.tap('Done');
+    await app.fill('Search your journal', 'hills');
+    await app.tap('New entry');
+    const { onChange } = (await screen.findByTestId('editor')).props;
+    await act(async () => onChange(bodyOf('Tempo')));
+    await app.tap('Done');
+
+    expect(await screen.findByText('Tempo')).toBeOnTheScreen();
+});

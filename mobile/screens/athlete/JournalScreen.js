@@ -18,7 +18,7 @@ const monthOf = (entry) => entry && !entry.isDraft && entry.date.slice(0, 7);
 // Cards hold no state, so a search can fill the same ones again.
 const placeOf = (_entry, index) => String(index);
 
-const NothingFound = ({ search: { count, setQuery, chooseTag }, create }) => {
+const NothingFound = ({ search: { count, clear }, create }) => {
     const { t } = useTranslation();
     if (count === 0)
         return (
@@ -30,15 +30,11 @@ const NothingFound = ({ search: { count, setQuery, chooseTag }, create }) => {
         );
 
     const { action, ...words } = t('journal.noMatch', { returnObjects: true });
-    const handleReset = () => {
-        setQuery('');
-        chooseTag('');
-    };
     return (
         <EmptyState
             icon="magnify"
             {...words}
-            action={{ label: action, variant: 'outline', onPress: handleReset }}
+            action={{ label: action, variant: 'outline', onPress: clear }}
         />
     );
 };
@@ -51,7 +47,12 @@ const JournalScreen = ({ navigation }) => {
         (id) => navigation.navigate('JournalEditor', { id }),
         [navigation],
     );
-    const create = { icon: 'plus', label: t('journal.newEntry'), onPress: () => handleOpen() };
+    const handleCreate = () => {
+        // A filter would hide the new entry, which would then look lost.
+        search.clear();
+        handleOpen();
+    };
+    const create = { icon: 'plus', label: t('journal.newEntry'), onPress: handleCreate };
 
     const renderEntry = ({ item, index }) => (
         <Column gap={GAP}>

@@ -24,7 +24,11 @@ const ResultsScreen = ({ navigation }) => {
     const add = {
         label: t('results.add'),
         icon: 'plus',
-        onPress: () => navigation.navigate('ResultEditor'),
+        onPress: () => {
+            // A search could hide the new result.
+            setSearch('');
+            navigation.navigate('ResultEditor');
+        },
     };
 
     return (

@@ -56,6 +56,10 @@ export const useJournalSearch = () => {
         tags,
         tag,
         chooseTag,
+        clear: () => {
+            setQuery('');
+            chooseTag('');
+        },
         ...useShown(found, terms),
     };
 };
