@@ -1,6 +1,7 @@
 import { guidanceFor } from '@plimsoll/core';
 import { useTranslation } from 'react-i18next';
 import { readinessTone } from '../../src/theme/index.js';
+import AppText from '../AppText.js';
 import Badge from '../Badge.js';
 import Card from '../Card.js';
 import Row from '../Row.js';
@@ -20,7 +21,14 @@ const DayFigures = ({ overview }) => {
                 load={trends.load.at(-1)}
                 loadCaption={t('terms.load')}
             />
-            {'fitness' in overview && <ModelTiles figures={overview} />}
+            {'fitness' in overview && (
+                <>
+                    <ModelTiles figures={overview} />
+                    <AppText variant="caption" isCentered>
+                        {t('history.model.estimate')}
+                    </AppText>
+                </>
+            )}
             {'acwr' in overview && (
                 <Card>
                     {(readiness !== null || zone) && (

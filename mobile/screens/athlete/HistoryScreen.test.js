@@ -32,4 +32,5 @@ test('a tap on a chart opens that day, and a swipe across it does not', async ()
     touch(chart, 100);
     expect(await screen.findByText('Thu 7 Jan 2027')).toBeOnTheScreen();
     expect(screen.getByLabelText('Readiness: 75')).toBeOnTheScreen();
+    expect(screen.getByText(/^Performance is a model estimate/)).toBeOnTheScreen();
 });

@@ -40,6 +40,7 @@ export default {
         fitness: 'Fitness',
         fatigue: 'Fatigue',
         performance: 'Performance',
+        estimate: 'Performance is a model estimate that settles after six weeks.',
         caveat: 'A model estimate that settles after six weeks. The forecast counts assigned sessions, and assumes rest on other days.',
         explanation:
             'Every session adds to both fitness and fatigue. Fatigue fades in days and fitness in weeks, so performance (fitness minus twice the fatigue) rises when training eases. Watch its direction, not its size.',
