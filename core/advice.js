@@ -27,16 +27,28 @@ export const personalReading = (history, date) => {
     };
 };
 
-/** What an athlete who has checked in should hear, whatever the score says. */
+/** For the pain and illness in a day's check-ins of any kind, oldest first. An area is named once. */
+export const reportWarnings = (checkIns) => {
+    const sides = new Map(checkIns.map(({ painArea, painSide }) => [painArea, painSide]));
+    const pains = [...sides]
+        .filter(([painArea]) => painArea)
+        .map(([painArea, painSide]) => ({
+            code: 'pain',
+            painArea,
+            painSide,
+            isUrgent: URGENT_AREAS.includes(painArea),
+        }));
+    return checkIns.some(({ ill }) => ill) ? [...pains, { code: 'illness' }] : pains;
+};
+
+/** What else an athlete who has checked in should hear, whatever the score says. */
 export const warningsOn = (history, date) => {
     const checkIn = checkInOn(history, date);
-    const { ill, painArea, painSide } = checkIn;
+    if (!checkIn) return [];
     const items = itemsAtWorst(checkIn);
     const isHigh = workloadOn(history, date).zone === 'high_risk';
     const lastNight = lastNightsWorkload(history, date)?.zone === 'high_risk';
     return [
-        painArea && { code: 'pain', painArea, painSide, isUrgent: URGENT_AREAS.includes(painArea) },
-        ill && { code: 'illness' },
         items.length > 0 && { code: 'lowest_answer', items },
         (isHigh || lastNight) && { code: 'high_load', lastNight },
     ].filter(Boolean);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, endingOn, loadsAt, times } from '@plimsoll/test/support/histories.js';
-import { personalReading, repliesToShow, warningsOn } from './advice.js';
+import { personalReading, repliesToShow, reportWarnings, warningsOn } from './advice.js';
 import { addDays } from './days.js';
 import { buildHistory } from './history.js';
 import { readinessOf } from './readiness.js';
@@ -38,17 +38,31 @@ test('before there is a usual, the reading counts down to it and compares nothin
     ]);
 });
 
-test('pain, illness, an answer of 1 and a high ACWR each speak up at a readiness of 75', () => {
-    const today = { sleep: 5, energy: 5, soreness: 1, mood: 5, ill: true, painArea: 'knee' };
+test('an answer of 1 and a high ACWR each speak up at a readiness of 75', () => {
+    const today = { sleep: 5, energy: 5, soreness: 1, mood: 5 };
     assert.deepEqual(
         warningsOn(historyWith(today, { loads: loadsAt(1501) }), DAY).map(({ code }) => code),
-        ['pain', 'illness', 'lowest_answer', 'high_load'],
+        ['lowest_answer', 'high_load'],
     );
     assert.deepEqual(warningsOn(historyWith({}, { loads: loadsAt(1500) }), DAY), []);
 });
 
+test("each of a day's pains speaks up once, and a later check-in without it doesn't undo it", () => {
+    const day = [
+        { painArea: 'knee', painSide: 'left', ill: true },
+        { painArea: 'knee', painSide: 'both', ill: true },
+        { painArea: 'head', painSide: null },
+        { painArea: null, ill: null },
+    ];
+    assert.deepEqual(reportWarnings(day), [
+        { code: 'pain', painArea: 'knee', painSide: 'both', isUrgent: false },
+        { code: 'pain', painArea: 'head', painSide: null, isUrgent: true },
+        { code: 'illness' },
+    ]);
+});
+
 test('pain in the head, neck or chest is not one to train around', () => {
-    const isUrgent = (painArea) => warningsOn(historyWith({ painArea }), DAY)[0].isUrgent;
+    const isUrgent = (painArea) => reportWarnings([{ painArea }])[0].isUrgent;
     assert.deepEqual(['head', 'neck', 'chest', 'calf'].map(isUrgent), [true, true, true, false]);
 });
 

@@ -1,6 +1,7 @@
 import { checkInOn, guidanceFor } from '@plimsoll/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useRecords } from '../../src/hooks/useRecords.js';
 import { GAP, GUTTER, readinessTone } from '../../src/theme/index.js';
 import AppText from '../AppText.js';
 import Button from '../Button.js';
@@ -17,6 +18,7 @@ import CoachResponses from './CoachResponses.js';
 const ReadinessCard = ({ history, today }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
+    const checkIns = useRecords('check-ins');
     const checkIn = checkInOn(history, today);
     const handleOpen = () => navigation.navigate('CheckIn');
 
@@ -43,13 +45,10 @@ const ReadinessCard = ({ history, today }) => {
                     )}
                 </Column>
             </Row>
-            {checkIn ? (
-                warningLines(t, history, today).map((warning) => (
-                    <Callout key={warning.icon} {...warning} />
-                ))
-            ) : (
-                <Button label={t('home.readiness.checkIn')} onPress={handleOpen} />
-            )}
+            {warningLines(t, history, checkIns, today).map((warning) => (
+                <Callout key={warning.text} {...warning} />
+            ))}
+            {!checkIn && <Button label={t('home.readiness.checkIn')} onPress={handleOpen} />}
             <CoachResponses checkIn={checkIn} today={today} />
         </Card>
     );

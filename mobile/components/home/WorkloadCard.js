@@ -42,6 +42,7 @@ const explain = (t, history, today, assignments) => {
             t('home.workload.lastNight', {
                 acwr: formatRatio(lastNight.acwr),
                 zone: t(`terms.zones.${lastNight.zone}`),
+                context: lastNight.acwr > acwr ? 'higher' : undefined,
             }),
         due.length > 0 &&
             t('home.workload.afterWorkout', {

@@ -1,4 +1,4 @@
-import { personalReading, warningsOn } from '@plimsoll/core';
+import { personalReading, recordsOn, reportWarnings, warningsOn } from '@plimsoll/core';
 import { formatNumber } from '../../src/i18n/format.js';
 import { listNames } from '../brief/briefWords.js';
 import { describeReport } from '../checkIn/painWords.js';
@@ -33,7 +33,11 @@ const WARNINGS = {
 export const personalLine = (t, history, today) => {
     const { usual, standing, checkInsToGo, drop, lowestItem } = personalReading(history, today);
     const about = (key, answer) =>
-        t(`home.personal.${key}`, { ...answer, item: t(`checkIn.items.${answer.item}`) });
+        t(`home.personal.${key}`, {
+            ...answer,
+            item: t(`checkIn.items.${answer.item}`),
+            context: answer.item,
+        });
     return [
         standing && t(`home.personal.${standing}`, { usual: formatNumber(usual) }),
         drop ? about('drop', drop) : lowestItem && about('lowest', { item: lowestItem }),
@@ -44,8 +48,10 @@ export const personalLine = (t, history, today) => {
 };
 
 /** Each as a Callout's props. */
-export const warningLines = (t, history, today) =>
-    warningsOn(history, today).map((warning) => {
-        const { values, ...look } = WARNINGS[warning.code];
-        return { ...look, text: t(`home.warnings.${warning.code}`, values?.(t, warning)) };
-    });
+export const warningLines = (t, history, checkIns, today) =>
+    [...reportWarnings(recordsOn(checkIns, today)), ...warningsOn(history, today)].map(
+        (warning) => {
+            const { values, ...look } = WARNINGS[warning.code];
+            return { ...look, text: t(`home.warnings.${warning.code}`, values?.(t, warning)) };
+        },
+    );

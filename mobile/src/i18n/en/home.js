@@ -19,6 +19,9 @@ export default {
         above: 'Above your usual {{usual}}.',
         drop: '{{item}} is {{value}}, usually {{usual}}.',
         lowest: '{{item}} is your lowest item today.',
+        // A low score for soreness would read as little of it.
+        drop_soreness: 'You are more sore than usual.',
+        lowest_soreness: 'Soreness takes most off your score today.',
         learning_one: 'Your usual appears with your next check-in.',
         learning_other: 'Your usual appears in {{count}} more check-ins.',
     },
@@ -52,7 +55,8 @@ export default {
     workload: {
         importHistory: 'Import your past training',
         provisional: 'Provisional: your first 28 days are not complete yet.',
-        lastNight: 'Last night: {{acwr}} ({{zone}}). It reads lower until you train today.',
+        lastNight: 'Last night: {{acwr}} ({{zone}}).',
+        lastNight_higher: 'Last night: {{acwr}} ({{zone}}). It reads lower until you train today.',
         afterWorkout: "After today's workout: {{acwr}}",
         noLogs: 'Log your sessions, and in 21 days this shows how your last week compares with your last four.',
         countdown_one: 'Keep logging: your ratio appears tomorrow.',
