@@ -4,7 +4,7 @@ import {
     WELLNESS_ITEMS,
     withoutUnanswered,
 } from '@plimsoll/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.js';
@@ -29,13 +29,8 @@ const SaveButton = ({ control, onPress }) => {
     return <Button label={t('checkIn.save')} disabled={answers.includes(null)} onPress={onPress} />;
 };
 
-/** Params: `kind` and `date` (by default today's daily check-in), and `id` to edit a pre or post one. */
-const CheckInScreen = ({ route: { params = {} } }) => {
+const CheckInForm = ({ id, kind, date, today, openedOn, onNewDay }) => {
     const { t } = useTranslation();
-    const today = useToday();
-    // Midnight doesn't move a form that is open.
-    const [openedOn] = useState(today);
-    const { id, kind = 'daily', date = openedOn } = params.refused?.write ?? params;
     const me = useMe();
     const dailyIdOn = (day) => kind === 'daily' && dailyCheckInId(me.id, day);
     const record = useRecordAsOpened('check-ins', id ?? dailyIdOn(date));
@@ -47,6 +42,12 @@ const CheckInScreen = ({ route: { params = {} } }) => {
         toWrite: !isEdit && withoutUnanswered,
     });
     const { control } = form;
+    const { isDirty } = form.formState;
+
+    // Unsaved answers keep their day. Without any, this morning's would be saved as yesterday's.
+    useEffect(() => {
+        if (!isDirty) onNewDay(today);
+    }, [isDirty, today, onNewDay]);
 
     const footer = (
         <>
@@ -76,6 +77,24 @@ const CheckInScreen = ({ route: { params = {} } }) => {
                 />
             )}
         </Page>
+    );
+};
+
+/** Params: `kind` and `date` (by default today's daily check-in), and `id` to edit a pre or post one. */
+const CheckInScreen = ({ route: { params = {} } }) => {
+    const today = useToday();
+    const [openedOn, setOpenedOn] = useState(today);
+    const { id, kind = 'daily', date = openedOn } = params.refused?.write ?? params;
+    return (
+        <CheckInForm
+            key={date}
+            id={id}
+            kind={kind}
+            date={date}
+            today={today}
+            openedOn={openedOn}
+            onNewDay={setOpenedOn}
+        />
     );
 };
 

@@ -1,5 +1,6 @@
 import { renderApp, TODAY } from '@plimsoll/test/jest/renderApp.js';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { v4 as newId } from 'uuid';
 
 const ANSWERS = ['Sleep quality: Good', 'Energy: Good', 'Soreness: Some', 'Mood: Great'];
@@ -65,4 +66,36 @@ test("checking in before the first sync erases nothing that the day's earlier ch
     expect(app.stored('check-ins')).toMatchObject([
         { ...earlier, readiness: 75, painArea: 'head', painSide: null },
     ]);
+});
+
+test('pain that is reported before training gets its advice on Home too', async () => {
+    const app = await renderApp();
+    const pain = ['Pain or illness', 'Chest', 'Done'];
+    for (const name of [/^Training/, /before training/i, ...ANSWERS, ...pain, 'Save check-in'])
+        await app.tap(name);
+    await app.tap(/^Home/);
+
+    expect(
+        await screen.findByText('Pain: chest. Have it looked at before you train.'),
+    ).toBeVisible();
+});
+
+test("a form left untouched overnight takes the morning's answers, and leaves yesterday alone", async () => {
+    AppState.addEventListener.mockClear();
+    const app = await renderApp();
+    for (const name of ['Check in', ...ANSWERS, 'Save check-in']) await app.tap(name);
+    await act(() => jest.advanceTimersByTimeAsync(2000));
+    await app.tap('Edit check-in');
+    jest.setSystemTime(new Date('2027-01-13T07:00'));
+    await act(async () => {
+        for (const [, listener] of [...AppState.addEventListener.mock.calls]) listener('active');
+    });
+    for (const name of [...ANSWERS, 'Mood: Low', 'Save check-in']) await app.tap(name);
+
+    await waitFor(() =>
+        expect(app.stored('check-ins')).toMatchObject([
+            { date: TODAY, mood: 5 },
+            { date: '2027-01-13', mood: 2 },
+        ]),
+    );
 });
