@@ -1,5 +1,5 @@
 import { deviceTimeZone } from '@plimsoll/core';
-import moment from 'moment-timezone';
+import { tz } from 'moment-timezone';
 import { AppState } from 'react-native';
 
 /**
@@ -11,6 +11,6 @@ export const followTimeZone = () => {
     AppState.addEventListener('change', () => {
         if (zone === deviceTimeZone()) return;
         zone = deviceTimeZone();
-        moment.tz.setDefault(zone);
+        tz.setDefault(zone);
     });
 };
