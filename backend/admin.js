@@ -8,10 +8,12 @@ import {
     fieldsOf,
     oneOf,
     parseOrRefuse,
+    tierAt,
     TIERS,
 } from '@plimsoll/core';
 import { createLogger } from './config/logger.js';
 import { readDatabaseUrl } from './config/settings.js';
+import { bestPlanAt } from './controllers/bestPlan.js';
 import { grantPlan } from './controllers/plans.js';
 import { noteRestore } from './controllers/upkeep.js';
 import { connectDatabase } from './database/connect.js';
@@ -23,14 +25,24 @@ const USAGE = `Usage:
 
 const grantSchema = fieldsOf({ email: emailField, tier: oneOf(TIERS), until: dateField });
 
+const standingOf = (plans, now) => {
+    const plan = bestPlanAt(plans, now);
+    if (tierAt(plan, now) === 'free') return 'free';
+    const source = plan.receipt ? ', by their own subscription' : '';
+    return `${plan.tier} through ${dayInUtc(plan.currentPeriodEnd)}${source}`;
+};
+
 const COMMANDS = {
     'grant-plan': async (context, [email, tier, ...extra], options) => {
         if (!tier || extra.length > 0) throw new Error(USAGE);
         const until = options.until ?? addMonths(dayInUtc(Date.now()), 12);
         const grant = parseOrRefuse(grantSchema, { email, tier: tier.toLowerCase(), until });
         // The plan lasts through its last day.
-        await grantPlan(context, { ...grant, until: Date.parse(addDays(until, 1)) - 1 });
-        return `${grant.email} is on ${grant.tier}${grant.tier === 'free' ? '' : ` through ${until}`}.`;
+        const plans = await grantPlan(context, {
+            ...grant,
+            until: Date.parse(addDays(until, 1)) - 1,
+        });
+        return `${grant.email} is on ${standingOf(plans, Date.now())}.`;
     },
     restored: async (context) => {
         await noteRestore(context);

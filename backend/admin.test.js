@@ -25,6 +25,16 @@ test('grant-plan sets a plan at once: for a year, through a date, or back to Fre
     assert.equal((await coach.get('/plan')).tier, 'free');
 });
 
+test('grant-plan says so when a past date or a subscription leaves the coach on another plan', async () => {
+    const { email, post } = await server.newCoach();
+    const ended = await admin('grant-plan', email, 'pro', '--until', '2020-12-31');
+    assert.equal(ended.output, `${email} is on free.\n`);
+    await post('/plan/purchases', {
+        receipt: server.appStore.buy({ tier: 'elite', period: 'year' }),
+    });
+    assert.match((await admin('grant-plan', email, 'pro')).output, /on elite .* own subscription/);
+});
+
 test('a mistaken command says what is wrong, and changes nothing', async () => {
     const { email, get } = await server.newCoach();
     const mistakes = [

@@ -1,6 +1,6 @@
 import { DEFAULT_NOTIFICATIONS } from '@plimsoll/core';
 import { dropJobsAbout, enqueueJobs } from '../models/jobs.js';
-import { findPlan, listCountedIds } from '../models/plans.js';
+import { listCountedIds, listPlans } from '../models/plans.js';
 import { eraseUser, findUser, lockCoachWith, updateUser } from '../models/users.js';
 import { withdrawComingSessions } from './coachings.js';
 import { signedOut } from './sessions.js';
@@ -23,11 +23,10 @@ export const deleteAccount = ({ transaction, clock }, { user }) =>
             listCountedIds(db, user.id, 'athletes'),
         );
         await withdrawComingSessions(db, user.id, locked, clock());
-        const plan = await findPlan(db, user.id);
-        if (plan?.receipt) {
-            const { externalCustomerId, receipt } = plan;
-            await enqueueJobs(db, 'cancelSubscription', [{ externalCustomerId, receipt }]);
-        }
+        const subscriptions = (await listPlans(db, user.id))
+            .filter(({ receipt }) => receipt)
+            .map(({ externalCustomerId, receipt }) => ({ externalCustomerId, receipt }));
+        await enqueueJobs(db, 'cancelSubscription', subscriptions);
         await eraseUser(db, presentUser(await findUser(db, user.id)));
         // Last, since erasing waits for a judging run that may yet queue a notice.
         await dropJobsAbout(db, user.id);

@@ -10,11 +10,11 @@ import {
     groupBy,
     hasFeature,
     isoTime,
-    tierAt,
 } from '@plimsoll/core';
 import { raiseAlerts } from '../models/alerts.js';
 import * as episodes from '../models/episodes.js';
 import { countKnownDays, readHistories } from '../models/histories.js';
+import { bestTierAt } from './bestPlan.js';
 import { queueNotices } from './notices.js';
 
 const BATCH_SIZE = 500;
@@ -24,7 +24,7 @@ const keyOf = ({ athleteId, coachId, type }) => `${athleteId} ${coachId} ${type}
 
 const lockPaidCoachings = async (db, athleteIds, now) => {
     const coachings = await episodes.lockCoachingsWithPlans(db, athleteIds);
-    const paid = coachings.filter(({ plan }) => hasFeature(tierAt(plan, now), 'alerts'));
+    const paid = coachings.filter(({ plans }) => hasFeature(bestTierAt(plans, now), 'alerts'));
     return [...groupBy(paid, ({ timeZone }) => timeZone)].flatMap(([timeZone, group]) => {
         const today = dayInZone(now, timeZone);
         const yesterday = addDays(today, -1);

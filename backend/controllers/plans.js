@@ -9,19 +9,21 @@ import {
 } from '@plimsoll/core';
 import { enqueueJobs } from '../models/jobs.js';
 import {
-    findPlan,
     findPlanOfCustomer,
     listBoughtPlansEndingBefore,
     listCountedIds,
+    listPlans,
     savePlan,
     updateUnchangedPlan,
 } from '../models/plans.js';
 import { findUserBySubject, lockSubject, lockUsers } from '../models/users.js';
+import { bestPlanAt } from './bestPlan.js';
 import { emailSubject } from './signIn.js';
 
 export const getPlan = async ({ db, clock, settings, purchaseVerifier }, { user }) => {
-    const plan = await findPlan(db, user.id);
-    const tier = tierAt(plan, clock());
+    const now = clock();
+    const plan = bestPlanAt(await listPlans(db, user.id), now);
+    const tier = tierAt(plan, now);
     const usage = {};
     for (const limit of Object.keys(PLAN_LIMITS[tier])) {
         usage[limit] = (await listCountedIds(db, user.id, limit)).length;
@@ -39,14 +41,8 @@ export const getPlan = async ({ db, clock, settings, purchaseVerifier }, { user 
     };
 };
 
-/** A purchase that has run out ends its own plan, but not one granted or bought since. */
-const replacesPlan = (purchase, plan, now) => {
-    const isItsOwn = plan?.period && plan.externalCustomerId === purchase.externalCustomerId;
-    return isItsOwn || tierAt(purchase, now) !== 'free' || tierAt(plan, now) === 'free';
-};
-
 export const redeemReceipt = async (context, { user, body: { receipt } }) => {
-    const { purchaseVerifier, transaction, clock, log } = context;
+    const { purchaseVerifier, transaction, log } = context;
     if (!purchaseVerifier) throw new Refusal('unavailable', "This server doesn't take purchases.");
     const purchase = await purchaseVerifier.verify(receipt).catch((failure) => {
         log.error({ failure }, 'could not verify a receipt');
@@ -61,7 +57,6 @@ export const redeemReceipt = async (context, { user, body: { receipt } }) => {
         if (holder && holder.userId !== user.id) {
             throw invalidField('receipt', 'That purchase belongs to another Plimsoll account.');
         }
-        if (!replacesPlan(purchase, await findPlan(db, user.id), clock())) return;
         await savePlan(db, { ...purchase, userId: user.id, receipt });
     });
     return getPlan(context, { user });
@@ -74,22 +69,21 @@ export const recheckEndingPlans = async ({ db, clock }) =>
         await listBoughtPlansEndingBefore(db, isoTime(clock() + MS_PER_DAY)),
     );
 
-export const recheckPlan = async ({ db, clock, purchaseVerifier }, { userId }) => {
-    const plan = await findPlan(db, userId);
-    if (!plan?.receipt || !purchaseVerifier) return;
-    const purchase = (await purchaseVerifier.verify(plan.receipt)) ?? {
-        ...plan,
-        status: 'expired',
-    };
-    if (replacesPlan(purchase, plan, clock())) await updateUnchangedPlan(db, plan, purchase);
+export const recheckPlan = async ({ db, purchaseVerifier }, { externalCustomerId }) => {
+    const plan = await findPlanOfCustomer(db, externalCustomerId);
+    if (!plan || !purchaseVerifier) return;
+    const purchase = await purchaseVerifier.verify(plan.receipt);
+    await updateUnchangedPlan(db, plan, purchase ?? { status: 'expired' });
 };
 
 export const cancelSubscription = ({ purchaseVerifier }, purchase) =>
     purchaseVerifier.cancel(purchase);
 
+/** Replaces any earlier grant. Answers all of the user's plans, since one they pay for may be better. */
 export const grantPlan = async ({ db }, { email, tier, until }) => {
     const user = await findUserBySubject(db, emailSubject(email));
     if (!user) throw notFound('user');
     const currentPeriodEnd = tier === 'free' ? null : isoTime(until);
     await savePlan(db, { userId: user.id, tier, status: 'active', period: null, currentPeriodEnd });
+    return listPlans(db, user.id);
 };

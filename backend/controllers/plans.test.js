@@ -16,7 +16,8 @@ const subscribe = async () => {
     const coach = await server.newCoach();
     const receipt = appStore.buy({ tier: 'pro', period: 'month' });
     await redeem(coach, receipt);
-    return { coach, receipt };
+    const { externalCustomerId } = await appStore.verify(receipt);
+    return { coach, receipt, recheck: () => server.runTask('recheckPlan', { externalCustomerId }) };
 };
 
 const standingOf = async (coach) => {
@@ -42,11 +43,11 @@ test('a purchase sets the tier, its limits and its renewal date, and a change of
 });
 
 test('an unknown receipt and a store that is down change nothing', async (t) => {
-    const { coach, receipt } = await subscribe();
+    const { coach, receipt, recheck } = await subscribe();
     await assertRefused(redeem(coach, 'made-up'), 'invalid', 'receipt');
     t.mock.method(appStore, 'verify', () => Promise.reject(new Error('The store is down.')));
     await assertRefused(redeem(coach, receipt), 'unavailable');
-    await assert.rejects(server.runTask('recheckPlan', { userId: coach.id }));
+    await assert.rejects(recheck());
     assert.equal(await standingOf(coach), 'pro active');
 });
 
@@ -86,31 +87,76 @@ test('a late payment brings a lapsed plan back', async () => {
 const UPGRADES = {
     granted: (coach) => server.setTier(coach, 'elite'),
     bought: (coach) => redeem(coach, appStore.buy({ tier: 'elite', period: 'year' })),
+    changed: (coach, receipt) =>
+        redeem(coach, appStore.buy({ tier: 'elite', period: 'year', receipt })),
 };
 
 for (const [how, upgrade] of Object.entries(UPGRADES)) {
     test(`an old purchase that has run out doesn't end a plan ${how} since`, async () => {
-        const { coach, receipt } = await subscribe();
+        const { coach, receipt, recheck } = await subscribe();
         appStore.happen(receipt, 'expired');
-        await upgrade(coach);
+        await upgrade(coach, receipt);
         await redeem(coach, receipt);
-        await server.runTask('recheckPlan', { userId: coach.id });
+        await recheck();
         assert.equal(await standingOf(coach), 'elite active');
     });
 
     test(`a slow check with the store doesn't undo a plan ${how} meanwhile`, async (t) => {
-        const { coach, receipt } = await subscribe();
+        const { coach, receipt, recheck } = await subscribe();
         const stale = await appStore.verify(receipt);
-        t.mock.method(appStore, 'verify', () => upgrade(coach).then(() => stale), { times: 1 });
-        await server.runTask('recheckPlan', { userId: coach.id });
+        t.mock.method(appStore, 'verify', () => upgrade(coach, receipt).then(() => stale), {
+            times: 1,
+        });
+        await recheck();
         assert.equal(await standingOf(coach), 'elite active');
     });
 }
 
-test('deleting the account cancels its subscription, also under a granted plan', async () => {
+test('deleting the account cancels every subscription, also under a granted plan', async () => {
     const { coach, receipt } = await subscribe();
+    const second = appStore.buy({ tier: 'pro', period: 'year' });
+    await redeem(coach, second);
     await server.setTier(coach, 'elite');
     await coach.delete('/me');
     await server.settle();
-    assert.equal((await appStore.verify(receipt)).status, 'canceled');
+    for (const each of [receipt, second])
+        assert.equal((await appStore.verify(each)).status, 'canceled');
+});
+
+test('with two subscriptions the better one counts, and the other takes over when it ends', async () => {
+    const coach = await server.newCoach();
+    await redeem(coach, appStore.buy({ tier: 'elite', period: 'month' }));
+    await redeem(coach, appStore.buy({ tier: 'pro', period: 'year' }));
+    const team = await coach.createTeam();
+    assert.equal(await standingOf(coach), 'elite active');
+    await coach.get(`/teams/${team.id}/analytics`);
+
+    clock.set(clock() + 31 * MS_PER_DAY);
+    assert.equal(await standingOf(coach), 'pro active');
+    await assertRefused(coach.call('get', `/teams/${team.id}/analytics`), 'plan_required');
+    await coach.createTeam();
+});
+
+test('a coach with two subscriptions gets each alert once', async () => {
+    const { coach } = await subscribe();
+    await redeem(coach, appStore.buy({ tier: 'elite', period: 'month' }));
+    const athlete = await server.newAthlete({ team: await coach.createTeam() });
+    await athlete.log({ date: addDays(TODAY, -25) });
+    await athlete.log();
+    await server.settle();
+    assert.equal((await coach.get('/alerts')).items.length, 1);
+    assert.equal(server.smtp.received.filter(({ to }) => to === coach.email).length, 1);
+});
+
+test("a renewal doesn't end a better plan that was granted", async () => {
+    const { coach, receipt } = await subscribe();
+    await server.setTier(coach, 'elite');
+    appStore.happen(receipt, 'renewed');
+    assert.equal((await redeem(coach, receipt)).body.tier, 'elite');
+});
+
+test("a second subscription doesn't free the first for another account", async () => {
+    const { coach, receipt } = await subscribe();
+    await redeem(coach, appStore.buy({ tier: 'pro', period: 'year' }));
+    await assertRefused(redeem(await server.newCoach(), receipt), 'invalid', 'receipt');
 });

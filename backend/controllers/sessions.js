@@ -1,6 +1,7 @@
-import { isoTime, MS_PER_DAY, Refusal, tierAt } from '@plimsoll/core';
+import { isoTime, MS_PER_DAY, Refusal } from '@plimsoll/core';
 import { savePushToken } from '../models/pushTokens.js';
 import { deleteSession, findSession, insertSession, updateSession } from '../models/sessions.js';
+import { bestTierAt } from './bestPlan.js';
 import { hashOf, randomToken, tokenDerivedFrom } from './secrets.js';
 
 export const SESSION_IDLE_MS = 90 * MS_PER_DAY;
@@ -26,7 +27,7 @@ export const identifyCaller = async ({ db, clock }, token) => {
     if (idle > NOTE_USE_AFTER_MS) await updateSession(db, session.id, { lastUsedAt: isoTime(now) });
     return {
         session: { id: session.id, token, isWatch: hash !== session.tokenHash },
-        user: { ...session.user, tier: tierAt(session.plan, now) },
+        user: { ...session.user, tier: bestTierAt(session.plans, now) },
     };
 };
 

@@ -1,8 +1,8 @@
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import { users } from '../database/schema/accounts.js';
 import { episodes, unjudgedWrites } from '../database/schema/alerts.js';
-import { coachPlans } from '../database/schema/plans.js';
 import { coachings, memberships, teams } from '../database/schema/teams.js';
+import { hasPlan, plansOf } from './plans.js';
 
 // The subquery hides the list's length: told of 500 ids, PostgreSQL would read the whole table.
 const isInBatch = (column, ids) => sql`${column} = any((select ${sql.param(ids)}::uuid[])::uuid[])`;
@@ -41,11 +41,7 @@ export const lockCoachingsWithPlans = (db, athleteIds) =>
             coachId: coachings.coachId,
             judgedThrough: coachings.judgedThrough,
             timeZone: users.timeZone,
-            plan: {
-                tier: coachPlans.tier,
-                status: coachPlans.status,
-                currentPeriodEnd: coachPlans.currentPeriodEnd,
-            },
+            plans: plansOf(coachings.coachId),
             isOut: sql`${db
                 .select({ isOut: sql`count(*) > 0` })
                 .from(memberships)
@@ -61,8 +57,7 @@ export const lockCoachingsWithPlans = (db, athleteIds) =>
         })
         .from(coachings)
         .innerJoin(users, eq(users.id, coachings.athleteId))
-        .innerJoin(coachPlans, eq(coachPlans.userId, coachings.coachId))
-        .where(isInBatch(coachings.athleteId, athleteIds))
+        .where(and(isInBatch(coachings.athleteId, athleteIds), hasPlan(db, coachings.coachId)))
         .orderBy(coachings.athleteId, coachings.coachId)
         .for('no key update', { of: coachings });
 

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, lt, ne, not } from 'drizzle-orm';
+import { and, eq, exists, isNotNull, lt, ne, not, sql } from 'drizzle-orm';
 import { firstRow } from '../database/prepared.js';
 import { templates } from '../database/schema/planning.js';
 import { coachPlans } from '../database/schema/plans.js';
@@ -29,19 +29,33 @@ const COUNTED = {
 export const listCountedIds = async (db, coachId, limit) =>
     (await COUNTED[limit](db, coachId)).map(({ id }) => id);
 
-export const findPlan = (db, userId) =>
-    firstRow(db.select().from(coachPlans).where(eq(coachPlans.userId, userId)));
+export const listPlans = (db, userId) =>
+    db.select().from(coachPlans).where(eq(coachPlans.userId, userId));
+
+export const hasPlan = (db, userId) => exists(listPlans(db, userId));
+
+/** A field for another query: what decides the tier, of each of this user's plans. */
+export const plansOf = (userId) => sql`to_json(array(
+    select json_build_object('tier', ${coachPlans.tier}, 'status', ${coachPlans.status},
+        'currentPeriodEnd', ${coachPlans.currentPeriodEnd})
+    from ${coachPlans} where ${coachPlans.userId} = ${userId}))`;
 
 export const findPlanOfCustomer = (db, customerId) =>
     firstRow(db.select().from(coachPlans).where(eq(coachPlans.externalCustomerId, customerId)));
 
 export const savePlan = (db, plan) =>
-    db.insert(coachPlans).values(plan).onConflictDoUpdate({ target: coachPlans.userId, set: plan });
+    db
+        .insert(coachPlans)
+        .values(plan)
+        .onConflictDoUpdate({
+            target: [coachPlans.userId, coachPlans.externalCustomerId],
+            set: plan,
+        });
 
 /** Does nothing if the plan has changed since it was read. */
 export const updateUnchangedPlan = (db, plan, fields) => {
-    const asRead = ['userId', 'tier', 'status', 'currentPeriodEnd', 'receipt'].map((key) =>
-        eq(coachPlans[key], plan[key]),
+    const asRead = ['externalCustomerId', 'tier', 'status', 'currentPeriodEnd', 'receipt'].map(
+        (key) => eq(coachPlans[key], plan[key]),
     );
     return db
         .update(coachPlans)
@@ -51,7 +65,7 @@ export const updateUnchangedPlan = (db, plan, fields) => {
 
 export const listBoughtPlansEndingBefore = (db, time) =>
     db
-        .select({ userId: coachPlans.userId })
+        .select({ userId: coachPlans.userId, externalCustomerId: coachPlans.externalCustomerId })
         .from(coachPlans)
         .where(
             and(

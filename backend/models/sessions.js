@@ -1,7 +1,7 @@
 import { eq, lt, sql } from 'drizzle-orm';
 import { lookup, oneRowOf } from '../database/lookup.js';
 import { sessions, users } from '../database/schema/accounts.js';
-import { coachPlans } from '../database/schema/plans.js';
+import { plansOf } from './plans.js';
 
 const hasAskedToken = sql`asked.hash in (${sessions.tokenHash}, ${sessions.watchTokenHash})`;
 
@@ -17,17 +17,12 @@ const selectSession = lookup('find session', {
             timeZone: users.timeZone,
             changeNumber: users.changeNumber,
         },
-        plan: {
-            tier: coachPlans.tier,
-            status: coachPlans.status,
-            currentPeriodEnd: coachPlans.currentPeriodEnd,
-        },
+        plans: plansOf(users.id),
     },
     join: (db, query) =>
         query
             .crossJoinLateral(oneRowOf(db, sessions, hasAskedToken))
-            .crossJoinLateral(oneRowOf(db, users, eq(users.id, sessions.userId)))
-            .leftJoinLateral(oneRowOf(db, coachPlans, eq(coachPlans.userId, users.id)), sql`true`),
+            .crossJoinLateral(oneRowOf(db, users, eq(users.id, sessions.userId))),
 });
 
 export const findSession = (db, hash) => selectSession(db, { hash });

@@ -14,10 +14,16 @@ const FIGURES = {
 const { server, club, fill, remember } = await stageForTests();
 const start = await remember();
 
+const subscribeTo = (tier, event) => {
+    const receipt = server.appStore.buy({ tier, period: 'year', receipt: club.receipt });
+    if (event) server.appStore.happen(receipt, event);
+    return club.coach.post('/plan/purchases', { receipt });
+};
+
 const PLANS = {
-    Free: ['free', () => server.setTier(club.coach, 'free')],
-    Pro: ['pro', () => server.setTier(club.coach, 'pro')],
-    Elite: ['elite', () => {}],
+    Free: ['free', () => subscribeTo('elite', 'expired')],
+    Pro: ['pro', () => subscribeTo('pro')],
+    Elite: ['elite', () => subscribeTo('elite')],
     'an Elite plan whose period has ended': [
         'free',
         () => server.query("update coach_plans set current_period_end = '2027-01-01'"),
