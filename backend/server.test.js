@@ -10,19 +10,22 @@ import { apiClient } from '../test/support/apiClient.js';
 import { assertRefused } from '../test/support/assertRefused.js';
 import { personWith } from '../test/support/people.js';
 import { atOnce, journalBodyOf } from '../test/support/samples.js';
-import { settingsFor, spawnBackend, startServerProcess } from '../test/support/serverProcess.js';
+import { settingsFor, spawnBackend } from '../test/support/serverProcess.js';
 import { startSmtpServer } from '../test/support/smtpServer.js';
 import { waitUntil } from '../test/support/waitUntil.js';
+import { startWatchedProcess } from '../test/support/watchedProcess.js';
 
 const [database, smtp] = await Promise.all([createScratchDatabase(), startSmtpServer()]);
-const settings = settingsFor({ databaseUrl: database.url, smtp });
-const [server, twin] = await atOnce(2, () => startServerProcess(settings));
+const host = { databaseUrl: database.url, smtp };
+const settings = settingsFor(host);
+const [server, twin] = await atOnce(2, () => startWatchedProcess(host));
 const nobody = apiClient(server.url);
 
-after(async () => {
-    await Promise.all([server.stop(), twin.stop()]);
-    await Promise.all([database.drop(), smtp.close()]);
-});
+after(() =>
+    Promise.all([server.stop(), twin.stop()]).finally(() =>
+        Promise.all([database.drop(), smtp.close()]),
+    ),
+);
 
 const signIn = async (email = `${randomUUID()}@example.com`) => {
     const { requestId } = await nobody.post('/auth/code', { email });

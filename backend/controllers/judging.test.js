@@ -102,7 +102,7 @@ test('two servers on one database raise one alert and send one push', async (t) 
         databaseUrl: server.databaseUrl,
         port: 0,
         clock,
-        parts: { pushSender: server.pushOutbox, keepsSchedule: false },
+        parts: { pushSender: server.pushOutbox, log: server.log.logger, keepsSchedule: false },
     });
     t.after(twin.stop);
     const onBoth = (judge) => atOnce(6, (index) => judge([server, twin][index % 2].context));

@@ -6,8 +6,8 @@ import { apiClient } from '../../test/support/apiClient.js';
 import { assertRefused } from '../../test/support/assertRefused.js';
 import { times } from '../../test/support/histories.js';
 import { atOnce, SAMPLES } from '../../test/support/samples.js';
-import { settingsFor, startServerProcess } from '../../test/support/serverProcess.js';
 import { serverForTests } from '../../test/support/testServer.js';
+import { startWatchedProcess } from '../../test/support/watchedProcess.js';
 import { newSquad } from '../../test/support/training.js';
 
 const server = await serverForTests({ clock: Date.now });
@@ -19,7 +19,7 @@ const saveTemplate = ({ call, stamp }, id = randomUUID()) =>
 const assertAllowed = async (answer) => assert.equal((await answer).status, 200);
 
 test('of 20 racing over two server processes, exactly one gets the last', async (t) => {
-    const processes = await atOnce(2, () => startServerProcess(settingsFor(server)));
+    const processes = await atOnce(2, () => startWatchedProcess(server));
     t.after(() => Promise.all(processes.map(({ stop }) => stop())));
     const race = async (people, act) => {
         const answers = await atOnce(20, (index) =>

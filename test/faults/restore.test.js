@@ -3,8 +3,9 @@ import { execFileSync } from 'node:child_process';
 import { test } from 'node:test';
 import { createScratchDatabase } from '@plimsoll/dev/postgres.js';
 import { apiClient } from '../support/apiClient.js';
-import { settingsFor, spawnBackend, startServerProcess } from '../support/serverProcess.js';
+import { spawnBackend } from '../support/serverProcess.js';
 import { serverForTests } from '../support/testServer.js';
+import { startWatchedProcess } from '../support/watchedProcess.js';
 import { deviceFor } from '../sync/device.js';
 import { aLog, anEntry, onServer, textOf } from '../sync/samples.js';
 
@@ -39,9 +40,7 @@ test('a phone that is ahead of a restored backup brings back what came after it'
         await spawnBackend('admin.js', { DATABASE_URL: database.url }, ['restored']).ended,
         0,
     );
-    const restored = await startServerProcess(
-        settingsFor({ ...server, databaseUrl: database.url }),
-    );
+    const restored = await startWatchedProcess({ ...server, databaseUrl: database.url });
     context.after(restored.kill);
 
     // Writes from elsewhere carry the change counter past the phone's cursor.

@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { apiClient } from '../support/apiClient.js';
-import { settingsFor, startServerProcess } from '../support/serverProcess.js';
 import { startSmtpServer } from '../support/smtpServer.js';
 import { serverForTests } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
+import { startWatchedProcess } from '../support/watchedProcess.js';
 import { startDatabaseProxy } from './databaseProxy.js';
 
 const WRITERS = 8;
@@ -27,6 +27,8 @@ const startWriting = (athletes, processes) => {
             type: 'training',
             minutes: 60,
             rpe: 5,
+            // A failed query quotes its input, which must not reach the log.
+            exercises: [{ name: 'Squat', notes: 'Confidential' }],
             updatedAt: athlete.stamp(),
         };
         for (let tries = 0; tries < MOST_TRIES_EACH; tries += 1) {
@@ -53,21 +55,15 @@ const startWriting = (athletes, processes) => {
 test('a killed process and a database outage lose no acknowledged write, and sign nobody out', async (context) => {
     const proxy = await startDatabaseProxy(server.databaseUrl);
     const start = () =>
-        startServerProcess({
-            ...settingsFor(server),
-            DATABASE_URL: proxy.url,
-            DATABASE_CONNECTIONS: '4',
-        });
+        startWatchedProcess(server, { DATABASE_URL: proxy.url, DATABASE_CONNECTIONS: '4' });
     const processes = await Promise.all([start(), start()]);
-    context.after(() =>
-        [...processes.map(({ kill }) => kill), proxy.close].forEach((end) => end()),
-    );
+    context.after(() => Promise.all(processes.map(({ kill }) => kill())).finally(proxy.close));
     const athletes = [];
     while (athletes.length < WRITERS) athletes.push(await server.newAthlete());
 
     const load = startWriting(athletes, processes);
     await load.goOn();
-    processes[0].kill();
+    await processes[0].kill();
     await load.goOn();
     processes[0] = await start();
     await load.goOn();
@@ -92,7 +88,7 @@ test('a killed process and a database outage lose no acknowledged write, and sig
 
 test('with SMTP down, sign-in says so', async (context) => {
     const smtp = await startSmtpServer();
-    const { url, kill } = await startServerProcess(settingsFor({ ...server, smtp }));
+    const { url, kill } = await startWatchedProcess({ ...server, smtp });
     context.after(kill);
     await smtp.close();
     const { status, body } = await apiClient(url).call('post', '/auth/code', {

@@ -2,7 +2,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { newFullClub } from '../support/fullClub.js';
+import { personWith } from '../support/people.js';
 import { startTestServer } from '../support/testServer.js';
+import { startWatchedProcess } from '../support/watchedProcess.js';
 
 test('a test server fails at its stop if it logged a token, a code, a note or journal text', async () => {
     const server = await startTestServer();
@@ -30,4 +32,17 @@ test('a test server fails at its stop if it answered 500', async () => {
     await athlete.call('get', '/journal-entries');
 
     await assert.rejects(server.stop(), /Answered 500.*journal-entries/s);
+});
+
+test('a server process fails at its stop if it printed a note', async (context) => {
+    const server = await startTestServer({ clock: Date.now });
+    context.after(server.stop);
+    const athlete = await server.newAthlete();
+    const { url, stop } = await startWatchedProcess(server);
+    // The word with which every server logs its start.
+    await personWith({ url, clock: Date.now }, athlete.token, athlete).checkIn({
+        notes: 'listening',
+    });
+
+    await assert.rejects(stop(), /log holds: listening$/);
 });

@@ -3,6 +3,9 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { waitUntil } from './waitUntil.js';
 
+/** A child's file descriptor that is piped to the test, apart from its output. */
+export const SPARE_PIPE = 3;
+
 /** Runs a file of backend/ with these settings and no others. `ended` gives its exit code. */
 export const spawnBackend = (file, settings, args = []) => {
     const path = fileURLToPath(import.meta.resolve(`@plimsoll/backend/${file}`));
@@ -11,6 +14,7 @@ export const spawnBackend = (file, settings, args = []) => {
     );
     const child = spawn(process.execPath, [path, ...args], {
         env: { ...Object.fromEntries(forPostgres), ...settings },
+        stdio: Array(SPARE_PIPE + 1).fill('pipe'),
     });
     let output = '';
     for (const stream of [child.stdout, child.stderr])
@@ -26,16 +30,17 @@ export const settingsFor = ({ databaseUrl, smtp }) => ({
     PORT: '0',
 });
 
-/** The production server as a process of its own. `stop` sends SIGTERM, and gives the exit code. */
+/** Tests use `startWatchedProcess`, which checks the log. `stop` and `kill` give the exit code. */
 export const startServerProcess = async (settings) => {
     const { child, output, ended } = spawnBackend('server.js', settings);
     const url = await waitUntil(() => {
         if (child.exitCode !== null) throw new Error(`The server didn't start: ${output()}`);
         return /"url":"(.+?)"/.exec(output())?.[1];
     });
-    const stop = () => {
-        child.kill('SIGTERM');
+    const endBy = (signal) => () => {
+        child.kill(signal);
         return ended;
     };
-    return { url, output, stop, kill: () => child.kill('SIGKILL') };
+    const sparePipe = child.stdio[SPARE_PIPE];
+    return { url, output, sparePipe, stop: endBy('SIGTERM'), kill: endBy('SIGKILL') };
 };

@@ -1,33 +1,24 @@
 // A test server's log, kept in memory and held against everything private that reached the server.
 import assert from 'node:assert/strict';
-import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { createLogger } from '@plimsoll/backend/config/logger.js';
 import { routes } from '@plimsoll/backend/routes/index.js';
+import { eachText, overhear } from './overhear.js';
 
-const ANSWERED = 'http.server.response.finish';
-const PRIVATE_FIELD =
-    /^(code|token|idToken|receipt|email|phone|displayName|notes?|reply|text|tags|fileName)$/;
 const ROUTE_PATTERNS = new Set(routes.map(({ path }) => path));
 // Anything shorter turns up by chance.
 const SHORTEST_SECRET = 6;
-const DEEPEST_FIELD = 50;
 
 const wordsOf = (text) => text.match(/[\p{L}\p{N}]+/gu) ?? [];
 
-const eachText = (value, visit, field = '', depth = 0) => {
-    if (typeof value === 'string' || typeof value === 'number') visit(String(value), field);
-    else if (value && depth < DEEPEST_FIELD) {
-        for (const key of Object.keys(value).slice(0, 1000))
-            eachText(value[key], visit, Array.isArray(value) ? field : key, depth + 1);
-    }
-};
+// A process can also print plain text.
+const entryOf = (line) => (/^\{"level".*\}\s*$/.test(line) ? JSON.parse(line) : { line });
 
 export const createWatchedLog = () => {
     const [logged, secrets] = [new Set(), new Set()];
     const [failures, crashes] = [[], []];
 
     const write = (line) => {
-        const { time: _time, pid: _pid, hostname: _host, ms: _ms, ...entry } = JSON.parse(line);
+        const { time: _time, pid: _pid, hostname: _host, ms: _ms, ...entry } = entryOf(line);
         if (entry.failure) failures.push(entry.failure);
         if (entry.status === 500) crashes.push({ ...entry, failure: failures.at(-1) });
         eachText(entry, (text) => {
@@ -50,6 +41,7 @@ export const createWatchedLog = () => {
 
     return {
         logger: createLogger('debug', { write }),
+        write,
         noteSecret,
         text: () => [...logged].join('\n'),
         /** The 500s so far, which a test that causes one takes off the record. */
@@ -57,16 +49,8 @@ export const createWatchedLog = () => {
 
         /** Notes what any client sends to this address, until the function it returns is called. */
         overhear: (url) => {
-            const port = Number(new URL(url).port);
-            const listener = ({ server, request: { headers, params, body } }) => {
-                if (server.address()?.port !== port) return;
-                const token = headers.authorization?.split(' ').at(-1);
-                eachText({ token, params, body }, (text, field) => {
-                    if (PRIVATE_FIELD.test(field)) noteSecret(text);
-                });
-            };
-            subscribe(ANSWERED, listener);
-            return () => unsubscribe(ANSWERED, listener);
+            const ownPort = Number(new URL(url).port);
+            return overhear((text, port) => port === ownPort && noteSecret(text));
         },
 
         assertClean: () => {
