@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, test } from 'node:test';
+import { sendRequest } from '../../test/support/apiClient.js';
 import { assertRefused } from '../../test/support/assertRefused.js';
 import { atOnce } from '../../test/support/samples.js';
 import { serverForTests } from '../../test/support/testServer.js';
+import { startWatchedProcess } from '../../test/support/watchedProcess.js';
 
 const server = await serverForTests();
 const { nobody, clock } = server;
@@ -85,6 +87,27 @@ test('a network gets a thousand', async () => {
     await server.query("update rate_limits set points = 999 where key like 'network:%'");
     assert.equal((await askFor({ email: 'last@example.com' })).status, 200);
     await assertRefused(askFor({ email: 'late@example.com' }), 'slow_down');
+});
+
+test("behind a proxy, every address of one network shares that network's thousand", async (t) => {
+    const { url, stop } = await startWatchedProcess(server, { PROXY_HOPS: '1' });
+    t.after(stop);
+    const askFrom = async (address) => {
+        const body = { email: `${randomUUID()}@example.com` };
+        const headers = { 'x-forwarded-for': address };
+        const request = { method: 'post', path: '/v1/auth/code', body, headers };
+        return (await sendRequest(url, null, request)).status;
+    };
+    for (const [first, neighbour, stranger] of [
+        ['2001:db8:1:100::1', '2001:DB8:1:1ff:a:b:c:d', '2001:db8:1:200::1'],
+        ['192.0.2.1', '::ffff:192.0.2.1', '::ffff:192.0.2.2'],
+        ['192.0.2.1:50001', '192.0.2.1:50002', '192.0.2.3'],
+    ]) {
+        await server.query('delete from rate_limits');
+        await askFrom(first);
+        await server.query("update rate_limits set points = 1000 where key like 'network:%'");
+        assert.deepEqual([await askFrom(neighbour), await askFrom(stranger)], [429, 200], first);
+    }
 });
 
 test('a phone number gets its code by text, also after an outage that it kept asking through', async () => {

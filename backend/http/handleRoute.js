@@ -13,6 +13,7 @@ import { pipeline } from 'node:stream/promises';
 import { hasFeature, needsUpgrade, parseOrRefuse, Refusal } from '@plimsoll/core';
 import { identifyCaller } from '../controllers/sessions.js';
 import { isBrokenConstraint } from '../database/connect.js';
+import { networkOf } from './network.js';
 import { createBodyReader } from './readBody.js';
 
 const admitCaller = async (context, { access, feature }, request) => {
@@ -53,7 +54,7 @@ export const handleRoute = (context, route) => {
 
     return async (request, response) => {
         const input = route.access === 'public' ? {} : await admitCaller(context, route, request);
-        input.network = () => request.ip;
+        input.network = () => networkOf(request.ip);
         if (route.params) input.params = parseOrRefuse(route.params, request.params);
         if (route.query) input.query = parseOrRefuse(route.query, withoutBlanks(request.query));
         if (route.body) {
