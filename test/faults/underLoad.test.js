@@ -54,8 +54,7 @@ const startWriting = (athletes, processes) => {
 
 test('a killed process and a database outage lose no acknowledged write, and sign nobody out', async (context) => {
     const proxy = await startDatabaseProxy(server.databaseUrl);
-    const start = () =>
-        startWatchedProcess(server, { DATABASE_URL: proxy.url, DATABASE_CONNECTIONS: '4' });
+    const start = () => startWatchedProcess(server, { DATABASE_URL: proxy.url });
     const processes = await Promise.all([start(), start()]);
     context.after(() => Promise.all(processes.map(({ kill }) => kill())).finally(proxy.close));
     const athletes = [];

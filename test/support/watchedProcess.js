@@ -9,6 +9,8 @@ import { createWatchedLog } from './watchedLog.js';
 export const startWatchedProcess = async (host, settings) => {
     const running = await startServerProcess({
         ...settingsFor(host),
+        // Several tests' servers share one PostgreSQL.
+        DATABASE_CONNECTIONS: '4',
         LOG_LEVEL: 'debug',
         NODE_OPTIONS: `--import=${import.meta.resolve('./reportOverheard.js')}`,
         ...settings,
