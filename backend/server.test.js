@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { after, test } from 'node:test';
@@ -63,6 +64,25 @@ test("a database that isn't there, an unreadable address and a taken port are ea
         await failedStart({ ...settings, PORT: new URL(server.url).port }),
         /PORT \d+: EADDRINUSE/,
     );
+});
+
+test("a database that can't be set up is named, with PostgreSQL's reason", async () => {
+    const readOnly = new URL(database.url);
+    readOnly.searchParams.set('options', '--default_transaction_read_only=on');
+    assert.match(
+        await failedStart({ ...settings, DATABASE_URL: readOnly.href }),
+        /^DATABASE_URL .* read-only transaction\n$/,
+    );
+});
+
+test("a database that can't hold every character is refused", async (context) => {
+    const latin = await createScratchDatabase();
+    await latin.drop();
+    const options = ['--template=template0', '--locale=C', '--encoding=LATIN1'];
+    const name = new URL(latin.url).pathname.slice(1);
+    execFileSync('createdb', [`--maintenance-db=${database.url}`, ...options, name]);
+    context.after(latin.drop);
+    assert.match(await failedStart({ ...settings, DATABASE_URL: latin.url }), /must be UTF8/);
 });
 
 test('the production server refuses the dev receipt and the test logins', async () => {
