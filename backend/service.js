@@ -22,22 +22,20 @@ import { startWorker, WORKER_CONNECTIONS } from './jobs/worker.js';
  */
 export const startService = async ({ clock = Date.now, keepsSchedule = true, ...parts }) => {
     const { settings, log } = parts;
-    const { databaseUrl, databaseConnections } = settings;
+    const { databaseUrl, databaseConnections, databaseTimeoutMs: timeoutMs } = settings;
+    // A migration may take any time.
+    const untimed = createPool(databaseUrl, { max: 2, log });
+    await migrateDatabase(untimed).finally(() => untimed.end());
+
     const { pool, db, transaction } = connectDatabase(databaseUrl, {
         max: databaseConnections,
+        timeoutMs,
         log,
     });
-    try {
-        await migrateDatabase(pool.patient);
-    } catch (error) {
-        await pool.end();
-        throw error;
-    }
-
     const { judgeSoon, flush } = createJudgeTrigger({ db, log });
     const verifyIdToken = createIdTokenVerifier(settings.issuers);
     const context = { ...parts, clock, db, transaction, judgeSoon, verifyIdToken };
-    const workerPool = createPool(databaseUrl, { max: WORKER_CONNECTIONS, log });
+    const workerPool = createPool(databaseUrl, { max: WORKER_CONNECTIONS, timeoutMs, log });
     const stopWorker = startWorker(context, workerPool, { keepsSchedule });
 
     return {

@@ -44,6 +44,7 @@ const serverSettings = databaseSettings.extend({
     PORT: count(0, 65535, 3000),
     PROXY_HOPS: count(0, 10, 0),
     DATABASE_CONNECTIONS: count(2, 200, 10),
+    DATABASE_TIMEOUT: count(1, 3600, 60),
     LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
     OPERATOR_EMAIL: z.email('must be an email address').optional(),
     APPLE_CLIENT_IDS: commaList,
@@ -68,6 +69,7 @@ export const readSettings = (environment) => {
     return {
         databaseUrl: values.DATABASE_URL,
         databaseConnections: values.DATABASE_CONNECTIONS,
+        databaseTimeoutMs: values.DATABASE_TIMEOUT * 1000,
         smtpUrl: values.SMTP_URL,
         mailFrom: values.MAIL_FROM,
         host: values.HOST,

@@ -12,12 +12,14 @@ const SESSION_SETTINGS = [
     'idle_in_transaction_session_timeout=60s',
 ];
 
-const configOf = (connectionString, max, settings) => ({
+const configOf = (connectionString, { max, timeoutMs }, settings) => ({
     connectionString,
     max,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     connectionTimeoutMillis: 10_000,
+    // A database that vanishes, as in a failover, closes no connection, and its queries never end.
+    query_timeout: timeoutMs,
     options: settings.map((setting) => `-c ${setting}`).join(' '),
 });
 
@@ -31,18 +33,18 @@ const hearErrors = (pool, log) =>
 
 export const isLockTimeout = (error) => error?.code === LOCK_TIMEOUT;
 
-export const createPool = (url, { max, log }) =>
-    hearErrors(new pg.Pool(configOf(url, max, SESSION_SETTINGS)), log);
+export const createPool = (url, { log, ...limits }) =>
+    hearErrors(new pg.Pool(configOf(url, limits, SESSION_SETTINGS)), log);
 
 /**
  * No connection of this pool waits long for a lock. Its work then starts again on `patient`, a small
  * pool of its own, so the writes that a large import holds up can't starve everyone else.
  */
 export class RequestPool extends pg.Pool {
-    constructor(url, { max, log }) {
-        super(configOf(url, max, [...SESSION_SETTINGS, 'lock_timeout=200ms']));
-        hearErrors(this, log);
-        this.patient = createPool(url, { max: PATIENT_CONNECTIONS, log });
+    constructor(url, options) {
+        super(configOf(url, options, [...SESSION_SETTINGS, 'lock_timeout=200ms']));
+        hearErrors(this, options.log);
+        this.patient = createPool(url, { ...options, max: PATIENT_CONNECTIONS });
     }
 
     query(statement, values) {

@@ -30,6 +30,10 @@ export const startDatabaseProxy = async (databaseUrl) => {
             isCut = true;
             for (const client of clients) client.destroy();
         },
+        /** The connections that are open stay open, and reach nothing. New ones work. */
+        strand: () => {
+            for (const client of clients) client.unpipe().resume();
+        },
         mend: () => {
             isCut = false;
         },

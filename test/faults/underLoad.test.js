@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { apiClient } from '../support/apiClient.js';
+import { atOnce } from '../support/samples.js';
 import { startSmtpServer } from '../support/smtpServer.js';
 import { serverForTests } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
@@ -83,6 +84,20 @@ test('a killed process and a database outage lose no acknowledged write, and sig
     assert.deepEqual(stored.map(({ id }) => id).sort(), load.acknowledged.sort());
     assert.deepEqual(await Promise.all(processes.map(({ stop }) => stop())), [0, 0]);
     context.diagnostic(`${stored.length} acknowledged writes`);
+});
+
+test('connections that stop answering are given up, and service returns unaided', async (context) => {
+    const proxy = await startDatabaseProxy(server.databaseUrl);
+    const settings = { DATABASE_URL: proxy.url, DATABASE_CONNECTIONS: '2', DATABASE_TIMEOUT: '1' };
+    const { url, kill } = await startWatchedProcess(server, settings);
+    context.after(() => kill().finally(proxy.cut).finally(proxy.close));
+    const { call } = apiClient(url, (await server.newAthlete()).token);
+    const statuses = () => atOnce(4, async () => (await call('get', '/today')).status);
+    await statuses();
+
+    proxy.strand();
+    assert.ok((await statuses()).includes(503));
+    await waitUntil(async () => (await statuses()).every((status) => status === 200));
 });
 
 test('with SMTP down, sign-in says so', async (context) => {
