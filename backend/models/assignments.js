@@ -21,6 +21,12 @@ const updateProgress = prepared('store progress', (db) =>
 export const storeProgress = async (db, assignment) =>
     (await updateProgress(db, assignment)).rowCount === 1;
 
+export const withdrawAssignment = (db, { athleteId, id }) =>
+    collections.assignments.bury(
+        db,
+        and(eq(assignments.ownerId, athleteId), eq(assignments.id, id)),
+    );
+
 /** What an athlete has already done stays theirs. */
 export const withdrawAssignmentsFrom = (db, { coachId, athleteIds, date }) =>
     collections.assignments.bury(

@@ -74,6 +74,20 @@ test('a cancellation spares what was done, and tells only those who meant to com
     await assertRefused(coach.call('put', path, { date: inDays(1) }), 'not_found');
 });
 
+for (const [ending, end] of Object.entries({
+    'was cancelled': ({ coach, path }) => coach.delete(path),
+    "is a former coach's": ({ coach, team }) => coach.delete(`/teams/${team.id}`),
+    "is a deleted account's": ({ coach }) => coach.delete('/me'),
+})) {
+    test(`deleting its log doesn't make a session due again that ${ending}`, async () => {
+        const squad = await underWay();
+        const [ada] = squad.athletes;
+        await end(squad);
+        await ada.erase('logs', (await ada.get('/logs')).items[0].id);
+        assert.deepEqual((await ada.get('/today')).assignments, []);
+    });
+}
+
 test('one athlete can be adjusted or taken off, unless they have done it', async () => {
     const { coach, athletes, path, states, laterNotices } = await underWay();
     const [ada, , cy] = athletes.map(({ id }) => `${path}/athletes/${id}`);
