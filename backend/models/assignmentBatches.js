@@ -7,8 +7,10 @@ import { collections, currentChangeNumber } from './records.js';
 
 const isBatch = ({ coachId, id }) => and(eq(batches.coachId, coachId), eq(batches.id, id));
 
-const isUndoneIn = ({ coachId, id }) =>
-    and(eq(assignments.coachId, coachId), eq(assignments.batchId, id), not(assignments.logged));
+const isIn = ({ coachId, id }) =>
+    and(eq(assignments.coachId, coachId), eq(assignments.batchId, id));
+
+const isUndoneIn = (batch) => and(isIn(batch), not(assignments.logged));
 
 const listHolders = (db, condition) =>
     db
@@ -65,6 +67,8 @@ export const insertBatch = async (db, { shares, createdAt: _source, ...fields },
         where ${isBatch(batch)}`);
     return batch;
 };
+
+export const listAllHolders = (db, batch) => listHolders(db, isIn(batch));
 
 /** `{ athleteId, date, skipped }` for all who hold the batch and haven't done it. */
 export const listUndone = (db, batch) => listHolders(db, isUndoneIn(batch));

@@ -128,3 +128,17 @@ test('an athlete who joins just before the team or its coach goes keeps no comin
         await undo();
     }
 });
+
+test('a cancellation that overtakes its assigning leaves the session with nobody', async () => {
+    const { body } = fill(ASSIGNING);
+    const cancelling = { method: 'delete', path: `/v1/assignment-batches/${body.id}` };
+    // The statement after which it has listed whom to lock.
+    const { answer } = await race(coach.token, cancelling, 2, () =>
+        coach.post('/assignments', body),
+    );
+    const held = (await athlete.get('/assignments')).items.filter(
+        ({ batchId }) => batchId === body.id,
+    );
+    await undo();
+    assert.deepEqual([answer.status, held], [204, []]);
+});

@@ -3,13 +3,14 @@ import { notFound } from '@plimsoll/core';
 import {
     amendShare,
     findBatch,
+    listAllHolders,
     listCoachedAmong,
     listUndone,
     markCancelled,
     moveBatch,
     withdrawBatch,
 } from '../../models/assignmentBatches.js';
-import { lockUsers } from '../../models/users.js';
+import { lockCoachWith } from '../../models/users.js';
 import { requireAthlete } from '../coachings.js';
 import { requireRoom } from '../planLimits.js';
 import { idsOf, sharesOf, tellAthletes } from './recipients.js';
@@ -19,13 +20,13 @@ const holderIds = (holders) => holders.map(({ athleteId }) => athleteId);
 /** For all who hold it, or for one. An athlete who has left the coach keeps their past as it was. */
 const lockBatch = async (db, coach, { id, athleteId }) => {
     const key = { coachId: coach.id, id };
-    const athleteIds = athleteId
-        ? [(await requireAthlete(db, coach, athleteId)).id]
-        : holderIds(await listUndone(db, key));
-    await lockUsers(db, [coach.id, ...athleteIds]);
+    if (athleteId) await requireAthlete(db, coach, athleteId);
+    const idsFrom = async (list) => (athleteId ? [athleteId] : holderIds(await list(db, key)));
+    // Those who have done it too, since one may be deleting their log.
+    await lockCoachWith(db, coach.id, () => idsFrom(listAllHolders));
     const batch = await findBatch(db, key);
     if (!batch) throw notFound('session');
-    return { batch, athletes: await listCoachedAmong(db, coach.id, athleteIds) };
+    return { batch, athletes: await listCoachedAmong(db, coach.id, await idsFrom(listUndone)) };
 };
 
 const requireEditable = async (db, { coachId, teamId, cancelled }, athleteIds, now) => {
