@@ -44,8 +44,10 @@ export const fitnessOn = (history, date) => fitnessSeries(history, date, date)[0
 /** The 14 days after today, if what is assigned from today on is done and the rest is rest. */
 export const forecastSeries = (history, today, assignments) => {
     const day = dayNumber(today);
+    // After a flight west a log can be dated tomorrow, and only some histories reach that far.
+    const loads = new Map([...history.loads].filter(([loggedOn]) => loggedOn <= day));
     return stepThrough(
-        withPlanned(history, stillDue(assignments, today)),
+        withPlanned({ ...history, loads }, stillDue(assignments, today)),
         day + 1,
         day + FORECAST_DAYS,
     );

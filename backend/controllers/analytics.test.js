@@ -114,3 +114,12 @@ test('competitions within the forecast are listed, and a removed athlete leaves 
     assert.ok(!JSON.stringify(after).includes(athlete.id));
     assert.equal(after.trend.readiness.at(-1), null);
 });
+
+test("a log dated after an athlete's own today leaves their two forecasts the same", async () => {
+    const { coach, team, read } = await newStudy();
+    const athlete = await server.newAthlete({ team, timeZone: 'Pacific/Pago_Pago' });
+    for (const date of lastDays(TODAY, 2)) await athlete.log({ date });
+    const { forecast } = (await read()).athletes.find(({ id }) => id === athlete.id);
+    const profile = await coach.get(`/athletes/${athlete.id}`);
+    assertClose(forecast.at(-1), profile.forecast.at(-1).performance);
+});
