@@ -27,20 +27,40 @@ const votesOf = (item, scale) => {
     return new Set([item.legend.direction, ...votes].filter(Boolean));
 };
 
+// On 1–7 forms 1 is often the best, so only sleep, energy and mood on 1–5 can go without saying.
+const isPlain = (item, scale, title) =>
+    scale === OUR_SCALE &&
+    !isSymptom(item) &&
+    !item.legend.hasLabels &&
+    !LEGEND_IN_TITLE.test(title) &&
+    votesOf(item, scale).size === 0;
+
 /**
- * Whether the item's highest rating is its best. The header or the answers' words may say. If not,
- * only sleep, energy and mood on 1–5 are taken to run upwards: on 1–7 forms, 1 is often the best.
+ * For each item's field, whether its highest rating is its best. The header or the answers' words
+ * may say. A plain item runs upwards, unless the other items show a form on which 1 is best.
  */
-export const decideHighIsBest = (item, scale, { title, decide }) => {
-    const votes = votesOf(item, scale);
-    const hasLegend = item.legend.hasLabels || LEGEND_IN_TITLE.test(title);
-    const isPlain = scale === OUR_SCALE && !isSymptom(item) && !hasLegend;
-    const answer = decide({
-        key: `best:${item.column.letter}`,
-        message: `Which end of ${item.column.title} is best?`,
-        options: [HIGHEST, LOWEST],
-        guess: votes.size === 1 && votes.has(-1) ? LOWEST : HIGHEST,
-        settled: votes.size === 1 || (votes.size === 0 && isPlain),
-    });
-    return answer === HIGHEST;
+export const decideBestEnds = (items, scales, { title, decide }) => {
+    const highIsBest = {};
+    const settle = (item, isAssumed) => {
+        const votes = votesOf(item, scales[item.field]);
+        const answer = decide({
+            key: `best:${item.column.letter}`,
+            message: `Which end of ${item.column.title} is best?`,
+            options: [HIGHEST, LOWEST],
+            guess: votes.size === 1 && votes.has(-1) ? LOWEST : HIGHEST,
+            settled: votes.size === 1 || isAssumed,
+        });
+        highIsBest[item.field] = answer === HIGHEST;
+    };
+
+    const numbered = items.filter(({ field }) => scales[field]);
+    const plain = numbered.filter((item) => isPlain(item, scales[item.field], title));
+    const others = numbered.filter((item) => !plain.includes(item));
+    for (const item of others) settle(item, false);
+
+    // A symptom or two run downwards on many a form whose other items don't.
+    const downward = others.filter(({ field }) => !highIsBest[field]);
+    const isInDoubt = downward.length === items.length - 1 || !downward.every(isSymptom);
+    for (const item of plain) settle(item, !isInDoubt);
+    return highIsBest;
 };

@@ -2,7 +2,7 @@ import { parseAnswer } from '../cells/answer.js';
 import { CHECK_IN_FIELDS } from '../columns/fields.js';
 import { readLegend } from '../columns/legend.js';
 import { tally } from '../table/column.js';
-import { decideHighIsBest } from './bestEnd.js';
+import { decideBestEnds } from './bestEnd.js';
 import { requiredReader } from './cellReader.js';
 import { decideScales, endsOf } from './scales.js';
 import { decideWordRatings } from './wordRatings.js';
@@ -28,8 +28,7 @@ export const faultOnScale = (answer, scale) => {
     return fits ? null : `is out of range (${scale})`;
 };
 
-const createRatingReader = (item, scale, sheet) => {
-    const highIsBest = scale && decideHighIsBest(item, scale, sheet);
+const createRatingReader = (item, scale, highIsBest, sheet) => {
     const wordRatings = decideWordRatings(item, sheet.decide);
     return requiredReader(item.field, sheet, (cell, fault) => {
         const answer = parseAnswer(cell);
@@ -47,7 +46,11 @@ const createRatingReader = (item, scale, sheet) => {
 export const createRatingReaders = (sheet) => {
     const items = CHECK_IN_FIELDS.required.map((field) => surveyItem(field, sheet));
     const scales = decideScales(items, sheet);
+    const highIsBest = decideBestEnds(items, scales, sheet);
     return Object.fromEntries(
-        items.map((item) => [item.field, createRatingReader(item, scales[item.field], sheet)]),
+        items.map((item) => [
+            item.field,
+            createRatingReader(item, scales[item.field], highIsBest[item.field], sheet),
+        ]),
     );
 };

@@ -77,6 +77,19 @@ test("the header or the answers' words settle which end is best", () => {
     }
 });
 
+test("a plain 1–5 column is asked about once the form's other items put 1 best", () => {
+    const hooper = daily('sleep,fatigue,soreness,stress', '1,1,1,1');
+    const { options } = readOwn(hooper).questions.find(({ key }) => key === 'column:mood');
+    const { 'best:B': lowest, ...symptoms } = allEnds('Lowest is best');
+    const choices = { 'column:mood': options[0], ...symptoms };
+    assert.deepEqual(asked(readOwn(hooper, choices)), ['best:B']);
+    assert.equal(readOwn(hooper, { ...choices, 'best:B': lowest }).checkIns[0].readiness, 100);
+
+    const oneLegend = daily('Sleep (1 = great; 5 = awful),energy,soreness,mood', '1,2,2,5');
+    assert.deepEqual(asked(readOwn(oneLegend)).sort(), ['best:C', 'best:D', 'best:E']);
+    assert.deepEqual(asked(readOwn(daily(ITEMS, '4,4,1,4'), { 'best:D': lowest })), []);
+});
+
 test('the best end is asked for when the file is silent or contradicts itself', () => {
     const cases = [
         ['Soreness', 2],
