@@ -44,27 +44,32 @@ test('an alert is acknowledged and resolved offline, and both reach the server',
     const { coach, team, athlete, alerts } = await newSquad(server);
     await slump(athlete);
     await slump(await server.newAthlete({ team, displayName: 'Tom Berg' }));
-    const [toms] = await alerts();
+    const [, ingrids] = await alerts();
     const phone = await open(coach);
     await phone.tap('Alerts, 2 new');
     await phone.see('Their readiness over 3 days fell 25 points below their 4-week average.');
 
     await phone.goOffline();
-    await phone.within('Ingrid Dahl · Falling wellness').tap('Acknowledge');
-    await phone.within('Tom Berg · Falling wellness').tap('Resolve');
+    await phone.see(/^Offline\. Last updated/);
+    // By the second tap, Ingrid's alert is where Tom's was. A slow machine must not part the two.
+    await phone.page.clock.setFixedTime(server.clock());
+    await phone.control('Acknowledge').first().dblclick({ delay: 100 });
+    await phone.page.clock.setSystemTime(server.clock());
+    await phone.within('Ingrid Dahl · Falling wellness').tap('Resolve');
+    await phone.see('New · 1');
     await phone.sheet.tap('Resolve');
     await phone.see('Alert resolved.');
     await phone.restart();
     await phone.tap('Alerts');
     await phone.see('Acknowledged · 1');
     await phone.see('Not sent yet');
-    await phone.seeNo('Tom Berg');
+    await phone.seeNo('Ingrid Dahl');
 
     await phone.goOnline();
     await waitUntil(async () => (await alerts()).length === 1);
     assert.equal((await alerts())[0].state, 'acknowledged');
     await phone.seeNo('Not sent yet');
-    await tapNotification(phone, { data: { type: 'alert', alertId: toms.id } });
+    await tapNotification(phone, { data: { type: 'alert', alertId: ingrids.id } });
     await phone.see('That alert is no longer open.');
 });
 

@@ -5,7 +5,7 @@ import { useSetAlertState } from '../../src/hooks/useAlerts.js';
 import Button from '../Button.js';
 import Row from '../Row.js';
 
-const AlertActions = ({ alert }) => {
+const AlertActions = ({ alert, isSecondTap }) => {
     const { t } = useTranslation();
     const { confirm, notify } = usePrompts();
     const isOpen = alert.state === 'open';
@@ -30,7 +30,7 @@ const AlertActions = ({ alert }) => {
                     isFilling
                     variant="outline"
                     label={t('alerts.acknowledge')}
-                    onPress={acknowledge.run}
+                    onPress={() => !isSecondTap() && acknowledge.run()}
                 />
             )}
             <Button isFilling variant="outline" label={t('alerts.resolve')} onPress={resolve.run} />

@@ -16,7 +16,7 @@ import AlertActions from './AlertActions.js';
 
 const TONES = { overtraining: 'bad', wellness_decline: 'caution', undertraining: 'blue' };
 
-const AlertCard = ({ alert, today }) => {
+const AlertCard = ({ alert, today, isSecondTap }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { athleteId, athleteName, teamName, type, value, date, state } = alert;
@@ -56,7 +56,7 @@ const AlertCard = ({ alert, today }) => {
                         </AppText>
                     )}
                 </Column>
-                <AlertActions alert={alert} />
+                <AlertActions alert={alert} isSecondTap={isSecondTap} />
             </Column>
         </Card>
     );

@@ -10,6 +10,7 @@ import SectionHeading from '../../components/SectionHeading.js';
 import EmptyState from '../../components/states/EmptyState.js';
 import SnapshotGate from '../../components/states/SnapshotGate.js';
 import { useAlerts } from '../../src/hooks/useAlerts.js';
+import { useSecondTap } from '../../src/hooks/useSecondTap.js';
 import { useToday } from '../../src/hooks/useToday.js';
 import { joinDetails } from '../../src/i18n/format.js';
 
@@ -36,6 +37,7 @@ const AlertsScreen = ({ route }) => {
     const { t } = useTranslation();
     const today = useToday();
     const { snapshot, alerts } = useAlerts();
+    const isSecondTap = useSecondTap();
     const alertId = route.params?.alertId;
     const cameTooLate = useCameTooLate(alertId, { alerts, snapshot });
 
@@ -43,7 +45,7 @@ const AlertsScreen = ({ route }) => {
         item.heading ? (
             <SectionHeading variant="label" title={item.heading} />
         ) : (
-            <AlertCard alert={item} today={today} />
+            <AlertCard alert={item} today={today} isSecondTap={isSecondTap} />
         );
     const header = (
         <>
