@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../src/context/appContexts.js';
+import { useIsNarrow } from '../../src/hooks/useIsNarrow.js';
 import { useToday } from '../../src/hooks/useToday.js';
 import { formatDay } from '../../src/i18n/format.js';
 import { SMALL_GAP, useStyles } from '../../src/theme/index.js';
@@ -27,6 +28,8 @@ const DateField = ({
     const styles = useStyles(stylesFor);
     const { field, fieldState } = useController({ control, name });
     const [isPicking, setPicking] = useState(false);
+    // Half of a narrow phone has no room for both the icon and a long date.
+    const isTight = useIsNarrow() && isFilling;
     const heading = label ?? t('common.date');
     const shown = formatDay(field.value, useToday());
 
@@ -42,7 +45,7 @@ const DateField = ({
                 onPress={() => setPicking(true)}
                 style={styles.box}
             >
-                <Icon name="calendar-blank-outline" size={20} />
+                {!isTight && <Icon name="calendar-blank-outline" size={20} />}
                 <AppText style={styles.date}>{shown}</AppText>
             </Tappable>
             <DatePicker

@@ -1,21 +1,19 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useIsNarrow } from '../../src/hooks/useIsNarrow.js';
 import { RADIUS, tintOf, useStyles } from '../../src/theme/index.js';
 import AppText from '../AppText.js';
 import Row from '../Row.js';
 import Tappable from '../Tappable.js';
 import Labelled from './Labelled.js';
 
-// Below this width two words would touch a tile's edges.
-const ROOMY_WIDTH = 360;
-
 /** RPE from 1 to 10, each with its word. */
 const EffortField = ({ control, name, label }) => {
     const { t } = useTranslation();
     const styles = useStyles(stylesFor);
     const { field, fieldState } = useController({ control, name });
-    const isNarrow = useWindowDimensions().width < ROOMY_WIDTH;
+    // On a narrow phone two words would touch a tile's edges.
+    const isNarrow = useIsNarrow();
     const words = t('terms.efforts', { returnObjects: true });
 
     return (

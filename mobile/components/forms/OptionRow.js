@@ -5,7 +5,6 @@ import ListRow from '../ListRow.js';
 const OptionRow = ({ isChosen, ...props }) => (
     <ListRow
         role="radio"
-
         aria-checked={isChosen}
         trailing={
             <Icon

@@ -22,7 +22,6 @@ const RoleCards = ({ control }) => {
                     <Tappable
                         key={role}
                         role="radio"
-
                         aria-checked={field.value.includes(role)}
                         onPress={() => field.onChange([role])}
                         style={[styles.role, field.value.includes(role) && styles.chosen]}
