@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { appForTests } from '../support/browserTests.js';
 import { aMeet, SPRINT } from '../support/meets.js';
+import { inDays } from '../support/planning.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { onServer } from '../sync/samples.js';
 
@@ -12,6 +13,14 @@ const openMeet = async (phone) => {
     await phone.tap(/Winter Open/);
     await phone.see('Tom Berg');
 };
+
+const typeMark = async (phone, box, mark) => {
+    await phone.fill(box, mark);
+    await phone.field(box).press('Enter');
+};
+
+const diskOf = async (phone) =>
+    JSON.stringify(await phone.page.context().storageState({ indexedDB: true }));
 
 test('a Free coach upgrades, plans a meet that the athlete sees, and deletes it', async () => {
     const coach = await server.newCoach();
@@ -59,7 +68,7 @@ test('a whole meet is typed without signal, survives a restart, and reaches the 
     // The app fetches the week's meets by itself, before their tab is ever opened.
     await phone.see('Sprint group');
     await waitUntil(async () => {
-        const disk = JSON.stringify(await phone.page.context().storageState({ indexedDB: true }));
+        const disk = await diskOf(phone);
         return disk.includes(entryId(tom)) && disk.includes(`competitions/${team.id}`);
     });
     await phone.goOffline();
@@ -95,6 +104,46 @@ test('a whole meet is typed without signal, survives a restart, and reaches the 
             [7.61, false],
         ],
     );
+});
+
+test('a PR that was sent and is then corrected without signal is judged against the one before', async () => {
+    const { coach, ingrid, tom, coachTypes } = await aMeet(server);
+    await ingrid.write('results', { ...SPRINT, date: '2026-02-01', value: 7.6 });
+    await coachTypes(tom, { value: 7.3 });
+    const phone = await open(coach);
+    await openMeet(phone);
+    await typeMark(phone, 'Ingrid Dahl, 60 m', '7.25');
+    await phone.within('Ingrid Dahl').see('Personal record');
+
+    await phone.goOffline();
+    await typeMark(phone, 'Tom Berg, 60 m', '7.35');
+    await typeMark(phone, 'Ingrid Dahl, 60 m', '7.52');
+    await phone.within('Ingrid Dahl').see('Not sent yet');
+    await phone.see('PRs: 2');
+    await typeMark(phone, 'Ingrid Dahl, 60 m', '7.62');
+    await phone.see('PRs: 1');
+});
+
+test("what is typed outlasts an entrant's leaving, and a mark is read in its event's new unit", async () => {
+    const { coach, team, ingrid, tom, lineOf } = await aMeet(server, { date: inDays(-5) });
+    const phone = await open(coach);
+    await openMeet(phone);
+    await typeMark(phone, 'Tom Berg, 60 m', '21-03.5');
+    await phone.see(/Type a time, such as/);
+    await phone.tap('Edit 60 m');
+    await phone.fill('Event', 'Long jump');
+    await phone.tap('ft, in');
+
+    await ingrid.put(`/teams/${team.id}/members/${ingrid.id}`, { status: 'removed' });
+    await phone.openTab('Squad');
+    await waitUntil(async () => !(await diskOf(phone)).includes(ingrid.id));
+    await phone.openTab('Compete');
+    await phone.see('Entered · 1');
+    await phone.tap('Save event');
+    assert.equal(await phone.field('Tom Berg, Long jump').inputValue(), '21-03.5');
+    await phone.seeNo(/Type a time, such as/);
+    await phone.tap('Back');
+    await waitUntil(async () => (await lineOf(tom)).value === 255.5);
 });
 
 test('a mark is saved when the phone is put away with the cursor still in its box', async () => {
@@ -144,4 +193,19 @@ test('a mark for an athlete who left meanwhile is refused and kept, and the next
     await phone.see(/Ingrid Dahl, 60 m: 7\.52 s/);
     await waitUntil(async () => (await lineOf(tom)).status === 'DQ');
     assert.deepEqual(await onServer(ingrid, 'results'), []);
+});
+
+test('Choose all and Clear all touch only the athletes that a search lists', async () => {
+    const { coach, team } = await aMeet(server);
+    for (const letter of 'ABCDEFGHI')
+        await server.newAthlete({ team, displayName: `${letter} Junior` });
+    const phone = await open(coach);
+    await openMeet(phone);
+    await phone.tap('Edit 60 m');
+    await phone.fill('Search athletes', 'tom');
+    await phone.tap('Clear all');
+    await phone.see('Entered · 1');
+    await phone.fill('Search athletes', 'junior');
+    await phone.tap('Choose all');
+    await phone.see('Entered · 10');
 });

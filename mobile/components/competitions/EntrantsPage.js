@@ -24,7 +24,6 @@ const EntrantRow = ({ athlete, entry, isEntered, onToggle }) => {
         <ListRow
             role="checkbox"
             aria-checked={isEntered}
-
             leading={
                 <Icon
                     name={isEntered ? 'checkbox-marked' : 'checkbox-blank-outline'}
@@ -53,23 +52,21 @@ const EntrantsPage = ({ control, athletes, entries, children, ...page }) => {
         field.onChange(
             entered.has(id) ? field.value.filter((other) => other !== id) : [...entered, id],
         );
-    const able = athletes.filter(
-        ({ readOnly, availability }) => !readOnly && availability !== 'out',
-    );
-    const action =
-        entered.size > 0
-            ? { label: t('terms.chooseNone'), onPress: () => field.onChange([]) }
-            : {
-                  label: t('terms.chooseAll'),
-                  onPress: () => field.onChange(able.map(({ id }) => id)),
-              };
+    const isEntered = ({ id }) => entered.has(id);
+    const able = shown.filter(({ readOnly, availability }) => !readOnly && availability !== 'out');
+    const unlisted = athletes.filter((athlete) => isEntered(athlete) && !shown.includes(athlete));
+    const enter = (chosen) => field.onChange([...unlisted, ...chosen].map(({ id }) => id));
+    const action = shown.some(isEntered)
+        ? { label: t('terms.chooseNone'), onPress: () => enter([]) }
+        : { label: t('terms.chooseAll'), onPress: () => enter(able) };
+    const count = athletes.filter(isEntered).length;
 
     const header = (
         <>
             {children}
             <Labelled error={fieldState.error}>
                 <SectionHeading
-                    title={t('competitions.event.entered', { count: entered.size })}
+                    title={t('competitions.event.entered', { count })}
                     action={athletes.length > 0 && action}
                 />
             </Labelled>
@@ -87,7 +84,7 @@ const EntrantsPage = ({ control, athletes, entries, children, ...page }) => {
             key={athlete.id}
             athlete={athlete}
             entry={entries.find(({ athleteId }) => athleteId === athlete.id)}
-            isEntered={entered.has(athlete.id)}
+            isEntered={isEntered(athlete)}
             onToggle={() => handleToggle(athlete.id)}
         />
     );

@@ -2,6 +2,7 @@ import { formatMark, markText } from '@plimsoll/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { faultIn } from '../../src/hooks/useMarkDrafts.js';
 import { messageText, NO_FIGURE } from '../../src/i18n/format.js';
 import { FONTS, GAP, GUTTER } from '../../src/theme/index.js';
 import AppText from '../AppText.js';
@@ -23,6 +24,7 @@ const standingOf = (t, { status, isPr, record, unit }) => {
 const MarkRow = ({ line, drafts, box }) => {
     const { t } = useTranslation();
     const draft = useStore(drafts.store, (all) => all[line.id]);
+    const fault = draft?.wasLeft && faultIn(draft, line);
     const label = t('competitions.sheet.mark', { name: line.displayName, event: eventTitle(line) });
 
     const mark = box ? (
@@ -30,7 +32,7 @@ const MarkRow = ({ line, drafts, box }) => {
             label={label}
             placeholder={NO_FIGURE}
             value={draft?.text ?? markText(line)}
-            isInvalid={Boolean(draft?.error)}
+            isInvalid={Boolean(fault)}
             onChangeText={(text) => drafts.type(line, label, text)}
             onBlur={() => drafts.commit(line)}
             style={styles.box}
@@ -52,9 +54,9 @@ const MarkRow = ({ line, drafts, box }) => {
                 detail={line.pending ? t('common.pending') : standingOf(t, line)}
                 trailing={mark}
             />
-            {draft?.error && (
+            {fault && (
                 <AppText variant="detail" tone="bad" role="alert" style={styles.error}>
-                    {messageText(draft.error)}
+                    {messageText(fault)}
                 </AppText>
             )}
         </View>

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AssignForm from '../../components/assign/AssignForm.js';
 import EmptyState from '../../components/states/EmptyState.js';
@@ -7,6 +6,7 @@ import SnapshotGate from '../../components/states/SnapshotGate.js';
 import TeamGate from '../../components/states/TeamGate.js';
 import NoAthletes from '../../components/teams/NoAthletes.js';
 import { useFormTeam } from '../../src/hooks/useFormTeam.js';
+import { useHeldSnapshot } from '../../src/hooks/useHeldSnapshot.js';
 import { useRoster } from '../../src/hooks/useTeams.js';
 import { useTemplates } from '../../src/hooks/useTemplates.js';
 import { useToday } from '../../src/hooks/useToday.js';
@@ -15,10 +15,8 @@ const TeamDraft = ({ team, params: { templateId, date }, navigation }) => {
     const { t } = useTranslation();
     const today = useToday();
     const { templates } = useTemplates();
-    const roster = useRoster(team.id);
-    // When an athlete leaves, the cached roster goes for a moment. The draft must not go with it.
-    const [members, setMembers] = useState(null);
-    if (roster.data && roster.data.items !== members) setMembers(roster.data.items);
+    const roster = useHeldSnapshot(useRoster(team.id));
+    const members = roster.data?.items;
 
     if (templates.length === 0) {
         const action = {
@@ -34,7 +32,7 @@ const TeamDraft = ({ team, params: { templateId, date }, navigation }) => {
             />
         );
     }
-    if (!members) return <SnapshotGate snapshot={{ error: roster.error }} />;
+    if (!members) return <SnapshotGate snapshot={roster} />;
     if (members.length === 0)
         return <NoAthletes team={team} hint={t('planner.assign.noAthletes')} />;
     const start = {
@@ -42,7 +40,7 @@ const TeamDraft = ({ team, params: { templateId, date }, navigation }) => {
         date: date ?? today,
     };
     return (
-        <SnapshotGate snapshot={{ ...roster, data: members }}>
+        <SnapshotGate snapshot={roster}>
             {() => (
                 <AssignForm
                     team={team}

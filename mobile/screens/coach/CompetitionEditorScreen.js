@@ -13,6 +13,7 @@ import {
     useDeleteCompetition,
     useSaveCompetition,
 } from '../../src/hooks/useCompetitions.js';
+import { useHeldSnapshot } from '../../src/hooks/useHeldSnapshot.js';
 import { useLeaveGuard } from '../../src/hooks/useLeaveGuard.js';
 import { useFormId } from '../../src/hooks/useRecordForm.js';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm.js';
@@ -78,7 +79,7 @@ const CompetitionForm = ({ meet }) => {
 
 /** Params: `id` to edit a competition, or the `teamId` of a new one. */
 const CompetitionEditorScreen = ({ route: { params } }) => {
-    const snapshot = useCompetition(params.id);
+    const snapshot = useHeldSnapshot(useCompetition(params.id));
     if (!params.id) return <CompetitionForm meet={params} />;
     return (
         <SnapshotGate snapshot={snapshot}>{(meet) => <CompetitionForm meet={meet} />}</SnapshotGate>

@@ -8,6 +8,7 @@ import MeasureFields from '../../components/results/MeasureFields.js';
 import SnapshotGate from '../../components/states/SnapshotGate.js';
 import { usePrompts } from '../../src/context/appContexts.js';
 import { useCompetition, useDeleteEvent, useSaveEvent } from '../../src/hooks/useCompetitions.js';
+import { useHeldSnapshot } from '../../src/hooks/useHeldSnapshot.js';
 import { useLeaveGuard } from '../../src/hooks/useLeaveGuard.js';
 import { useFormId } from '../../src/hooks/useRecordForm.js';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm.js';
@@ -86,8 +87,8 @@ const EventForm = ({ meet, eventId, athletes }) => {
 
 /** Params: `competitionId`, and `eventId` to edit one of its events. */
 const EventEditorScreen = ({ route: { params } }) => {
-    const competition = useCompetition(params.competitionId);
-    const roster = useRoster(competition.data?.teamId);
+    const competition = useHeldSnapshot(useCompetition(params.competitionId));
+    const roster = useHeldSnapshot(useRoster(competition.data?.teamId));
     return (
         <SnapshotGate snapshot={competition.data ? roster : competition}>
             {({ items }) => (

@@ -13,7 +13,9 @@ import { useReportFailure } from './useAction.js';
 import { competitionKey } from './useCompetitions.js';
 import { useLeaveGuard } from './useLeaveGuard.js';
 
-const isUnreadable = (draft) => Boolean(draft?.text.trim() && draft.mark.error);
+/** Why a draft can't be read, if it can't. Its event's unit may have changed since it was typed. */
+export const faultIn = (draft, { unit }) =>
+    draft?.text.trim() ? parseMark(draft.text, unit).error : undefined;
 
 export const useMarkDrafts = (competitionId, lines) => {
     const { t } = useTranslation();
@@ -21,10 +23,13 @@ export const useMarkDrafts = (competitionId, lines) => {
     const { confirm } = usePrompts();
     const reportFailure = useReportFailure();
     const [store] = useState(() => createStore(() => ({})));
-    useLeaveGuard(useStore(store, (drafts) => Object.values(drafts).some(isUnreadable)));
+    useLeaveGuard(
+        useStore(store, (drafts) => lines.some((line) => faultIn(drafts[line.id], line))),
+    );
 
-    const queueDraft = async (line, { mark, label }) => {
+    const queueDraft = async (line, { text, label }) => {
         const { id, date, unit, displayName: name } = line;
+        const mark = parseMark(text, unit);
         if (markText({ ...mark, unit }) === markText(line)) return;
         const options = {
             snapshot: competitionKey(competitionId),
@@ -48,7 +53,7 @@ export const useMarkDrafts = (competitionId, lines) => {
         const typed = store.getState()[line.id];
         if (!typed || typed.isSaving) return;
         const put = (draft) => store.setState({ [line.id]: draft });
-        if (isUnreadable(typed)) return put({ ...typed, error: typed.mark.error });
+        if (faultIn(typed, line)) return put({ ...typed, wasLeft: true });
 
         const saving = { ...typed, isSaving: true };
         put(saving);
@@ -60,7 +65,10 @@ export const useMarkDrafts = (competitionId, lines) => {
     };
 
     const commitReadable = useEffectEvent(() => {
-        for (const line of lines) if (!store.getState()[line.id]?.mark.error) commit(line);
+        for (const line of lines) {
+            const draft = store.getState()[line.id];
+            if (draft && !parseMark(draft.text, line.unit).error) commit(line);
+        }
     });
     useEffect(() => {
         // A box keeps its focus in a pocketed phone, where the system may end the app.
@@ -77,7 +85,6 @@ export const useMarkDrafts = (competitionId, lines) => {
     return {
         store,
         commit,
-        type: ({ id, unit }, label, text) =>
-            store.setState({ [id]: { text, label, mark: parseMark(text, unit) } }),
+        type: ({ id }, label, text) => store.setState({ [id]: { text, label } }),
     };
 };

@@ -1,33 +1,53 @@
 import { groupBy, resultGroupKey, takesRecord } from '@plimsoll/core';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useWaitingWrites } from './useSync.js';
 
-// One athlete's rounds of one event. The stored PR stays unless a waiting mark beats or replaces it.
-const settleRounds = (lines) => {
-    if (!lines.some(({ pending }) => pending)) return lines;
-    let [{ record }] = lines;
-    let holder = lines.find(({ isPr, value }) => isPr && value === record?.value);
-    for (const line of lines) {
+/** Each athlete's rounds of each event, as `[key, lines]`. */
+const roundsOf = (lines) => [
+    ...groupBy(lines, (line) => `${line.athleteId} ${resultGroupKey(line)}`),
+];
+
+const holdsRecord = (rounds) => rounds.some(({ isPr }) => isPr);
+
+/** The PRs that this meet's marks are up against. Once one is beaten, the server stops naming it. */
+const useEarlierRecords = (entries) => {
+    const [records] = useState(() => new Map());
+    useEffect(() => {
+        for (const [key, rounds] of roundsOf(entries))
+            if (!holdsRecord(rounds)) records.set(key, rounds[0].record);
+    }, [entries, records]);
+    return records;
+};
+
+const settleRounds = (rounds, earlierRecord) => {
+    if (!rounds.some(({ pending }) => pending)) return rounds;
+    const { betterIs } = rounds[0].record ?? rounds[0];
+    let record = holdsRecord(rounds) ? earlierRecord : rounds[0].record;
+    let holder;
+    // The stored PR goes first, so that it keeps a tie.
+    for (const line of [...rounds].sort((a, b) => Boolean(b.isPr) - Boolean(a.isPr))) {
         if (!takesRecord(line, record)) continue;
-        record = { value: line.value, date: line.date, betterIs: (record ?? line).betterIs };
+        record = { value: line.value, date: line.date, betterIs };
         holder = line;
     }
-    return lines.map((line) => ({ ...line, record, isPr: line === holder }));
+    return rounds.map((line) => ({ ...line, record, isPr: line === holder }));
 };
 
 /** A competition's entries, with the marks that are still on this phone laid over them. */
 export const useMeetLines = (entries) => {
     const waiting = useWaitingWrites('entry-results');
+    const earlierRecords = useEarlierRecords(entries);
     return useMemo(() => {
         const lines = entries.map((entry) => {
             if (!waiting.has(entry.id)) return entry;
             const { value = null, status = null, updatedAt } = waiting.get(entry.id);
             return { ...entry, value, status, updatedAt, pending: true };
         });
-        const rounds = groupBy(lines, (line) => `${line.athleteId} ${resultGroupKey(line)}`);
         const settled = new Map(
-            [...rounds.values()].flatMap(settleRounds).map((line) => [line.id, line]),
+            roundsOf(lines)
+                .flatMap(([key, rounds]) => settleRounds(rounds, earlierRecords.get(key)))
+                .map((line) => [line.id, line]),
         );
         return lines.map(({ id }) => settled.get(id));
-    }, [entries, waiting]);
+    }, [entries, waiting, earlierRecords]);
 };
