@@ -13,7 +13,7 @@ import ReplySheet from './ReplySheet.js';
 import SeenMark from './SeenMark.js';
 
 /** A card with an athlete's check-in, which their coach can mark seen and reply to. */
-const CoachedCheckIn = ({ athleteId, checkIn, children }) => {
+const CoachedCheckIn = ({ athleteId, checkIn, onReply, children }) => {
     const { t } = useTranslation();
     const { response, canRespond } = useResponse(athleteId, checkIn);
     const markSeen = useRespond(athleteId, checkIn);
@@ -21,6 +21,11 @@ const CoachedCheckIn = ({ athleteId, checkIn, children }) => {
     const [replyingTo, setReplyingTo] = useState(null);
     const isSeen = isSeenIn(response, checkIn);
     const reply = response?.reply;
+
+    const handleReply = () => {
+        setReplyingTo(checkIn);
+        onReply?.(checkIn.id);
+    };
 
     return (
         <Card style={{ gap: GAP }}>
@@ -44,7 +49,7 @@ const CoachedCheckIn = ({ athleteId, checkIn, children }) => {
                             icon="reply-outline"
                             label={t(reply ? 'brief.response.editReply' : 'brief.response.reply')}
                             isChosen={!reply}
-                            onPress={() => setReplyingTo(checkIn)}
+                            onPress={handleReply}
                         />
                     )}
                 </Row>
