@@ -87,3 +87,32 @@ test('offline, the brief stays readable and hides what needs the server', async 
     await phone.seeNo('Mark all seen');
     await phone.see('Mood 1.');
 });
+
+test("offline, Home gives the brief's own age, though the list of teams is newer", async () => {
+    const { coach } = await newBriefSquad(server);
+    const phone = await open(coach);
+    await phone.see('0 of 1 checked in');
+    await phone.openTab('Sessions');
+    await phone.see('Nothing planned this week');
+    await phone.travelTo(`${inDays(0)}T15:00:00Z`);
+    await coach.createTeam('Juniors');
+    await phone.bringToFront();
+    await phone.see(/Switch team$/);
+    await phone.goOffline();
+    await phone.openTab('Home');
+    await phone.see('Offline. Last updated 6 hours ago.');
+});
+
+test('a reply that is being typed on a profile outlasts a newer check-in', async () => {
+    const { coach, athlete } = await newBriefSquad(server);
+    await athlete.checkIn({ date: inDays(-1) });
+    const phone = await open(coach);
+    await phone.openTab('Squad');
+    await phone.tap(/^Ingrid Dahl/);
+    await phone.tap('Reply');
+    await phone.fill('Your reply', 'Well done yesterday.');
+    await athlete.checkIn({ notes: 'Up early' });
+    await phone.bringToFront();
+    await phone.see('Up early');
+    assert.equal(await phone.field('Your reply').inputValue(), 'Well done yesterday.');
+});

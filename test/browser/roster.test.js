@@ -36,7 +36,9 @@ test('the roster shows the morning, finds a name without its accents, and can be
 
     await phone.fill('Search athletes', 'MULLER zoe');
     await phone.see('1 of 3 athletes');
-    await phone.see('Zoë Müller');
+    await phone.tap(/^Zoë Müller/);
+    await phone.see('Activity');
+    await phone.tap('Back');
     await phone.fill('Search athletes', 'bjorn');
     await phone.see('Bjørn Aas');
     await phone.seeNo('Zoë Müller');
@@ -48,6 +50,11 @@ test('the roster shows the morning, finds a name without its accents, and can be
     await phone.openTab('Squad');
     await phone.see(/^Offline\. Last updated/);
     await phone.see('Readiness 56, 3 days ago');
+
+    await phone.travelTo(`${inDays(1)}T07:00:00Z`);
+    await phone.tap(/^Zoë Müller Pain Readiness 75, yesterday/);
+    await phone.tap('Activity');
+    await phone.see('Yesterday');
 });
 
 test('a coach marks an athlete out and then removes them, which wipes them from the phone', async () => {

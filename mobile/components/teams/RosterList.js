@@ -1,7 +1,8 @@
-import { foldText, searchAthletes } from '@plimsoll/core';
+import { addDays, foldText, searchAthletes } from '@plimsoll/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePrompts } from '../../src/context/appContexts.js';
+import { useDaysOld } from '../../src/hooks/useDaysOld.js';
 import { useRoster } from '../../src/hooks/useTeams.js';
 import Callout from '../Callout.js';
 import SearchBox from '../forms/SearchBox.js';
@@ -21,11 +22,17 @@ const byName = (members) =>
         .sort((a, b) => (a.name > b.name) - (a.name < b.name))
         .map(({ member }) => member);
 
-const Members = ({ team, members, onInvite }) => {
+const Members = ({ team, members, daysOld, onInvite }) => {
     const { t } = useTranslation();
     const { offerUpgrade } = usePrompts();
     const [search, setSearch] = useState('');
-    const sorted = useMemo(() => byName(members), [members]);
+    const sorted = useMemo(
+        () =>
+            byName(members).map((one) =>
+                daysOld > 0 ? { ...one, date: addDays(one.date, daysOld) } : one,
+            ),
+        [members, daysOld],
+    );
     const matches = searchAthletes(sorted, search);
     const count = members.length;
     const readOnlyCount = members.filter(({ readOnly }) => readOnly).length;
@@ -60,6 +67,7 @@ const Members = ({ team, members, onInvite }) => {
 /** A team's roster as a whole page. */
 const RosterList = ({ team }) => {
     const roster = useRoster(team.id);
+    const daysOld = useDaysOld(roster);
     const [isInviting, setInviting] = useState(false);
     return (
         <>
@@ -68,7 +76,7 @@ const RosterList = ({ team }) => {
                     <Members
                         team={team}
                         members={items}
-
+                        daysOld={daysOld}
                         onInvite={() => setInviting(true)}
                     />
                 )}

@@ -1,3 +1,4 @@
+import { addDays } from '@plimsoll/core';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,7 @@ import HeadlineTiles from '../../components/history/HeadlineTiles.js';
 import Page from '../../components/Page.js';
 import SnapshotGate from '../../components/states/SnapshotGate.js';
 import MemberControls from '../../components/teams/MemberControls.js';
+import { useDaysOld } from '../../src/hooks/useDaysOld.js';
 import { useAthlete } from '../../src/hooks/useInsights.js';
 
 const Overview = ({ athlete, ...props }) => (
@@ -67,10 +69,22 @@ const Profile = ({ athlete, isStale }) => {
 };
 
 /** Params: `athleteId`. */
-const AthleteProfileScreen = ({ route }) => (
-    <SnapshotGate snapshot={useAthlete(route.params.athleteId)}>
-        {(athlete, { isStale }) => <Profile key={athlete.id} athlete={athlete} isStale={isStale} />}
-    </SnapshotGate>
-);
+const AthleteProfileScreen = ({ route }) => {
+    const snapshot = useAthlete(route.params.athleteId);
+    const daysOld = useDaysOld(snapshot);
+    return (
+        <SnapshotGate snapshot={snapshot}>
+            {(athlete, { isStale }) => (
+                <Profile
+                    key={athlete.id}
+                    athlete={
+                        isStale ? { ...athlete, today: addDays(athlete.today, daysOld) } : athlete
+                    }
+                    isStale={isStale}
+                />
+            )}
+        </SnapshotGate>
+    );
+};
 
 export default AthleteProfileScreen;

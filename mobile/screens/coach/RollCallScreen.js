@@ -1,6 +1,7 @@
 import { searchAthletes } from '@plimsoll/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText.js';
 import RollCallRow from '../../components/brief/RollCallRow.js';
 import SeenHeading from '../../components/brief/SeenHeading.js';
 import TalkSheet from '../../components/brief/TalkSheet.js';
@@ -9,6 +10,7 @@ import ListPage from '../../components/ListPage.js';
 import NoMatch from '../../components/states/NoMatch.js';
 import SnapshotGate from '../../components/states/SnapshotGate.js';
 import { useBrief } from '../../src/hooks/useBrief.js';
+import { formatDate } from '../../src/i18n/format.js';
 
 const LISTS = ['missing', 'unlogged', 'present'];
 
@@ -49,11 +51,14 @@ const RollCall = ({ teamId, brief, isStale }) => {
         <>
             <ListPage
                 header={
-                    <SearchBox
-                        label={t('terms.searchAthletes')}
-                        value={search}
-                        onChange={setSearch}
-                    />
+                    <>
+                        <AppText variant="label">{formatDate(brief.date, 'long')}</AppText>
+                        <SearchBox
+                            label={t('terms.searchAthletes')}
+                            value={search}
+                            onChange={setSearch}
+                        />
+                    </>
                 }
                 empty={<NoMatch />}
                 data={linesOf(brief, search)}

@@ -11,7 +11,7 @@ import { useServerAction } from './useAction.js';
 import { useSnapshot } from './useSnapshot.js';
 
 export const useBrief = (teamId) =>
-    useSnapshot(`brief/${teamId}`, (api) => fetchBrief(api, teamId));
+    useSnapshot(teamId && `brief/${teamId}`, (api) => fetchBrief(api, teamId));
 
 export const useRecentCheckIns = (athleteId) =>
     useSnapshot(`check-ins/${athleteId}`, (api) => fetchRecentCheckIns(api, athleteId));

@@ -47,7 +47,7 @@ export default {
         loadSpike: '7 days to yesterday: {{percent}}% above average. $t(terms.knownDays)',
     },
     rollCall: {
-        title: "Today's check-ins",
+        title: 'Check-ins',
         missing: 'Not checked in · {{count}}',
         unlogged: "Yesterday's session not logged · {{count}}",
         present: 'Checked in · {{count}}',
