@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsNarrow } from '../../src/hooks/useIsNarrow.js';
 import { formatDate } from '../../src/i18n/format.js';
 import { GAP, GUTTER, RADIUS, SMALL_GAP, useStyles } from '../../src/theme/index.js';
 import AppText from '../AppText.js';
@@ -31,6 +32,7 @@ const TurnoutCard = ({ teamId, brief, isStale }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const styles = useStyles(stylesFor);
+    const isNarrow = useIsNarrow();
     const { date, checkedIn, total, missing, unlogged } = brief;
     const owing = [...missing, ...unlogged];
 
@@ -44,7 +46,11 @@ const TurnoutCard = ({ teamId, brief, isStale }) => {
                     {formatDate(date, 'long')}
                 </AppText>
                 <Row isSpread gap={0} style={styles.headline}>
-                    <AppText variant="title" tone="onBrand" style={styles.heading}>
+                    <AppText
+                        variant={isNarrow ? 'stat' : 'title'}
+                        tone="onBrand"
+                        style={styles.heading}
+                    >
                         {t('brief.checkedIn', { checkedIn, total })}
                     </AppText>
                     <Icon name="chevron-right" tone="onBrand" />
