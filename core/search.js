@@ -12,6 +12,13 @@ export const matcherFor = (query) => {
 
 export const needsSearch = (items, query) => items.length > READ_AT_A_GLANCE || query !== '';
 
+/** Alphabetical whatever the case or accents. The server's order depends on its database's locale. */
+export const byName = (athletes) =>
+    athletes
+        .map((athlete) => ({ athlete, name: foldText(athlete.displayName) }))
+        .sort((a, b) => (a.name > b.name) - (a.name < b.name))
+        .map(({ athlete }) => athlete);
+
 export const searchAthletes = (athletes, query) => {
     const matches = matcherFor(query);
     return athletes.filter(({ displayName }) => matches(displayName));

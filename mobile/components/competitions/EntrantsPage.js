@@ -1,4 +1,4 @@
-import { formatMark, needsSearch, searchAthletes } from '@plimsoll/core';
+import { byName, formatMark, needsSearch, searchAthletes } from '@plimsoll/core';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -46,7 +46,7 @@ const EntrantsPage = ({ control, athletes, entries, children, ...page }) => {
     const { field, fieldState } = useController({ control, name: 'athleteIds' });
     const [search, setSearch] = useState('');
     const entered = new Set(field.value);
-    const shown = searchAthletes(athletes, search);
+    const shown = byName(searchAthletes(athletes, search));
 
     const handleToggle = (id) =>
         field.onChange(

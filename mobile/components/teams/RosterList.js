@@ -1,4 +1,4 @@
-import { addDays, foldText, searchAthletes } from '@plimsoll/core';
+import { addDays, byName, searchAthletes } from '@plimsoll/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePrompts } from '../../src/context/appContexts.js';
@@ -15,12 +15,6 @@ import NoAthletes from './NoAthletes.js';
 import RosterRow from './RosterRow.js';
 
 const renderRow = ({ item }) => <RosterRow member={item} />;
-
-const byName = (members) =>
-    members
-        .map((member) => ({ member, name: foldText(member.displayName) }))
-        .sort((a, b) => (a.name > b.name) - (a.name < b.name))
-        .map(({ member }) => member);
 
 const Members = ({ team, members, daysOld, onInvite }) => {
     const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { ANALYTICS_RANGES, searchAthletes } from '@plimsoll/core';
+import { ANALYTICS_RANGES, byName, searchAthletes } from '@plimsoll/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Correlations from '../../components/analytics/Correlations.js';
@@ -22,7 +22,7 @@ const Findings = ({ team, analytics: { trend, correlations, competitions, athlet
     if (athletes.length === 0) return <NoAthletes team={team} hint={t('analytics.noAthletes')} />;
     return (
         <ListPage
-            data={searchAthletes(athletes, search)}
+            data={byName(searchAthletes(athletes, search))}
             initialNumToRender={2}
             maxToRenderPerBatch={3}
             renderItem={({ item }) => <ForecastCard athlete={item} competitions={competitions} />}

@@ -1,4 +1,4 @@
-import { needsSearch, searchAthletes, startOfWeek } from '@plimsoll/core';
+import { byName, needsSearch, searchAthletes, startOfWeek } from '@plimsoll/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import SearchBox from '../../components/forms/SearchBox.js';
@@ -61,7 +61,7 @@ const PlannedSessionScreen = ({ route }) => {
                         )}
                     </>
                 }
-                data={assigneesOf(session, searchAthletes(athletes, query))}
+                data={assigneesOf(session, byName(searchAthletes(athletes, query)))}
                 renderItem={({ item }) => (
                     <AssigneeRow
                         {...item}

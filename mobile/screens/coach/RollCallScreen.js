@@ -1,4 +1,4 @@
-import { searchAthletes } from '@plimsoll/core';
+import { byName, searchAthletes } from '@plimsoll/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText.js';
@@ -17,7 +17,7 @@ const LISTS = ['missing', 'unlogged', 'present'];
 /** A heading and its athletes, for each list that has someone of that name. */
 const linesOf = (brief, search) =>
     LISTS.flatMap((list) => {
-        const rows = searchAthletes(brief[list], search).map((athlete) => ({
+        const rows = byName(searchAthletes(brief[list], search)).map((athlete) => ({
             key: list + athlete.id,
             athlete,
         }));

@@ -1,4 +1,4 @@
-import { groupBy, resultGroupKey, takesRecord } from '@plimsoll/core';
+import { byName, groupBy, resultGroupKey, takesRecord } from '@plimsoll/core';
 import { useEffect, useMemo, useState } from 'react';
 import { useWaitingWrites } from './useSync.js';
 
@@ -33,12 +33,12 @@ const settleRounds = (rounds, earlierRecord) => {
     return rounds.map((line) => ({ ...line, record, isPr: line === holder }));
 };
 
-/** A competition's entries, with the marks that are still on this phone laid over them. */
+/** A competition's entries by name, with the marks that are still on this phone laid over them. */
 export const useMeetLines = (entries) => {
     const waiting = useWaitingWrites('entry-results');
     const earlierRecords = useEarlierRecords(entries);
     return useMemo(() => {
-        const lines = entries.map((entry) => {
+        const lines = byName(entries).map((entry) => {
             if (!waiting.has(entry.id)) return entry;
             const { value = null, status = null, updatedAt } = waiting.get(entry.id);
             return { ...entry, value, status, updatedAt, pending: true };

@@ -1,4 +1,4 @@
-import { impactOf, isOverloading, lightenedSession, mostLoadedFirst } from '@plimsoll/core';
+import { byName, impactOf, isOverloading, lightenedSession, mostLoadedFirst } from '@plimsoll/core';
 import { useState } from 'react';
 import { fetchExpectedLoads } from '../api/planning.js';
 import { usePlan } from './usePlan.js';
@@ -44,7 +44,7 @@ const withImpact = (recipients, effort, loadsById) =>
  */
 export const useRecipients = (members, { effort, loadsById }) => {
     const [choices, setChoices] = useState({});
-    const plain = members.map((member) => recipientOf(member, choices[member.id]));
+    const plain = byName(members).map((member) => recipientOf(member, choices[member.id]));
     const recipients = effort && loadsById ? withImpact(plain, effort, loadsById) : plain;
 
     return {
