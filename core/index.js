@@ -16,6 +16,7 @@ export * from './limits.js';
 export * from './load.js';
 export * from './marks.js';
 export * from './matrix.js';
+export * from './memberLabels.js';
 export * from './overview.js';
 export * from './pain.js';
 export * from './personalRecords.js';

@@ -6,12 +6,8 @@ import { addDays } from '../days.js';
 import { loadOf, SESSION_TYPES } from '../load.js';
 import { BODY_AREAS, BODY_SIDES } from '../pain.js';
 import { CHECK_IN_KINDS, readinessOf } from '../readiness.js';
-import {
-    EXPORT_CSV_OPTIONS,
-    LOAD_EXPORT_COLUMNS,
-    memberLabels,
-    WELLNESS_EXPORT_COLUMNS,
-} from './index.js';
+import { memberLabels } from '../memberLabels.js';
+import { EXPORT_CSV_OPTIONS, LOAD_EXPORT_COLUMNS, WELLNESS_EXPORT_COLUMNS } from './index.js';
 import { member, readTeam, SEEDED } from './test/reading.js';
 
 const NAMES = [

@@ -5,6 +5,5 @@ export {
     RESULTS_EXPORT_COLUMNS,
     WELLNESS_EXPORT_COLUMNS,
 } from './exportColumns.js';
-export { memberLabels } from './names.js';
 export { readSpreadsheet } from './readSpreadsheet.js';
 export { groupSkipped, totalsOf } from './totals.js';

@@ -108,3 +108,11 @@ test('who left, was erased or went with a team while the app was closed is forgo
     assert.doesNotMatch(disk, /Leaver|Eraser|Youngster|Juniors/);
     assert.match(disk, /Note of Stayer/);
 });
+
+test('the roster tells namesakes apart as the import and the export do', async () => {
+    const names = ['Tom Berg', 'Tom Berg'];
+    const { coach, athletes } = await newPlanningSquad(server, { tier: 'free', names });
+    const phone = await open(coach);
+    await phone.openTab('Squad');
+    for (const { id } of athletes) await phone.see(`Tom Berg (${id.slice(-6)})`);
+});

@@ -1,9 +1,8 @@
 import { Readable } from 'node:stream';
-import { formatMark } from '@plimsoll/core';
+import { formatMark, memberLabels } from '@plimsoll/core';
 import {
     EXPORT_CSV_OPTIONS,
     LOAD_EXPORT_COLUMNS,
-    memberLabels,
     RESULTS_EXPORT_COLUMNS,
     WELLNESS_EXPORT_COLUMNS,
 } from '@plimsoll/core/import';

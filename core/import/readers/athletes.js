@@ -1,7 +1,8 @@
+import { memberLabels } from '../../memberLabels.js';
 import { SKIP_NAME } from '../../imported.js';
 import { Refusal } from '../../refusal.js';
 import { unescapeFormula } from '../cells/text.js';
-import { memberLabels, nameKey } from '../names.js';
+import { nameKey } from '../names.js';
 import { badCell, missing } from '../problem.js';
 import { remember } from '../remember.js';
 import { cellOf } from '../table/column.js';

@@ -1,4 +1,4 @@
-import { addDays, byName, searchAthletes } from '@plimsoll/core';
+import { addDays, byName, memberLabels, searchAthletes } from '@plimsoll/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePrompts } from '../../src/context/appContexts.js';
@@ -20,13 +20,14 @@ const Members = ({ team, members, daysOld, onInvite }) => {
     const { t } = useTranslation();
     const { offerUpgrade } = usePrompts();
     const [search, setSearch] = useState('');
-    const sorted = useMemo(
-        () =>
-            byName(members).map((one) =>
-                daysOld > 0 ? { ...one, date: addDays(one.date, daysOld) } : one,
-            ),
-        [members, daysOld],
-    );
+    const sorted = useMemo(() => {
+        const labels = memberLabels(members);
+        return byName(members).map((one) => ({
+            ...one,
+            label: labels.get(one.id),
+            date: daysOld > 0 ? addDays(one.date, daysOld) : one.date,
+        }));
+    }, [members, daysOld]);
     const matches = searchAthletes(sorted, search);
     const count = members.length;
     const readOnlyCount = members.filter(({ readOnly }) => readOnly).length;

@@ -24,7 +24,7 @@ const whenText = (t, date, today) => {
 const RosterRow = ({ member }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const { id, displayName, date, lastCheckIn, report, availability, readOnly } = member;
+    const { id, displayName, label, date, lastCheckIn, report, availability, readOnly } = member;
     // An older score goes in the small print, so that it never passes for today's.
     const readiness = lastCheckIn?.date === date ? lastCheckIn.readiness : null;
 
@@ -48,7 +48,7 @@ const RosterRow = ({ member }) => {
         <Card isFlush stripe={report ? 'bad' : undefined}>
             <ListRow
                 leading={<Disc name={displayName} />}
-                title={displayName}
+                title={label}
                 badge={badges}
                 detail={[checkInLine, reportLine].filter(Boolean).join('\n')}
                 trailing={readiness !== null && <ReadinessDisc readiness={readiness} />}

@@ -96,8 +96,8 @@ export default {
     done: {
         title_one: '1 record imported',
         title_other: '{{count, number}} records imported',
-        own: 'They count in your charts and your workload ratio.',
-        team: 'Your athletes have them too, and can see that you imported them.',
+        own: 'Imported records count in your charts and your workload ratio.',
+        team: 'Your athletes get their own records, and can see that you imported them.',
         added: 'Added',
         kept: 'Already there',
         seeOwn: 'See your history',
