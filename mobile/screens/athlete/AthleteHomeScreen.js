@@ -5,11 +5,11 @@ import ReadinessCard from '../../components/home/ReadinessCard.js';
 import WorkloadCard from '../../components/home/WorkloadCard.js';
 import Page from '../../components/Page.js';
 import TodaysTraining from '../../components/training/TodaysTraining.js';
-import { useHistory } from '../../src/hooks/useRecords.js';
+import { useRecentHistory } from '../../src/hooks/useRecords.js';
 import { useToday } from '../../src/hooks/useToday.js';
 
 const Cards = ({ today }) => {
-    const history = useHistory();
+    const history = useRecentHistory(today);
     // After a save, readiness is drawn first and the rest a moment later.
     const deferred = useDeferredValue(history);
     const beneath = useMemo(

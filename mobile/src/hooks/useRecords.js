@@ -1,7 +1,8 @@
-import { earliestFirst, isLive } from '@plimsoll/core';
+import { addDays, earliestFirst, HISTORY_PARTS, isLive } from '@plimsoll/core';
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useWorkspace } from '../context/appContexts.js';
+import { RECENT_DAYS } from '../stores/recordCache.js';
 import { useStoreInView } from './useStoreInView.js';
 
 /** A collection's live records in no order, with unsent writes laid over them as `pending`. */
@@ -33,6 +34,17 @@ const useDerived = (name) => {
 
 /** The athlete's own history, for core's figures. */
 export const useHistory = () => useDerived('history');
+
+/** The same with only the last weeks' check-ins, so that saving one costs no more after ten years. */
+export const useRecentHistory = (today) => {
+    const training = useDerived('training');
+    const checkIns = useRecords('check-ins');
+    return useMemo(() => {
+        const from = addDays(today, -RECENT_DAYS);
+        const recent = checkIns.filter(({ date }) => date >= from);
+        return { ...training, ...HISTORY_PARTS['check-ins'](recent) };
+    }, [training, checkIns, today]);
+};
 
 /** The athlete's assignments. One is done as soon as a log points at it, sent or not. */
 export const useAssignments = () => useDerived('assignments');

@@ -1,7 +1,7 @@
 import { isoTime, summariseDay } from '@plimsoll/core';
 import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useServices, useStores, useWorkspace } from '../context/appContexts.js';
-import { useAssignments, useHistory, useRecordsProgress } from './useRecords.js';
+import { useAssignments, useRecentHistory, useRecordsProgress } from './useRecords.js';
 import { useSyncState } from './useSync.js';
 import { useToday } from './useToday.js';
 
@@ -12,9 +12,9 @@ export const useWatchLink = () => {
     const { userId } = useWorkspace();
     const { syncedAt } = useSyncState();
     const { hasFetched, isWhole } = useRecordsProgress(['check-ins', 'logs', 'assignments']);
-    const history = useHistory();
     const assignments = useAssignments();
     const today = useToday();
+    const history = useRecentHistory(today);
     const [token, setToken] = useState(null);
 
     // Each sync is another chance, if the server couldn't be reached before.

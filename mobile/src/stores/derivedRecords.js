@@ -24,13 +24,16 @@ const withStatuses = (assignments, logs) => {
     });
 };
 
-/** Selectors for the record view's store. */
-export const createSelectors = () => ({
-    history: derivedFrom(
-        Object.entries(HISTORY_PARTS).map(([name, partFrom]) =>
-            derivedFrom([recordsOf(name)], partFrom),
-        ),
-        (...parts) => Object.assign({}, ...parts),
-    ),
-    assignments: derivedFrom([recordsOf('assignments'), recordsOf('logs')], withStatuses),
-});
+const historyPart = (collection) => derivedFrom([recordsOf(collection)], HISTORY_PARTS[collection]);
+
+const joined = (...parts) => derivedFrom(parts, (...values) => Object.assign({}, ...values));
+
+/** Selectors for the record view's store. `training` is a history without its check-ins. */
+export const createSelectors = () => {
+    const training = joined(historyPart('logs'), historyPart('rest-days'));
+    return {
+        training,
+        history: joined(training, historyPart('check-ins')),
+        assignments: derivedFrom([recordsOf('assignments'), recordsOf('logs')], withStatuses),
+    };
+};

@@ -6,7 +6,7 @@ import { takeTurns } from './takeTurns.js';
 
 const CURSORS = 'cursors';
 // Enough for every figure on Home.
-const RECENT_DAYS = 35;
+export const RECENT_DAYS = 35;
 
 const shelfOf = (collection, record) =>
     `${collection}/${record.deleted ? 'deleted' : (record.date?.slice(0, 7) ?? 'undated')}`;
