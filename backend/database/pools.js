@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { TimedClient } from './TimedClient.js';
 
 const LOCK_TIMEOUT = '55P03';
 const PATIENT_CONNECTIONS = 2;
@@ -18,8 +19,8 @@ const configOf = (connectionString, { max, timeoutMs }, settings) => ({
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     connectionTimeoutMillis: 10_000,
-    // A database that vanishes, as in a failover, closes no connection, and its queries never end.
-    query_timeout: timeoutMs,
+    Client: TimedClient,
+    timeoutMs,
     options: settings.map((setting) => `-c ${setting}`).join(' '),
 });
 
