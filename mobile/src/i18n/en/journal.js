@@ -7,7 +7,7 @@ export default {
     tag: '#{{name}}',
     count_one: '{{count, number}} entry',
     count_other: '{{count, number}} entries',
-    found: '{{found, number}} of $t(journal.count)',
+    found: '{{found}} of {{all}}',
     private: 'Only you can see these',
     draft: 'Not saved',
     empty: {
