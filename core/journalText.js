@@ -31,7 +31,10 @@ export const searchTermsIn = (query) => wordsIn(searchable(query).replace(/(^|\s
 /** A function from terms to the entries that hold them all, in their text or their tags. */
 export const journalSearchOver = (entries) => {
     const texts = entries.map(searchableTextOf);
-    return (terms) => entries.filter((_, at) => terms.every((term) => texts[at].includes(term)));
+    return (terms) =>
+        terms.length === 0
+            ? entries
+            : entries.filter((_, at) => terms.every((term) => texts[at].includes(term)));
 };
 
 // Folded in one go, which costs a fraction of folding each word.

@@ -97,6 +97,32 @@ test('search and the tag filter narrow the list, and an entry found is edited an
     await serverGets(athlete, 'Café in Tromsø', 'Sauna');
 });
 
+// As soon as the key has been handled, before anything that waits for a later turn.
+const typeAndRead = (box, query) => {
+    box.select();
+    document.execCommand(query ? 'insertText' : 'delete', false, query);
+    return box.closest('#phone').innerText.match(/(Run|Swim|Gym) \d+/g) ?? [];
+};
+
+test('a key redraws the cards above the keyboard at once, and the rest follow', async () => {
+    const athlete = await server.newAthlete();
+    const sports = 'Run Swim Run Swim Gym Run Swim Run Swim'.split(' ');
+    const titles = sports.map((sport, index) => `${sport} ${index}`);
+    await atOnce(titles.length, (index) =>
+        athlete.write('journal-entries', anEntry(titles[index], { date: inDays(-index) })),
+    );
+    const phone = await openJournal(athlete);
+    await phone.see('Swim 8');
+
+    for (const query of ['run', 'swim', 'gym', 'run', 'nothing', 'swim', '', 'gym', '']) {
+        const wanted = titles.filter((title) => title.toLowerCase().includes(query));
+        const atFirst = await phone.field('Search your journal').evaluate(typeAndRead, query);
+        assert.deepEqual(atFirst.slice(0, 3), wanted.slice(0, 3));
+        const cards = phone.text(/^(Run|Swim|Gym) \d$/);
+        await waitUntil(async () => (await cards.allTextContents()).join() === wanted.join());
+    }
+});
+
 test('scrolling reaches the oldest of many matches', async () => {
     const athlete = await server.newAthlete();
     await atOnce(12, (index) =>

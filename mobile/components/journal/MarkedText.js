@@ -1,4 +1,3 @@
-import { Fragment } from 'react';
 import { Text } from 'react-native';
 import { tintOf, useStyles } from '../../src/theme/index.js';
 import AppText from '../AppText.js';
@@ -7,16 +6,17 @@ import AppText from '../AppText.js';
 const MarkedText = ({ runs, ...props }) => {
     const styles = useStyles(stylesFor);
     if (runs.length === 0) return null;
-    return (
-        <AppText {...props}>
-            {runs.map(({ text, isMatch }, index) => (
-                <Fragment key={index}>
-                    {index > 0 && ' '}
-                    {isMatch ? <Text style={styles.match}>{text}</Text> : text}
-                </Fragment>
-            ))}
-        </AppText>
+    // Runs take turns, so the spaces between them can all go with the plain ones.
+    const parts = runs.map(({ text, isMatch }, at) =>
+        isMatch ? (
+            <Text key={at} style={styles.match}>
+                {text}
+            </Text>
+        ) : (
+            `${at > 0 ? ' ' : ''}${text}${at < runs.length - 1 ? ' ' : ''}`
+        ),
     );
+    return <AppText {...props}>{parts.length === 1 ? parts[0] : parts}</AppText>;
 };
 
 const stylesFor = (palette) => ({

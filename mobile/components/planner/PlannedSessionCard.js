@@ -6,7 +6,6 @@ import AppText from '../AppText.js';
 import Card from '../Card.js';
 import Column from '../Column.js';
 import Row from '../Row.js';
-import Tappable from '../Tappable.js';
 import LoadAgainstPlan from './LoadAgainstPlan.js';
 import { effortText } from './wording.js';
 
@@ -37,27 +36,25 @@ const PlannedSessionCard = ({ session, today, otherTeam, onPress }) => {
           )
         : t('terms.athleteCount', { count: total });
     return (
-        <Tappable onPress={onPress}>
-            <Card style={styles.card}>
-                <Row align="flex-start">
-                    <Column isFilling gap={2}>
-                        <AppText variant="row" numberOfLines={3}>
-                            {session.name}
-                        </AppText>
-                        <AppText variant="detail">
-                            {joinDetails(effortText(session), otherTeam?.name, fate)}
-                        </AppText>
-                    </Column>
-                    <LoadAgainstPlan planned={session.plannedLoad} actual={session.actualLoad} />
-                </Row>
-                <Row>
-                    <AppText variant="detail" style={styles.turnout}>
-                        {turnout}
+        <Card onPress={onPress} style={styles.card}>
+            <Row align="flex-start">
+                <Column isFilling gap={2}>
+                    <AppText variant="row" numberOfLines={3}>
+                        {session.name}
                     </AppText>
-                    {hasBegun && <Turnout session={session} />}
-                </Row>
-            </Card>
-        </Tappable>
+                    <AppText variant="detail">
+                        {joinDetails(effortText(session), otherTeam?.name, fate)}
+                    </AppText>
+                </Column>
+                <LoadAgainstPlan planned={session.plannedLoad} actual={session.actualLoad} />
+            </Row>
+            <Row>
+                <AppText variant="detail" style={styles.turnout}>
+                    {turnout}
+                </AppText>
+                {hasBegun && <Turnout session={session} />}
+            </Row>
+        </Card>
     );
 };
 

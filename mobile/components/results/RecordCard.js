@@ -10,7 +10,6 @@ import Column from '../Column.js';
 import Icon from '../Icon.js';
 import PendingBadge from '../PendingBadge.js';
 import Row from '../Row.js';
-import Tappable from '../Tappable.js';
 import ProgressionLine from './ProgressionLine.js';
 import { improvementText } from './wording.js';
 
@@ -25,45 +24,43 @@ const RecordCard = ({ group, today, onPress }) => {
     const isNew = Boolean(improvement) && daysBetween(best.date, today) <= NEW_FOR_DAYS;
 
     return (
-        <Tappable onPress={onPress}>
-            <Card stripe={isNew && 'good'}>
-                <Row>
-                    <Row isWrapping style={styles.heading}>
-                        <AppText variant="row" style={styles.shrinking}>
-                            {event}
-                        </AppText>
-                        {isNew && <Badge label={t('results.newPr')} tone="good" />}
-                        <PendingBadge record={results.find(({ pending }) => pending) ?? latest} />
-                    </Row>
-                    <Icon name="chevron-right" tone="faint" />
+        <Card onPress={onPress} stripe={isNew && 'good'}>
+            <Row>
+                <Row isWrapping style={styles.heading}>
+                    <AppText variant="row" style={styles.shrinking}>
+                        {event}
+                    </AppText>
+                    {isNew && <Badge label={t('results.newPr')} tone="good" />}
+                    <PendingBadge record={results.find(({ pending }) => pending) ?? latest} />
                 </Row>
-                <Row gap={GAP}>
-                    <Column style={styles.record}>
-                        <AppText variant="title" tone={best ? 'blue' : 'faint'}>
-                            {best ? formatMark(best) : t('results.noMark')}
+                <Icon name="chevron-right" tone="faint" />
+            </Row>
+            <Row gap={GAP}>
+                <Column style={styles.record}>
+                    <AppText variant="title" tone={best ? 'blue' : 'faint'}>
+                        {best ? formatMark(best) : t('results.noMark')}
+                    </AppText>
+                    {best && (
+                        <AppText variant="detail">
+                            {joinDetails(t('results.pr'), formatDate(best.date, 'withYear'))}
                         </AppText>
-                        {best && (
-                            <AppText variant="detail">
-                                {joinDetails(t('results.pr'), formatDate(best.date, 'withYear'))}
-                            </AppText>
-                        )}
+                    )}
+                </Column>
+                {marks.length > 1 && (
+                    <Column isFilling>
+                        <ProgressionLine group={group} height={50} />
                     </Column>
-                    {marks.length > 1 && (
-                        <Column isFilling>
-                            <ProgressionLine group={group} height={50} />
-                        </Column>
-                    )}
-                </Row>
-                <AppText variant="detail" tone="faint">
-                    {joinDetails(
-                        t('results.count', { count: results.length }),
-                        latest === best
-                            ? improvement
-                            : t('results.latest', { mark: formatMark(latest) }),
-                    )}
-                </AppText>
-            </Card>
-        </Tappable>
+                )}
+            </Row>
+            <AppText variant="detail" tone="faint">
+                {joinDetails(
+                    t('results.count', { count: results.length }),
+                    latest === best
+                        ? improvement
+                        : t('results.latest', { mark: formatMark(latest) }),
+                )}
+            </AppText>
+        </Card>
     );
 };
 

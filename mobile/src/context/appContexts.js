@@ -24,3 +24,6 @@ export const usePrompts = () => useContext(PromptsContext);
 
 /** In an overlay, `stepAside(close)` of its ScreenFrame. */
 export const StepAsideContext = createContext(null);
+
+/** In the journal's list, what `useJournalSearch` gives. */
+export const JournalSearchContext = createContext(null);

@@ -24,9 +24,14 @@ export const formatRatio = (value) => (value == null ? NO_FIGURE : value.toFixed
 export const formatSeconds = (seconds) =>
     `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 
+const DATE_PATTERNS = t('common.dateFormats', { returnObjects: true });
+
+// A date has no zone, so it can skip moment's parser, which is most of the cost.
+const momentOf = (date) =>
+    /^\d{4}-\d\d-\d\d$/.test(date) ? moment.utc(Date.parse(date)) : moment(date);
+
 /** `style` is a key of `common.dateFormats`. It takes a date, or a time on the device's clock. */
-export const formatDate = (date, style = 'short') =>
-    moment(date).format(t(`common.dateFormats.${style}`));
+export const formatDate = (date, style = 'short') => momentOf(date).format(DATE_PATTERNS[style]);
 
 const NEAR_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
