@@ -68,7 +68,7 @@ test("each forecast agrees with the athlete's own figures, on their own today", 
     const { coach, team, athlete, read } = await newStudy();
     const behind = await server.newAthlete({ team, timeZone: 'Pacific/Honolulu' });
     for (const one of [athlete, behind]) {
-        for (const daysAgo of [700, 200, 31, 29, 3, 2, 1, 0])
+        for (const daysAgo of [700, 200, 183, 182, 181, 180, 31, 29, 3, 2, 1, 0])
             await one.log({ date: addDays(one.today(), -daysAgo) });
         for (const daysAhead of [-1, 0, 14])
             await plantAssignment(server, coach, one, addDays(one.today(), daysAhead));

@@ -10,25 +10,40 @@ const weightedLoad = (figure) => {
     return sql`coalesce(sum(${logs.load} * (${weights}::float8[])[${sql.placeholder('next')}::date - ${logs.date}]), 0)`;
 };
 
-const selectCarried = prepared('read carried fitness', (db) =>
-    db
-        .select({
-            id: sql`athlete.id`,
-            sums: sql`(select json_build_array(${weightedLoad('fitness')}, ${weightedLoad('fatigue')}) from ${windowOf(logs)})`,
-        })
-        .from(eachAthlete),
-);
+const selectSums = (name, fatigue) =>
+    prepared(name, (db) =>
+        db
+            .select({
+                id: sql`athlete.id`,
+                sums: sql`(select json_build_array(${weightedLoad('fitness')}, ${fatigue}) from ${windowOf(logs)})`,
+            })
+            .from(eachAthlete),
+    );
+
+// By then a load keeps 7 parts in a million million of its fatigue, so only its fitness is summed.
+const RECENT_DAYS = 180;
+const selectRecent = selectSums('sum recent load', weightedLoad('fatigue'));
+const selectOlder = selectSums('sum older load', sql`0`);
 
 /** A Map from each id to fitness and fatigue at the end of `date`: two numbers for 730 rows. */
 export const readCarriedFitness = async (db, ids, date) => {
-    const rows = await selectCarried(db, {
+    const span = (oldest, newest) => ({
         ids,
-        from: addDays(date, -FITNESS_MEMORY_DAYS),
-        to: date,
+        from: addDays(date, -oldest),
+        to: addDays(date, -newest),
         next: addDays(date, 1),
     });
+    const parts = await Promise.all([
+        selectOlder(db, span(FITNESS_MEMORY_DAYS, RECENT_DAYS + 1)),
+        selectRecent(db, span(RECENT_DAYS, 0)),
+    ]);
     const day = dayNumber(date);
-    return new Map(rows.map(({ id, sums: [fitness, fatigue] }) => [id, { day, fitness, fatigue }]));
+    const carried = new Map(ids.map((id) => [id, { day, fitness: 0, fatigue: 0 }]));
+    for (const { id, sums } of parts.flat()) {
+        carried.get(id).fitness += sums[0];
+        carried.get(id).fatigue += sums[1];
+    }
+    return carried;
 };
 
 const digits = sql`${checkIns.sleep} * 1000 + ${checkIns.energy} * 100
