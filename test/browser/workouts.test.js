@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { fillSession } from '../support/athleteSteps.js';
+import { checkIn, fillSession } from '../support/athleteSteps.js';
 import { appForTests } from '../support/browserTests.js';
 import { inDays, newPlanningSquad, workoutsOf } from '../support/planning.js';
 import { waitUntil } from '../support/waitUntil.js';
@@ -131,4 +131,15 @@ test('a workout that is cancelled while open says so, and its log is still saved
     await phone.see('60 min · RPE 7 · 1 exercise');
     const { assignmentId, load } = await firstLog();
     assert.deepEqual([assignmentId, load], [null, 420]);
+});
+
+test('"Rested" skips the workout that was planned for yesterday', async () => {
+    const { athlete, statusBecomes } = await newAssignee();
+    const phone = await open(athlete);
+    await phone.travelTo(`${inDays(1)}T07:00Z`);
+    await checkIn(phone, [4, 4, 4, 4]);
+    await phone.tap('No reminder');
+    await phone.see('Strength was planned, and nothing is logged.');
+    await phone.tap('Rested');
+    await statusBecomes('skipped');
 });

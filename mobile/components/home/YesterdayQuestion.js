@@ -13,12 +13,14 @@ const YesterdayQuestion = ({ date, onAnswered }) => {
     const navigation = useNavigation();
     const { writer } = useWorkspace();
     const { notify } = usePrompts();
-    const workout = useAssignments().find((one) => one.date === date && one.status === 'assigned');
+    const open = useAssignments().filter((one) => one.date === date && one.status === 'assigned');
+    const [workout] = open;
 
     const skip = useAction(onAnswered);
     const rested = useAction(
         async () => {
             await writer.save('rest-days', { date });
+            for (const { id } of open) await writer.save('assignments', { id, status: 'skipped' });
             notify(t('home.yesterday.noted'));
         },
         { onDone: onAnswered },
