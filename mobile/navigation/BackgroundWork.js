@@ -6,6 +6,7 @@ import { useDailyReminders } from '../src/hooks/useDailyReminders.js';
 import { useForgetDeparted } from '../src/hooks/useForgetDeparted.js';
 import { useSaveJournalDrafts } from '../src/hooks/useJournalDrafts.js';
 import { useKeepInSync } from '../src/hooks/useKeepInSync.js';
+import { useReopenForms } from '../src/hooks/useKeptForm.js';
 import { useNotificationRouting } from '../src/hooks/useNotificationRouting.js';
 import { usePushMessages } from '../src/hooks/usePushMessages.js';
 import { useRestTimerCues } from '../src/hooks/useRestTimerCues.js';
@@ -42,6 +43,7 @@ const BackgroundWork = () => {
     useKeepInSync();
     useNotificationRouting();
     usePushMessages();
+    useReopenForms();
     return (
         <>
             {roles.includes('athlete') && <AthleteWork />}

@@ -146,8 +146,7 @@ test('text outlasts another tab, a killed app and a 401', async () => {
 
     await phone.openTab('Journal');
     await phone.fill(PAPER, 'Killed');
-    const disk = () => phone.page.context().storageState({ indexedDB: true });
-    await waitUntil(async () => JSON.stringify(await disk()).includes('Killed'));
+    await phone.untilOnDisk('Killed');
     await phone.restart();
     await serverGets(athlete, 'Killed');
 

@@ -1,4 +1,5 @@
 import { addJitter, jitter } from './jitter.js';
+import { waitUntil } from './waitUntil.js';
 
 const PATIENCE_MS = 30_000;
 const CONTROL_ROLES = ['button', 'radio', 'checkbox', 'switch', 'tab', 'link'];
@@ -94,6 +95,12 @@ export const openPhone = async (browser, server, person, options = {}) => {
         goOffline: () => setControls({ isAirplaneMode: true }),
         goOnline: () => setControls({ isAirplaneMode: false }),
         restart: () => page.reload(),
+        /** Waits until the phone's disk holds this text, or with `isHeld` false, no longer does. */
+        untilOnDisk: (text, isHeld = true) =>
+            waitUntil(async () => {
+                const disk = await context.storageState({ indexedDB: true });
+                return JSON.stringify(disk).includes(text) === isHeld;
+            }),
         openTab: (name) => page.getByRole('tab', { name }).click(),
         close: () => context.close(),
 

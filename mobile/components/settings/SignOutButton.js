@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { usePrompts, useStores } from '../../src/context/appContexts.js';
+import { usePrompts, useStores, useWorkspace } from '../../src/context/appContexts.js';
 import { useAction } from '../../src/hooks/useAction.js';
 import { useUnsentCount } from '../../src/hooks/useUnsentCount.js';
 import Button from '../Button.js';
@@ -7,6 +7,7 @@ import Button from '../Button.js';
 const SignOutButton = () => {
     const { t } = useTranslation();
     const { session } = useStores();
+    const { formDrafts } = useWorkspace();
     const { confirm, mayCloseForms } = usePrompts();
     const count = useUnsentCount();
     const signOut = useAction(async () => {
@@ -15,7 +16,9 @@ const SignOutButton = () => {
             ...t('settings.unsent', { returnObjects: true }),
             title: t('settings.unsent.title', { count }),
         };
-        if (count === 0 || (await confirm(warning))) await session.signOut();
+        if (count > 0 && !(await confirm(warning))) return;
+        await formDrafts.dropAll();
+        await session.signOut();
     });
     return (
         <Button

@@ -36,18 +36,17 @@ const CheckInForm = ({ id, kind, date, today, openedOn, onNewDay }) => {
     const record = useRecordAsOpened('check-ins', id ?? dailyIdOn(date));
     const todays = useRecord('check-ins', today !== date && dailyIdOn(today));
     const isEdit = Boolean(record);
-    const { form, handleSave, handleDelete } = useRecordForm('check-ins', {
+    const { form, hasChanges, handleSave, handleDelete } = useRecordForm('check-ins', {
         blank: { date, kind, source: 'phone', ...UNANSWERED },
         record: record && { ...record, source: 'phone' },
         toWrite: !isEdit && withoutUnanswered,
     });
     const { control } = form;
-    const { isDirty } = form.formState;
 
     // Unsaved answers keep their day. Without any, this morning's would be saved as yesterday's.
     useEffect(() => {
-        if (!isDirty) onNewDay(today);
-    }, [isDirty, today, onNewDay]);
+        if (!hasChanges) onNewDay(today);
+    }, [hasChanges, today, onNewDay]);
 
     const footer = (
         <>
@@ -83,7 +82,7 @@ const CheckInForm = ({ id, kind, date, today, openedOn, onNewDay }) => {
 /** Params: `kind` and `date` (by default today's daily check-in), and `id` to edit a pre or post one. */
 const CheckInScreen = ({ route: { params = {} } }) => {
     const today = useToday();
-    const [openedOn, setOpenedOn] = useState(today);
+    const [openedOn, setOpenedOn] = useState(params.draft?.fields.date ?? today);
     const { id, kind = 'daily', date = openedOn } = params.refused?.write ?? params;
     return (
         <CheckInForm

@@ -15,8 +15,7 @@ import {
 } from '../../src/hooks/useCompetitions.js';
 import { useHeldSnapshot } from '../../src/hooks/useHeldSnapshot.js';
 import { useLeaveGuard } from '../../src/hooks/useLeaveGuard.js';
-import { useFormId } from '../../src/hooks/useRecordForm.js';
-import { useSchemaForm } from '../../src/hooks/useSchemaForm.js';
+import { useFormId, useSchemaForm } from '../../src/hooks/useSchemaForm.js';
 import { useToday } from '../../src/hooks/useToday.js';
 
 const CompetitionForm = ({ meet }) => {

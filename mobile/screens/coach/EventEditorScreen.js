@@ -10,8 +10,7 @@ import { usePrompts } from '../../src/context/appContexts.js';
 import { useCompetition, useDeleteEvent, useSaveEvent } from '../../src/hooks/useCompetitions.js';
 import { useHeldSnapshot } from '../../src/hooks/useHeldSnapshot.js';
 import { useLeaveGuard } from '../../src/hooks/useLeaveGuard.js';
-import { useFormId } from '../../src/hooks/useRecordForm.js';
-import { useSchemaForm } from '../../src/hooks/useSchemaForm.js';
+import { useFormId, useSchemaForm } from '../../src/hooks/useSchemaForm.js';
 import { useRoster } from '../../src/hooks/useTeams.js';
 
 const BLANK = { event: '', round: null, unit: 's', betterIs: 'lower' };

@@ -1,15 +1,9 @@
 import { recordSchema } from '@plimsoll/core';
 import { useRoute } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as newId } from 'uuid';
 import { usePrompts, useStores, useWorkspace } from '../context/appContexts.js';
 import { useQuickAction } from './useAction.js';
-import { useLeaveGuard } from './useLeaveGuard.js';
-import { useSchemaForm } from './useSchemaForm.js';
-
-/** An id made once per form, so that saving twice can't make two records. */
-export const useFormId = (existing) => useState(() => existing ?? newId())[0];
+import { useKeptForm } from './useKeptForm.js';
 
 /**
  * A screen's form for one queued record. It starts from `blank`, then the `record` being edited,
@@ -25,12 +19,11 @@ export const useRecordForm = (collection, { blank, record, schema, toWrite, onSa
     const { confirm, notify } = usePrompts();
 
     const start = { ...blank, ...record, ...values, ...refused?.write };
-    const id = useFormId(start.id);
-    const form = useSchemaForm(
+    const { id, form, hasChanges, leave } = useKeptForm(
+        collection,
         schema ?? recordSchema(collection, clock.now()),
-        Object.fromEntries(Object.keys(blank).map((name) => [name, start[name]])),
+        Object.fromEntries(['id', ...Object.keys(blank)].map((name) => [name, start[name]])),
     );
-    const leave = useLeaveGuard(form.formState.isDirty);
 
     const save = useQuickAction(async (fields) => {
         const saved = await writer.save(collection, {
@@ -45,6 +38,7 @@ export const useRecordForm = (collection, { blank, record, schema, toWrite, onSa
 
     return {
         form,
+        hasChanges,
         handleSave: form.handleSubmit(
             (fields) => save(fields),
             () => notify(t('common.checkFields'), 'bad'),

@@ -8,9 +8,8 @@ import { formatDate } from '../i18n/format.js';
 import { useServerAction } from './useAction.js';
 import { useLeaveGuard } from './useLeaveGuard.js';
 import { useExpectedLoads, useRecipients } from './useRecipients.js';
-import { useFormId } from './useRecordForm.js';
 import { useLocalValue } from './useSavedValue.js';
-import { useSchemaForm } from './useSchemaForm.js';
+import { useFormId, useSchemaForm } from './useSchemaForm.js';
 
 const EFFORT_FIELDS = ['plannedRpe', 'plannedMinutes'];
 const BLANK = { plannedRpe: null, plannedMinutes: null, note: null, weeks: 1 };

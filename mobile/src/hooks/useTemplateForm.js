@@ -3,9 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { usePrompts, useStores, useWorkspace } from '../context/appContexts.js';
 import { useAction } from './useAction.js';
-import { useLeaveGuard } from './useLeaveGuard.js';
-import { useFormId } from './useRecordForm.js';
-import { useSchemaForm } from './useSchemaForm.js';
+import { useKeptForm } from './useKeptForm.js';
 import { useTemplates } from './useTemplates.js';
 
 /** Drops whole characters from the end of `name` until `word(name)` is short enough. */
@@ -22,13 +20,16 @@ export const useTemplateForm = ({ id: givenId, values, refused }) => {
     const { writer, queue } = useWorkspace();
     const { confirm, notify } = usePrompts();
     const { templates, isFull } = useTemplates();
-    const id = useFormId(givenId ?? refused?.write.id);
-    const stored = templates.find((template) => template.id === id);
+    const storedAs = (wanted) => templates.find((template) => template.id === wanted);
 
-    const { name = '', exercises = [] } = { ...stored, ...values, ...refused?.write };
-    const form = useSchemaForm(recordSchema('templates', clock.now()), { name, exercises });
-    const { isDirty } = form.formState;
-    const leave = useLeaveGuard(isDirty);
+    const startId = givenId ?? refused?.write.id;
+    const { name = '', exercises = [] } = { ...storedAs(startId), ...values, ...refused?.write };
+    const { id, form, hasChanges, leave } = useKeptForm(
+        'templates',
+        recordSchema('templates', clock.now()),
+        { id: startId, name, exercises },
+    );
+    const stored = storedAs(id);
 
     const save = useAction(async (fields, goOn) => {
         const write = stored && !stored.readOnly ? writer.save : writer.saveOnline;
@@ -49,7 +50,7 @@ export const useTemplateForm = ({ id: givenId, values, refused }) => {
         const original = form.getValues();
         const copyName = fittingName(original.name, (kept) => t('builder.copyOf', { name: kept }));
         // Unsaved changes stay open beneath the copy.
-        const open = isDirty ? navigation.push : navigation.replace;
+        const open = hasChanges ? navigation.push : navigation.replace;
         open('SessionBuilder', { values: { ...original, name: copyName } });
     };
 

@@ -7,6 +7,7 @@
  */
 import { isBlankEntry, isLive, recordSchema, Refusal } from '@plimsoll/core';
 import { v4 as newId, v5 as uuidV5 } from 'uuid';
+import { valuesUnder } from './savedValues.js';
 import { takeTurns } from './takeTurns.js';
 
 export const JOURNAL = 'journal-entries';
@@ -26,8 +27,7 @@ const fieldsOf = ({ id, date, body, tags }) => ({ id, date, body, tags });
 
 const draftOf = (entry, base) => ({ ...fieldsOf(entry), basedOn: fingerprintOf(base) });
 
-export const draftsAmong = (values) =>
-    Object.keys(values).flatMap((name) => (name.startsWith(PREFIX) && values[name]) || []);
+export const draftsAmong = (values) => valuesUnder(PREFIX, values);
 
 export const createJournalDrafts = ({ local, cache, view, queue, writer, clock, onCopied }) => {
     if (!turns.has(local)) turns.set(local, takeTurns());

@@ -1,5 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
+export const valuesUnder = (prefix, values) =>
+    Object.keys(values).flatMap((name) => (name.startsWith(prefix) && values[name]) || []);
+
 /** Named values that outlast the app. `set` shows at once, and resolves when it is on disk. */
 export const openSavedValues = async (folder) => {
     const store = createStore(() => ({}));

@@ -1,4 +1,5 @@
 import { dayOnDevice } from '@plimsoll/core';
+import { createFormDrafts } from './formDrafts.js';
 import { openQueue } from './queue.js';
 import { openRecordCache } from './recordCache.js';
 import { createRecordView } from './recordView.js';
@@ -41,6 +42,7 @@ export const openWorkspace = async ({ disk, clock, connect, token, userId, isCoa
         view,
         sync,
         writer,
+        formDrafts: createFormDrafts({ userId, local, cache, view, clock }),
         close: () => closing.abort(),
     };
 };

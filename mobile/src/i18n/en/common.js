@@ -41,6 +41,7 @@ export default {
         hint: 'Create a team on Home, then invite your athletes.',
         action: 'Go to Home',
     },
+    changesKept: 'Your unsaved changes are still here.',
     discardChanges: {
         title: 'Discard your changes?',
         message: "What you entered here hasn't been saved.",
