@@ -1,10 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { useRefreshAll } from '../../src/hooks/useSync.js';
-import { failureText, formatDate } from '../../src/i18n/format.js';
+import { useClockReading } from '../../src/hooks/useToday.js';
+import { failureText, formatAge, formatDate } from '../../src/i18n/format.js';
 import AppText from '../AppText.js';
 import Callout from '../Callout.js';
-import SnapshotGate from '../states/SnapshotGate.js';
 import Spinner from '../states/Spinner.js';
+
+const AgeOfFigures = ({ fetchedAt }) => {
+    const { t } = useTranslation();
+    const age = useClockReading((now) => formatAge(fetchedAt, now));
+    return (
+        <AppText variant="detailStrong" tone="caution">
+            {t('impact.age', { age })}
+        </AppText>
+    );
+};
 
 /** Says what the figures in the athletes' rows are, or why there are none. */
 const ImpactNote = ({ draft: { loads, effort, date } }) => {
@@ -15,9 +25,10 @@ const ImpactNote = ({ draft: { loads, effort, date } }) => {
             ? t('impact.explained', { day: formatDate(date, 'weekday') })
             : t('impact.needsEffort');
         return (
-            <SnapshotGate snapshot={loads}>
-                {() => <AppText variant="detail">{text}</AppText>}
-            </SnapshotGate>
+            <>
+                <AppText variant="detail">{text}</AppText>
+                {loads.error && effort && <AgeOfFigures fetchedAt={loads.fetchedAt} />}
+            </>
         );
     }
     if (!loads.error) return <Spinner />;
