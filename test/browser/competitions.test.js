@@ -108,12 +108,21 @@ test('a whole meet is typed without signal, survives a restart, and reaches the 
 
 test('a PR that was sent and is then corrected without signal is judged against the one before', async () => {
     const { coach, ingrid, tom, coachTypes } = await aMeet(server);
-    await ingrid.write('results', { ...SPRINT, date: '2026-02-01', value: 7.6 });
+    for (const [event, value] of [
+        ['60 m', 7.8],
+        ['60m', 7.6],
+        ['60m', 7.7],
+    ])
+        await ingrid.write('results', { ...SPRINT, event, date: '2026-02-01', value });
     await coachTypes(tom, { value: 7.3 });
     const phone = await open(coach);
     await openMeet(phone);
     await typeMark(phone, 'Ingrid Dahl, 60 m', '7.25');
     await phone.within('Ingrid Dahl').see('Personal record');
+    await phone.seeNo('Not sent yet');
+    await phone.restart();
+    await openMeet(phone);
+    await phone.see('PRs: 2');
 
     await phone.goOffline();
     await typeMark(phone, 'Tom Berg, 60 m', '7.35');

@@ -14,8 +14,10 @@ const requireEntry = async (db, coach, id) => {
     const entry = await findEntry(db, id);
     const competition = entry && (await findCompetition(db, coach.id, entry.competitionId));
     if (!competition) throw notFound('entry');
-    return { entry: (await withRecords(db, [entry]))[0], teamId: competition.teamId };
+    return { entry, teamId: competition.teamId };
 };
+
+const lineOf = async (db, entry) => (await withRecords(db, [entry]))[0];
 
 const resultFrom = (entry, { value, status, unit = entry.unit }, now) => {
     if (!hasBegun(entry, now))
@@ -48,16 +50,18 @@ const writeEntryResult = ({ transaction, clock }, coach, id, { mark, updatedAt }
         checkStamp(updatedAt, now);
         await requireRoom(db, coach.id, 'teams', [teamId], now);
         await requireRoom(db, coach.id, 'athletes', [athleteId], now);
-        if (entry.updatedAt && updatedAt <= entry.updatedAt) return entry;
+        if (entry.updatedAt && updatedAt <= entry.updatedAt) return lineOf(db, entry);
 
         if (mark || entry.resultId) {
-            const fields = mark ? resultFrom(entry, mark, now) : { deleted: true };
+            const fields = mark
+                ? resultFrom(await lineOf(db, entry), mark, now)
+                : { deleted: true };
             const write = { ...fields, id: entry.resultId ?? randomUUID(), updatedAt };
             await writeUnderLock(db, { collection: 'results', ownerId: athleteId, write, now });
         } else {
             await markCleared(db, id, updatedAt);
         }
-        return (await requireEntry(db, coach, id)).entry;
+        return lineOf(db, await findEntry(db, id));
     });
 
 export const putEntryResult = (context, { user, params, body: { updatedAt, ...mark } }) =>

@@ -1,8 +1,8 @@
 // A competition as its coach sees it.
-import { resultGroupKey } from '@plimsoll/core';
+import { earliestFirst, groupBy, progressionOf, resultGroupKey } from '@plimsoll/core';
 import { listCompetitionsOf, listEvents } from '../../models/competitions.js';
 import { countEntries, listEntries } from '../../models/entries.js';
-import { listPersonalRecordsOf } from '../../models/results.js';
+import { listRecordMarks } from '../../models/recordMarks.js';
 import { requireTeam } from '../teams.js';
 import { requireCompetition } from './access.js';
 
@@ -11,18 +11,28 @@ const NO_ENTRIES = { athleteCount: 0, entryCount: 0, resultCount: 0, prCount: 0 
 
 const recordKey = (result) => `${result.athleteId} ${resultGroupKey(result)}`;
 
-/** Gives each entry the athlete's PR in its event, so that a phone can flag a new one offline. */
+const asRecord = (mark) =>
+    mark ? { value: mark.value, date: mark.date, betterIs: mark.betterIs } : null;
+
+/**
+ * Gives each entry of one competition the athlete's PR in its event, and what that would be without
+ * the competition. A phone can then judge a new mark, or a corrected one, offline.
+ */
 export const withRecords = async (db, entries) => {
-    const records = await listPersonalRecordsOf(db, [
-        ...new Set(entries.map(({ athleteId }) => athleteId)),
-    ]);
-    const byKey = new Map(
-        records.map(({ value, date, betterIs, ...result }) => [
-            recordKey(result),
-            { value, date, betterIs },
-        ]),
-    );
-    return entries.map((entry) => ({ ...entry, record: byKey.get(recordKey(entry)) ?? null }));
+    if (entries.length === 0) return [];
+    const [{ competitionId }] = entries;
+    const athleteIds = [...new Set(entries.map(({ athleteId }) => athleteId))];
+    const marks = await listRecordMarks(db, { athleteIds, competitionId });
+    const byKey = groupBy(marks.sort(earliestFirst), recordKey);
+    return entries.map((entry) => {
+        const own = byKey.get(recordKey(entry)) ?? [];
+        const elsewhere = own.filter(({ isOfCompetition }) => !isOfCompetition);
+        return {
+            ...entry,
+            record: asRecord(own.find(({ isPr }) => isPr)),
+            earlierRecord: asRecord(progressionOf(elsewhere).at(-1)),
+        };
+    });
 };
 
 export const sheetOf = async (db, competition) => ({

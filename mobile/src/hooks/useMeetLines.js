@@ -1,28 +1,16 @@
 import { byName, groupBy, resultGroupKey, takesRecord } from '@plimsoll/core';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useWaitingWrites } from './useSync.js';
 
-/** Each athlete's rounds of each event, as `[key, lines]`. */
+/** Each athlete's rounds of each event. */
 const roundsOf = (lines) => [
-    ...groupBy(lines, (line) => `${line.athleteId} ${resultGroupKey(line)}`),
+    ...groupBy(lines, (line) => `${line.athleteId} ${resultGroupKey(line)}`).values(),
 ];
 
-const holdsRecord = (rounds) => rounds.some(({ isPr }) => isPr);
-
-/** The PRs that this meet's marks are up against. Once one is beaten, the server stops naming it. */
-const useEarlierRecords = (entries) => {
-    const [records] = useState(() => new Map());
-    useEffect(() => {
-        for (const [key, rounds] of roundsOf(entries))
-            if (!holdsRecord(rounds)) records.set(key, rounds[0].record);
-    }, [entries, records]);
-    return records;
-};
-
-const settleRounds = (rounds, earlierRecord) => {
+const settleRounds = (rounds) => {
     if (!rounds.some(({ pending }) => pending)) return rounds;
     const { betterIs } = rounds[0].record ?? rounds[0];
-    let record = holdsRecord(rounds) ? earlierRecord : rounds[0].record;
+    let record = rounds.some(({ isPr }) => isPr) ? rounds[0].earlierRecord : rounds[0].record;
     let holder;
     // The stored PR goes first, so that it keeps a tie.
     for (const line of [...rounds].sort((a, b) => Boolean(b.isPr) - Boolean(a.isPr))) {
@@ -36,7 +24,6 @@ const settleRounds = (rounds, earlierRecord) => {
 /** A competition's entries by name, with the marks that are still on this phone laid over them. */
 export const useMeetLines = (entries) => {
     const waiting = useWaitingWrites('entry-results');
-    const earlierRecords = useEarlierRecords(entries);
     return useMemo(() => {
         const lines = byName(entries).map((entry) => {
             if (!waiting.has(entry.id)) return entry;
@@ -45,9 +32,9 @@ export const useMeetLines = (entries) => {
         });
         const settled = new Map(
             roundsOf(lines)
-                .flatMap(([key, rounds]) => settleRounds(rounds, earlierRecords.get(key)))
+                .flatMap(settleRounds)
                 .map((line) => [line.id, line]),
         );
         return lines.map(({ id }) => settled.get(id));
-    }, [entries, waiting, earlierRecords]);
+    }, [entries, waiting]);
 };
