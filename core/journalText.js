@@ -37,20 +37,23 @@ export const journalSearchOver = (entries) => {
             : entries.filter((_, at) => terms.every((term) => texts[at].includes(term)));
 };
 
-// Folded in one go, which costs a fraction of folding each word.
-const firstMatchIn = (words, terms) =>
-    searchable(words.join(' '))
-        .split(' ')
-        .findIndex((word) => terms.some((term) => word.includes(term)));
+/** Whether each word holds a term. They are folded in one go, at a fraction of the cost. */
+const matchesAmong = (words, terms) =>
+    terms.length === 0
+        ? []
+        : searchable(words.join('\n'))
+              .split('\n')
+              .map((word) => terms.some((term) => word.includes(term)));
 
 /** Neighbouring words that match, or don't, become one run. */
-const runsOf = (words, matches) => {
+const runsOf = (words, terms) => {
+    const matches = matchesAmong(words, terms);
     const runs = [];
-    for (const word of words) {
-        const isMatch = matches(word);
+    words.forEach((word, at) => {
+        const isMatch = matches[at] ?? false;
         if (runs.at(-1)?.isMatch === isMatch) runs.at(-1).text += ` ${word}`;
         else runs.push({ text: word, isMatch });
-    }
+    });
     return runs;
 };
 
@@ -65,11 +68,10 @@ export const previewOfEntry = ({ body }, terms = []) => {
     const rest = wordsIn(text).slice(title.length);
     // A single Latin letter is in most words, and marking those says nothing.
     const telling = terms.filter((term) => !/^[a-z]$/.test(term));
-    const matches = (word) => telling.some((term) => searchable(word).includes(term));
-    const firstMatch = telling.length > 0 ? firstMatchIn(rest, telling) : 0;
+    const firstMatch = matchesAmong(rest, telling).indexOf(true);
     const start = Math.max(0, firstMatch - WORDS_BEFORE_MATCH);
     const excerpt = rest.slice(start, start + EXCERPT_WORDS);
     if (start + EXCERPT_WORDS < rest.length) excerpt.push('…');
     if (start > 0) excerpt.unshift('…');
-    return { title: runsOf(title, matches), excerpt: runsOf(excerpt, matches) };
+    return { title: runsOf(title, telling), excerpt: runsOf(excerpt, telling) };
 };
