@@ -6,13 +6,19 @@ import { useDailyReminders } from '../src/hooks/useDailyReminders.js';
 import { useForgetDeparted } from '../src/hooks/useForgetDeparted.js';
 import { useSaveJournalDrafts } from '../src/hooks/useJournalDrafts.js';
 import { useKeepInSync } from '../src/hooks/useKeepInSync.js';
-import { useReopenForms } from '../src/hooks/useKeptForm.js';
 import { useNotificationRouting } from '../src/hooks/useNotificationRouting.js';
 import { usePushMessages } from '../src/hooks/usePushMessages.js';
+import { useReopenForms } from '../src/hooks/useReopenForms.js';
 import { useRestTimerCues } from '../src/hooks/useRestTimerCues.js';
 import { useEntries } from '../src/hooks/useResults.js';
 import { useAthletePermission, useCoachPermission } from '../src/hooks/useTimelyPermission.js';
 import { useWatchLink } from '../src/hooks/useWatchLink.js';
+
+const NotificationWork = () => {
+    useNotificationRouting();
+    usePushMessages();
+    return null;
+};
 
 const AthleteWork = () => {
     useAthletePermission();
@@ -41,11 +47,11 @@ const BackgroundWork = () => {
     const { roles } = useMe();
     const { watchLink } = useServices();
     useKeepInSync();
-    useNotificationRouting();
-    usePushMessages();
-    useReopenForms();
+    // A tap that started the app waits for this, and then finds the forms as they were left.
+    const areFormsOpen = useReopenForms();
     return (
         <>
+            {areFormsOpen && <NotificationWork />}
             {roles.includes('athlete') && <AthleteWork />}
             {roles.includes('athlete') && watchLink && <WatchWork />}
             {roles.includes('coach') && <CoachWork />}

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { answerCheckIn, fillSession, signInByEmail } from '../support/athleteSteps.js';
 import { appForTests } from '../support/browserTests.js';
+import { tapNotification } from '../support/notificationSteps.js';
 import { inDays } from '../support/planning.js';
 import { TODAY } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
@@ -72,6 +73,34 @@ test("last night's answers come back for last night", async () => {
     await phone.tap('Save check-in');
     const { date, readiness } = await onlyOne(athlete, 'check-ins');
     assert.deepEqual([date, readiness], [TODAY, 75]);
+});
+
+test('a reminder leads to the check-in that has come back, and opens no second one', async () => {
+    const athlete = await server.newAthlete();
+    const phone = await open(athlete);
+    await phone.tap('Check in');
+    await answerCheckIn(phone, [4, 4, 3, 5]);
+    await killWith(phone, 'mood\\":5');
+    await phone.see(KEPT);
+    await tapNotification(phone, { type: 'dailyReminder' });
+    await phone.tap('Save check-in');
+    await phone.see('Readiness 75 of 100');
+});
+
+test('a note that was emptied before a 401 is erased by the save after it', async () => {
+    const athlete = await server.newAthlete();
+    await athlete.checkIn({ notes: 'Private' });
+    const phone = await open(athlete);
+    await phone.tap('Edit check-in');
+    await phone.fill('Notes', '');
+    await phone.untilOnDisk('formDraft/');
+    await athlete.post('/auth/sign-out');
+    await phone.bringToFront();
+    await signInByEmail(phone, server, athlete.email);
+    await phone.see('Delete check-in');
+    await phone.tap('Save check-in');
+    const again = await server.newAthlete({ email: athlete.email });
+    await waitUntil(async () => (await onlyOne(again, 'check-ins')).notes === null);
 });
 
 test('a result and a template come back too', async () => {

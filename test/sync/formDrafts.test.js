@@ -31,3 +31,21 @@ test('a draft comes back unless its record has been written since', async (conte
         );
     }
 });
+
+test("the watch's later check-in ends a draft only if that holds nothing more", async (context) => {
+    const device = await deviceFor(context, server, await server.newAthlete());
+    for (const notes of [null, 'Knee gave way']) {
+        const fields = aCheckIn({ notes });
+        await device.workspace.formDrafts.keep({
+            id: randomUUID(),
+            collection: 'check-ins',
+            fields,
+        });
+    }
+    await device.save('check-ins', aCheckIn({ source: 'watch' }));
+    const drafts = await device.workspace.formDrafts.leftBehind();
+    assert.deepEqual(
+        drafts.map(({ fields }) => fields.notes),
+        ['Knee gave way'],
+    );
+});

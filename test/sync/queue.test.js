@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MS_PER_DAY } from '@plimsoll/core';
+import { nameOfEntry } from '@plimsoll/mobile/src/stores/queue.js';
 import { apiClient } from '../support/apiClient.js';
 import { serverForTests } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
@@ -183,4 +184,21 @@ test('a deleted account leaves no draft, even if a sync hears of the deletion fi
     device.onAccepted = () => device.sync();
     await device.session.deleteAccount();
     assert.deepEqual([...device.storage.values.keys()], []);
+});
+
+test('dismissing a refusal that is gone spares the write that has taken its position', async (context) => {
+    const device = await deviceFor(context, server, await server.newAthlete());
+    await device.save('logs', aLog({ minutes: 0 }));
+    await device.sync();
+    const [refused] = device.queued().refused;
+    await device.workspace.queue.dismiss(nameOfEntry(refused));
+
+    await device.restart();
+    device.setOffline(true);
+    await device.save('logs', { ...refused.write, minutes: 53 });
+    await device.workspace.queue.dismiss(nameOfEntry(refused));
+    assert.deepEqual(
+        device.queued().waiting.map(({ position, write }) => [position, write.minutes]),
+        [[refused.position, 53]],
+    );
 });

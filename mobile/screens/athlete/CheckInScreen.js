@@ -29,13 +29,14 @@ const SaveButton = ({ control, onPress }) => {
     return <Button label={t('checkIn.save')} disabled={answers.includes(null)} onPress={onPress} />;
 };
 
-const CheckInForm = ({ id, kind, date, today, openedOn, onNewDay }) => {
+const CheckInForm = ({ id, kind, date, draft, today, openedOn, onNewDay }) => {
     const { t } = useTranslation();
     const me = useMe();
     const dailyIdOn = (day) => kind === 'daily' && dailyCheckInId(me.id, day);
-    const record = useRecordAsOpened('check-ins', id ?? dailyIdOn(date));
+    const recordId = id ?? dailyIdOn(date);
+    const record = useRecordAsOpened('check-ins', recordId);
     const todays = useRecord('check-ins', today !== date && dailyIdOn(today));
-    const isEdit = Boolean(record);
+    const isEdit = Boolean(record) || draft?.id === recordId;
     const { form, hasChanges, handleSave, handleDelete } = useRecordForm('check-ins', {
         blank: { date, kind, source: 'phone', ...UNANSWERED },
         record: record && { ...record, source: 'phone' },
@@ -90,6 +91,7 @@ const CheckInScreen = ({ route: { params = {} } }) => {
             id={id}
             kind={kind}
             date={date}
+            draft={params.draft}
             today={today}
             openedOn={openedOn}
             onNewDay={setOpenedOn}

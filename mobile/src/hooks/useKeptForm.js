@@ -1,7 +1,6 @@
-import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
+import { useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
-import { usePrompts, useWorkspace } from '../context/appContexts.js';
+import { useWorkspace } from '../context/appContexts.js';
 import { useLeaveGuard } from './useLeaveGuard.js';
 import { useFormId, useSchemaForm } from './useSchemaForm.js';
 
@@ -28,25 +27,4 @@ export const useKeptForm = (collection, schema, { id: givenId, ...start }) => {
     }, [hasChanges, subscribe, formDrafts, id]);
 
     return { id, form, hasChanges, leave: useLeaveGuard(hasChanges) };
-};
-
-/** Opens the forms that had unsaved changes when the app was ended, or its session was. */
-export const useReopenForms = () => {
-    const { t } = useTranslation();
-    const navigation = useNavigation();
-    const { formDrafts } = useWorkspace();
-    const { notify } = usePrompts();
-
-    const reopen = useEffectEvent((drafts) => {
-        for (const { screen, params, id, fields } of drafts)
-            navigation.dispatch(StackActions.push(screen, { ...params, draft: { id, fields } }));
-        if (drafts.length > 0) notify(t('common.changesKept'));
-    });
-    useEffect(() => {
-        // If the disk can't be read, they wait for the next start.
-        formDrafts.leftBehind().then(
-            (drafts) => reopen(drafts),
-            () => {},
-        );
-    }, [formDrafts]);
 };

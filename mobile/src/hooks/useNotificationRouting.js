@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { dayOnDevice } from '@plimsoll/core';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { shallow } from 'zustand/shallow';
 import { useMe, usePrompts, useServices, useStores } from '../context/appContexts.js';
+import { isShowing } from './isShowing.js';
 import { NOTIFICATION_TARGETS } from './notificationTargets.js';
 import { useReportFailure } from './useAction.js';
 import { usePush } from './usePush.js';
@@ -16,10 +16,9 @@ const show = (navigation, { screen, params, isTab }) => {
         navigation.navigate(`${screen}Tab`, { screen, params, pop: true });
         return;
     }
-    const current = navigation.getCurrentRoute();
-    const isShowing = current?.name === screen && shallow({ ...current.params }, { ...params });
     // On top of whatever is open, so that a half-filled form is still there after Back.
-    if (!isShowing) navigation.dispatch(StackActions.push(screen, params));
+    if (!isShowing(navigation, { screen, params }))
+        navigation.dispatch(StackActions.push(screen, params));
 };
 
 /** Opens the screen that a tapped notification is about, in the role that it belongs to. */

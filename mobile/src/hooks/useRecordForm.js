@@ -2,6 +2,7 @@ import { recordSchema } from '@plimsoll/core';
 import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { usePrompts, useStores, useWorkspace } from '../context/appContexts.js';
+import { nameOfEntry } from '../stores/queue.js';
 import { useQuickAction } from './useAction.js';
 import { useKeptForm } from './useKeptForm.js';
 
@@ -32,7 +33,7 @@ export const useRecordForm = (collection, { blank, record, schema, toWrite, onSa
         });
         leave();
         onSaved?.(saved);
-        if (refused) await queue.remove(refused);
+        if (refused) await queue.dismiss(nameOfEntry(refused));
     });
     const remove = useQuickAction(() => writer.remove(collection, id), { onDone: () => leave() });
 

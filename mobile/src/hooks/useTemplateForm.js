@@ -2,6 +2,7 @@ import { LIMITS, recordSchema } from '@plimsoll/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { usePrompts, useStores, useWorkspace } from '../context/appContexts.js';
+import { nameOfEntry } from '../stores/queue.js';
 import { useAction } from './useAction.js';
 import { useKeptForm } from './useKeptForm.js';
 import { useTemplates } from './useTemplates.js';
@@ -36,7 +37,7 @@ export const useTemplateForm = ({ id: givenId, values, refused }) => {
         await write('templates', { ...fields, id });
         notify(t('builder.saved'));
         leave(() => goOn(id));
-        if (refused) await queue.remove(refused);
+        if (refused) await queue.dismiss(nameOfEntry(refused));
     });
 
     const remove = useAction(async () => {

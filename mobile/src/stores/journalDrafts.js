@@ -7,6 +7,7 @@
  */
 import { isBlankEntry, isLive, recordSchema, Refusal } from '@plimsoll/core';
 import { v4 as newId, v5 as uuidV5 } from 'uuid';
+import { nameOfEntry } from './queue.js';
 import { valuesUnder } from './savedValues.js';
 import { takeTurns } from './takeTurns.js';
 
@@ -20,8 +21,6 @@ const turns = new WeakMap();
 
 const fingerprintOf = (entry) =>
     isLive(entry) ? uuidV5(JSON.stringify([entry.id, entry.body]), uuidV5.URL) : null;
-
-const nameOf = ({ write }) => `${write.id} ${write.updatedAt}`;
 
 const fieldsOf = ({ id, date, body, tags }) => ({ id, date, body, tags });
 
@@ -41,15 +40,10 @@ export const createJournalDrafts = ({ local, cache, view, queue, writer, clock, 
 
     const reopen = (refused) => {
         const { write } = refused;
-        const [draft, entry, replaces] = [find(write.id), stored(write.id), nameOf(refused)];
+        const [draft, entry, replaces] = [find(write.id), stored(write.id), nameOfEntry(refused)];
         if (draft?.replaces === replaces) return draft;
         const isOvertaken = draft || entry?.updatedAt > write.updatedAt;
         return { ...draftOf(write, entry), replaces, ...(isOvertaken && { id: newId() }) };
-    };
-
-    const dismissRefused = async ({ replaces }) => {
-        const refused = queue.store.getState().refused.find((one) => nameOf(one) === replaces);
-        if (refused) await queue.remove(refused);
     };
 
     // Text that another device wrote since the draft began has never been in this editor.
@@ -73,7 +67,7 @@ export const createJournalDrafts = ({ local, cache, view, queue, writer, clock, 
             writer.saveOnline(JOURNAL, fieldsOf(draft)).catch(() => {});
             throw failure;
         });
-        await dismissRefused(draft);
+        await queue.dismiss(draft.replaces);
         const latest = find(id);
         return latest === draft ? drop(id) : keep({ ...latest, basedOn: fingerprintOf(draft) });
     };
@@ -108,7 +102,7 @@ export const createJournalDrafts = ({ local, cache, view, queue, writer, clock, 
         remove: (draft) =>
             inTurn(async () => {
                 if (isLive(stored(draft.id))) await writer.remove(JOURNAL, draft.id);
-                await dismissRefused(draft);
+                await queue.dismiss(draft.replaces);
                 await drop(draft.id);
             }),
     };

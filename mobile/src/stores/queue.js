@@ -7,6 +7,9 @@
  */
 import { createStore } from 'zustand/vanilla';
 
+/** A name that outlasts a restart, after which a free position is used again. */
+export const nameOfEntry = ({ write }) => `${write.id} ${write.updatedAt}`;
+
 const stateOf = (entries) => {
     const ordered = [...entries.values()].sort((a, b) => a.position - b.position);
     return {
@@ -25,14 +28,21 @@ export const openQueue = async (folder) => {
         store.setState(stateOf(entries.set(entry.position, entry)));
     };
 
+    const remove = async ({ position }) => {
+        await folder.remove([position]);
+        entries.delete(position);
+        store.setState(stateOf(entries));
+    };
+
     return {
         store,
         replace,
+        remove,
         add: (entry) => replace({ ...entry, position: (lastPosition += 1) }),
-        remove: async ({ position }) => {
-            await folder.remove([position]);
-            entries.delete(position);
-            store.setState(stateOf(entries));
+        /** Removes the refused write of that name, if it is still there. */
+        dismiss: async (name) => {
+            const entry = store.getState().refused.find((one) => nameOfEntry(one) === name);
+            if (entry) await remove(entry);
         },
     };
 };

@@ -42,7 +42,7 @@ export const openWorkspace = async ({ disk, clock, connect, token, userId, isCoa
         view,
         sync,
         writer,
-        formDrafts: createFormDrafts({ userId, local, cache, view, clock }),
+        formDrafts: createFormDrafts({ userId, local, cache, view, sync, clock }),
         close: () => closing.abort(),
     };
 };
