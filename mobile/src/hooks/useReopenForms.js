@@ -22,7 +22,7 @@ export const useReopenForms = () => {
             const open = isOpen ? StackActions.replace : StackActions.push;
             navigation.dispatch(open(form.screen, { ...form.params, draft: { id, fields } }));
         }
-        if (drafts.length > 0) notify(t('common.changesKept'));
+        if (drafts.length > 0) notify(t('common.changesKept'), 'caution');
         setDone(true);
     });
     useEffect(() => {
